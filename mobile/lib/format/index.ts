@@ -1,0 +1,5 @@
+export * from "./dateLabels";
+export * from "./dates";
+export * from "./numbers";
+export * from "./periods";
+export * from "./text";

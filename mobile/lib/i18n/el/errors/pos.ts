@@ -1,0 +1,1 @@
+export const posErrors = {} as const;

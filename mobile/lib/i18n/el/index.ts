@@ -1,0 +1,57 @@
+import { assistant } from "./assistant";
+import { auth } from "./auth";
+import { banks } from "./banks";
+import { common } from "./common";
+import { companies } from "./companies";
+import { contacts } from "./contacts";
+import { credits } from "./credits";
+import { dashboard } from "./dashboard";
+import { delivery } from "./delivery";
+import { documents } from "./documents";
+import { errors } from "./errors";
+import { imports } from "./imports";
+import { navigation } from "./navigation";
+import { offline } from "./offline";
+import { payments } from "./payments";
+import { pos } from "./pos";
+import { priceLists } from "./priceLists";
+import { privacy } from "./privacy";
+import { products } from "./products";
+import { reports } from "./reports";
+import { search } from "./search";
+import { series } from "./series";
+import { settings } from "./settings";
+import { trial } from "./trial";
+import { ui } from "./ui";
+import { validation } from "./validation";
+import { warehouse } from "./warehouse";
+
+export const el = {
+  assistant,
+  auth,
+  banks,
+  common,
+  companies,
+  contacts,
+  credits,
+  dashboard,
+  delivery,
+  documents,
+  errors,
+  imports,
+  navigation,
+  offline,
+  payments,
+  pos,
+  priceLists,
+  privacy,
+  products,
+  reports,
+  search,
+  series,
+  settings,
+  trial,
+  ui,
+  validation,
+  warehouse,
+} as const;
