@@ -1,4 +1,4 @@
-export * from "./dateLabels";
+export * from "./date-labels";
 export * from "./dates";
 export * from "./numbers";
 export * from "./periods";

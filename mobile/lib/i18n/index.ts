@@ -5,7 +5,7 @@ import { z } from "zod";
 import { formatDate, formatInteger, formatMoney, formatQuantity } from "@/lib/format";
 
 import { el } from "./el";
-import { getValidationMessage } from "./validationMessages";
+import { getValidationMessage } from "./validation-messages";
 
 declare module "i18next" {
   interface CustomTypeOptions {

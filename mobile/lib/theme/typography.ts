@@ -2,10 +2,16 @@ import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
+import { useFonts } from "expo-font";
 import type { TextStyle } from "react-native";
 
-/** The argument of expo-font's `useFonts`. */
-export const fontAssets = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold };
+const fontAssets = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold };
+
+/** Returns true once the fonts have loaded, or have failed and the system font applies. */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts(fontAssets);
+  return isLoaded || error !== null;
+}
 
 function createTextStyle(fontFamily: keyof typeof fontAssets, fontSize: number, lineHeight: number, letterSpacing = 0) {
   return { fontFamily, fontSize, lineHeight, letterSpacing } satisfies TextStyle;
