@@ -1,0 +1,1 @@
+"""The electronic invoicing provider: its interface, the myDATA XML and the HTTP adapter. No module imports a model."""
