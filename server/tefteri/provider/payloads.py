@@ -35,6 +35,7 @@ class Line:
     vat_category: int
     exemption_code: int | None = None
     unit: int = DEFAULT_UNIT
+    unit_name: str = ""
     product_code: str = ""
     category: str = ""
     e3_code: str = ""

@@ -33,7 +33,6 @@ class MeasurementUnit:
 DEFAULT_UNIT = 1
 OTHER_UNIT = 7
 
-# Codes above 100 are ours. The XML sends them as OTHER_UNIT with their label.
 MEASUREMENT_UNITS: dict[int, MeasurementUnit] = {
     1: MeasurementUnit("Τεμάχια", "τεμ.", "pcs"),
     2: MeasurementUnit("Κιλά", "kg", "kg"),
@@ -41,11 +40,6 @@ MEASUREMENT_UNITS: dict[int, MeasurementUnit] = {
     4: MeasurementUnit("Μέτρα", "μ.", "m"),
     5: MeasurementUnit("Τετραγωνικά μέτρα", "τ.μ.", "m²"),
     6: MeasurementUnit("Κυβικά μέτρα", "κ.μ.", "m³"),
-    101: MeasurementUnit("Ώρες", "ώρ.", "h"),
-    102: MeasurementUnit("Ημέρες", "ημ.", "days"),
-    103: MeasurementUnit("Μήνες", "μήν.", "months"),
-    104: MeasurementUnit("Κιβώτια", "κιβ.", "boxes"),
-    105: MeasurementUnit("Παλέτες", "παλ.", "pallets"),
     7: MeasurementUnit("Άλλη μονάδα", "μον.", "units"),
 }
 

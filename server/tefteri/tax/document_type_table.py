@@ -82,7 +82,7 @@ _QUOTE = DocumentType(
 _PURCHASE = DocumentType(
     code="purchase", name="Τιμολόγιο αγοράς", title="Τιμολόγιο Αγοράς", title_en="Purchase Invoice", series_code="ΑΓ",
     group=DocumentGroup.PURCHASE, is_transmitted=False, is_recorded=True, side=Side.EXPENSE, sends_counterparty=False,
-    credit_type="supplier_credit", balance_sign=-1, sales_sign=0, purchases_sign=1, stock_effect=StockEffect.INCREASE,
+    credit_type="purchase_credit", balance_sign=-1, sales_sign=0, purchases_sign=1, stock_effect=StockEffect.INCREASE,
     classification_table="purchase", default_category="category2_1", default_e3_code="E3_102_001",
 )
 
@@ -225,7 +225,7 @@ _ROWS = (
         default_category="category2_4", default_e3_code="E3_585_016",
     ),
     replace(
-        _PURCHASE, code="supplier_credit", name="Πιστωτικό προμηθευτή", title="Πιστωτικό Προμηθευτή",
+        _PURCHASE, code="purchase_credit", name="Πιστωτικό προμηθευτή", title="Πιστωτικό Προμηθευτή",
         title_en="Supplier Credit Note", series_code="ΠΠ", original_types=("purchase", "expense"), is_credit=True,
         credit_type=None, balance_sign=1, purchases_sign=-1, stock_effect=StockEffect.DECREASE_IF_RETURNED,
     ),

@@ -22,6 +22,7 @@ _OPPOSITE_STOCK_EFFECTS = {
     StockEffect.DECREASE: StockEffect.INCREASE,
     StockEffect.INCREASE_IF_RETURNED: StockEffect.DECREASE_IF_RETURNED,
 }
+_BUYER_CATEGORIES: dict[str | None, str] = {"category1_1": "category2_1", "category1_3": "category2_3"}
 
 
 @cache
@@ -49,6 +50,7 @@ def resolve_document_type(code: str, *, is_self_billed: bool = False, original_c
         return replace(
             document_type,
             side=Side.EXPENSE,
+            default_category=_BUYER_CATEGORIES.get(document_type.default_category, document_type.default_category),
             balance_sign=-document_type.balance_sign,
             sales_sign=0,
             purchases_sign=document_type.sales_sign,
