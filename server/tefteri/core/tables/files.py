@@ -1,0 +1,204 @@
+"""Reads the non-empty rows of a CSV or XLSX file. The content decides the format, never the file name."""
+
+import csv
+import io
+import re
+import zipfile
+import zlib
+from collections import Counter
+from collections.abc import Iterable, Iterator, Sequence
+from datetime import date, datetime
+from decimal import Decimal
+from itertools import islice
+from typing import Any
+
+import charset_normalizer
+import openpyxl
+from openpyxl.utils.exceptions import InvalidFileException
+
+from tefteri.core.errors import DomainError
+from tefteri.core.limits import MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, MAX_IMPORT_UNPACKED_BYTES
+from tefteri.core.tables.columns import Cell, Column, TableRow, match_columns
+
+# The header is one of the first rows; titles may precede it.
+HEADER_SEARCH_ROW_COUNT = 30
+MAX_COLUMN_COUNT = 100
+MAX_FILE_ROW_COUNT = MAX_IMPORT_ROWS + HEADER_SEARCH_ROW_COUNT
+MAX_SHEET_COUNT = 20
+EXCEL_ROW_COUNT = 1_048_576
+EXCEL_SIGNIFICANT_DIGITS = 15
+DELIMITERS = ";\t|,"
+ENCODINGS = ["utf_8", "utf_16", "cp1253"]
+ZIP_SIGNATURE = b"PK\x03\x04"
+# Excel 97-2003 workbooks, and password-protected workbooks of any version.
+COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
+MEGABYTE = 1024 * 1024
+
+# openpyxl has no base exception: a damaged workbook raises whatever its ZIP, XML or attribute parsers raise.
+WORKBOOK_ERRORS = (
+    zipfile.BadZipFile,
+    zlib.error,
+    InvalidFileException,
+    SyntaxError,
+    LookupError,
+    ValueError,
+    TypeError,
+    ArithmeticError,
+    OSError,
+    EOFError,
+    RuntimeError,
+)
+
+_text_formula = re.compile(r'="(.*)"', re.DOTALL)
+_escaped_formula = re.compile(r"'(?=[=+\-@]|\d+$)")
+_invisible_characters = re.compile("[\x00-\x08\x0e-\x1b\x7f\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
+
+
+def read_rows(content: bytes, columns: Sequence[Column]) -> list[TableRow]:
+    """Return the file's rows. Of several worksheets, the one whose header names the most `columns` is read."""
+    if len(content) > MAX_IMPORT_BYTES:
+        raise build_file_too_large_error(MAX_IMPORT_BYTES)
+    if content.startswith(COMPOUND_FILE_SIGNATURE):
+        raise DomainError(code="file_legacy_excel", message="The file is an XLS or an encrypted workbook.", field="file")
+    rows = _read_xlsx(content, columns) if content.startswith(ZIP_SIGNATURE) else _read_csv(content)
+    if not rows:
+        raise DomainError(code="file_empty", message="The file has no rows.", field="file")
+    return rows
+
+
+def build_file_too_large_error(max_bytes: int) -> DomainError:
+    return DomainError(
+        code="file_too_large",
+        message=f"The file exceeds {max_bytes} bytes.",
+        field="file",
+        params={"max_megabytes": max_bytes // MEGABYTE},
+    )
+
+
+def build_too_many_rows_error() -> DomainError:
+    return DomainError(
+        code="file_too_many_rows",
+        message=f"The file has more than {MAX_IMPORT_ROWS} rows.",
+        field="file",
+        params={"max_rows": MAX_IMPORT_ROWS},
+    )
+
+
+def _build_unreadable_error() -> DomainError:
+    return DomainError(code="file_unreadable", message="The file is not a valid CSV or XLSX file.", field="file")
+
+
+def _read_csv(content: bytes) -> list[TableRow]:
+    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1, preemptive_behaviour=False).best()
+    if match is None or content.startswith(b"%PDF") or "\x00" in str(match).rstrip("\x00"):
+        raise _build_unreadable_error()
+    text = str(match)
+    records: list[list[str]] = []
+    try:
+        # Strict mode reports an unclosed quote, which would otherwise swallow the rows after it.
+        reader = _create_csv_reader(text, _detect_delimiter(text), is_strict=True)
+        for record in reader:
+            records.append(record if any(record) else [])
+            if len(records) > EXCEL_ROW_COUNT:
+                raise build_too_many_rows_error()
+    except csv.Error as error:
+        row_number = len(records) + 1
+        raise DomainError(
+            code="file_malformed_row",
+            message=f"Row {row_number} is not valid CSV: {error}.",
+            field="file",
+            params={"row_number": row_number},
+        ) from error
+    if sum(map(bool, records)) > MAX_FILE_ROW_COUNT:
+        raise build_too_many_rows_error()
+    cleaned_records = (map(_clean_text, record[:MAX_COLUMN_COUNT]) for record in records)
+    return list(_number_rows(cleaned_records, is_delimited=True))
+
+
+def _create_csv_reader(text: str, delimiter: str, *, is_strict: bool) -> Iterator[list[str]]:
+    return csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=is_strict)
+
+
+def _detect_delimiter(text: str) -> str:
+    """Return the delimiter that gives the most rows one common width. `csv.Sniffer` fails on title rows."""
+
+    def count_aligned_rows(delimiter: str) -> int:
+        widths = Counter(map(len, _create_csv_reader(text[:50_000], delimiter, is_strict=False)))
+        return max((row_count for width, row_count in widths.items() if width > 1), default=0)
+
+    # Decimal commas can align rows too, so the comma must align clearly more rows than any other delimiter.
+    return max(DELIMITERS, key=lambda delimiter: count_aligned_rows(delimiter) * (1 if delimiter == "," else 4))
+
+
+def _read_xlsx(content: bytes, columns: Sequence[Column]) -> list[TableRow]:
+    def count_matched_columns(sheet: Any) -> int:
+        first_rows = islice(_read_sheet(sheet), HEADER_SEARCH_ROW_COUNT)
+        return max((len(match_columns(row.cells, columns)) for row in first_rows), default=-1)
+
+    try:
+        _check_workbook_size(content)
+        workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+        sheets = [sheet for sheet in workbook.worksheets[:MAX_SHEET_COUNT] if sheet.sheet_state == "visible"]
+        rows = list(islice(_read_sheet(max(sheets, key=count_matched_columns)), MAX_FILE_ROW_COUNT + 1))
+    except WORKBOOK_ERRORS as error:
+        raise _build_unreadable_error() from error
+    if len(rows) > MAX_FILE_ROW_COUNT:
+        raise build_too_many_rows_error()
+    return rows
+
+
+def _check_workbook_size(content: bytes) -> None:
+    """Refuse a workbook that is past the limits before openpyxl parses it, which takes seconds."""
+    archive = zipfile.ZipFile(io.BytesIO(content))
+    if sum(member.file_size for member in archive.infolist()) > MAX_IMPORT_UNPACKED_BYTES:
+        raise build_file_too_large_error(MAX_IMPORT_UNPACKED_BYTES)
+    for name in archive.namelist():
+        if name.startswith("xl/worksheets/"):
+            row_count = 0
+            with archive.open(name) as sheet_file:
+                while chunk := sheet_file.read(MEGABYTE):
+                    row_count += sum(b"</v>" in row or b"</is>" in row for row in chunk.split(b"</row>")[:-1])
+                    if row_count > MAX_FILE_ROW_COUNT:
+                        raise build_too_many_rows_error()
+
+
+def _read_sheet(sheet: Any) -> Iterator[TableRow]:
+    # Some programs write wrong dimensions, which would truncate the sheet.
+    sheet.reset_dimensions()
+    records = islice(sheet.iter_rows(), EXCEL_ROW_COUNT)
+    converted_records = (map(_convert_xlsx_cell, record[:MAX_COLUMN_COUNT]) for record in records)
+    return _number_rows(converted_records, is_delimited=False)
+
+
+def _convert_xlsx_cell(cell: Any) -> Cell:
+    value = cell.value
+    if value is None:
+        return ""
+    if isinstance(value, datetime):
+        return value.date()
+    if isinstance(value, bool | date):
+        return value
+    if not isinstance(value, int | float):
+        return _clean_text(str(value))
+    number = Decimal(f"{value:.{EXCEL_SIGNIFICANT_DIGITS}g}")
+    number_format = cell.number_format or ""
+    if number_format.endswith("%"):
+        return number * 100
+    if isinstance(value, int) and set(number_format) == {"0"}:
+        return str(value).zfill(len(number_format))
+    return number
+
+
+def _clean_text(text: str) -> str:
+    """Collapse white space, and undo the `="0010"` and `'=text` escapes that exports use to keep text as text."""
+    text = " ".join(_invisible_characters.sub("", text).split())
+    if match := _text_formula.fullmatch(text):
+        return match[1].strip()
+    return text[1:] if _escaped_formula.match(text) else text
+
+
+def _number_rows(records: Iterable[Iterable[Cell]], *, is_delimited: bool) -> Iterator[TableRow]:
+    for number, record in enumerate(records, start=1):
+        cells = list(record)
+        if any(cell != "" for cell in cells):
+            yield TableRow(number, cells, is_delimited)

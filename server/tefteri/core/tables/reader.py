@@ -1,0 +1,152 @@
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
+from typing import Any
+
+from tefteri.core.errors import DomainError
+from tefteri.core.limits import MAX_IMPORT_ROWS
+from tefteri.core.tables.columns import Column, TableRow, match_columns, normalize_label
+from tefteri.core.tables.files import HEADER_SEARCH_ROW_COUNT, build_too_many_rows_error, read_rows
+from tefteri.core.tables.values import (
+    NUMERIC_VALUE_TYPES,
+    CellValueError,
+    DecimalMark,
+    detect_decimal_mark,
+    format_cell,
+    parse_cell,
+)
+
+TOTAL_ROW_LABELS = set(map(normalize_label, ["Σύνολο", "Σύνολα", "Γενικό σύνολο", "Γενικά σύνολα", "Total", "Totals"]))
+MAX_ERROR_VALUE_LENGTH = 80
+
+
+@dataclass(frozen=True)
+class TableOptions:
+    """The user's corrections. What is None is detected from the file."""
+
+    # The source column index of each mapped column, by column key.
+    mapping: Mapping[str, int] | None = None
+    # 0 means that the file has no header.
+    header_row_number: int | None = None
+    decimal_mark: DecimalMark | None = None
+
+
+@dataclass(frozen=True)
+class CellError:
+    row_number: int
+    # None for an error of the whole row.
+    column_key: str | None
+    code: str
+    value: str
+
+
+@dataclass
+class ParsedRow:
+    source: TableRow
+    # The valid, non-blank values by column key. The column's `ValueType` decides each value's type.
+    values: dict[str, Any] = field(default_factory=dict)
+    errors: list[CellError] = field(default_factory=list)
+
+    @property
+    def number(self) -> int:
+        return self.source.number
+
+
+@dataclass
+class Table:
+    columns: Sequence[Column]
+    header: TableRow
+    mapping: Mapping[str, int]
+    decimal_mark: DecimalMark | None
+    rows: list[ParsedRow]
+
+    @property
+    def missing_column_keys(self) -> list[str]:
+        return [column.key for column in self.columns if column.is_required and column.key not in self.mapping]
+
+    @property
+    def errors(self) -> list[CellError]:
+        return [error for row in self.rows for error in row.errors]
+
+    def add_error(self, row: ParsedRow, column_key: str | None, code: str) -> None:
+        """Record an error in `row`, with the text of the offending cell. Importers report their own rules with it."""
+        cell = row.source.get_cell(self.mapping[column_key]) if column_key in self.mapping else ""
+        row.errors.append(CellError(row.number, column_key, code, format_cell(cell)[:MAX_ERROR_VALUE_LENGTH]))
+
+    def check_is_valid(self) -> None:
+        """Raise a `DomainError` unless every required column is mapped and there are rows, all valid."""
+        if self.missing_column_keys:
+            message = f"Required columns are not mapped: {', '.join(self.missing_column_keys)}."
+            raise DomainError(code="table_missing_columns", message=message, field="mapping")
+        if not self.rows:
+            raise DomainError(code="file_empty", message="The file has no rows below its header.", field="file")
+        if errors := self.errors:
+            first = errors[0]
+            raise DomainError(
+                code="table_has_errors",
+                message=f"Row {first.row_number}, column {first.column_key}: {first.code} ({first.value!r}).",
+                field="file",
+                params={"error_count": len(errors), "row_number": first.row_number},
+            )
+
+
+def read_table(content: bytes, columns: Sequence[Column], options: TableOptions | None = None) -> Table:
+    """Read a CSV or XLSX file as `columns`.
+
+    A file that cannot be read raises a `DomainError`. An invalid cell is recorded in its row's `errors`.
+    Titles above the header, empty rows, repeated headers and total rows are skipped.
+    """
+    options = options or TableOptions()
+    file_rows = read_rows(content, columns)
+    header = _find_header(file_rows, columns, options.header_row_number)
+    data_rows = [row for row in file_rows if row.number > header.number and not _is_decoration(row, header)]
+    if len(data_rows) > MAX_IMPORT_ROWS:
+        raise build_too_many_rows_error()
+
+    mapping = match_columns(header.cells, columns) if options.mapping is None else options.mapping
+    mapped_columns = [(column, mapping[column.key]) for column in columns if column.key in mapping]
+    numeric_indexes = [index for column, index in mapped_columns if column.value_type in NUMERIC_VALUE_TYPES]
+    decimal_mark = options.decimal_mark or detect_decimal_mark(
+        row.get_cell(index) for row in data_rows for index in numeric_indexes
+    )
+    table = Table(
+        columns=columns,
+        header=header,
+        mapping={column.key: index for column, index in mapped_columns},
+        decimal_mark=decimal_mark,
+        rows=[ParsedRow(row) for row in data_rows],
+    )
+    for row in table.rows:
+        _parse_row(table, row, mapped_columns)
+    return table
+
+
+def _find_header(rows: Sequence[TableRow], columns: Sequence[Column], row_number: int | None) -> TableRow:
+    """Return the first row that names the most columns or, if none is named, the first of the widest rows."""
+    if row_number is not None:
+        return next((row for row in rows if row.number == row_number), TableRow(row_number, []))
+
+    def rank_row(row: TableRow) -> tuple[int, int]:
+        return len(match_columns(row.cells, columns)), sum(cell != "" for cell in row.cells)
+
+    return max(rows[:HEADER_SEARCH_ROW_COUNT], key=rank_row)
+
+
+def _is_decoration(row: TableRow, header: TableRow) -> bool:
+    first_cell = next(cell for cell in row.cells if cell != "")
+    return row.cells == header.cells or normalize_label(format_cell(first_cell)) in TOTAL_ROW_LABELS
+
+
+def _parse_row(table: Table, row: ParsedRow, mapped_columns: Sequence[tuple[Column, int]]) -> None:
+    for column, index in mapped_columns:
+        try:
+            value = parse_cell(row.source.get_cell(index), column, table.decimal_mark)
+        except CellValueError as error:
+            table.add_error(row, column.key, error.code)
+            continue
+        if value is not None:
+            row.values[column.key] = value
+        elif column.is_required:
+            table.add_error(row, column.key, "required")
+    # An unquoted delimiter inside a value shifts the cells after it into the wrong columns.
+    if row.source.is_delimited and table.header.cells and any(row.source.cells[len(table.header.cells) :]):
+        table.add_error(row, None, "extra_cells")
