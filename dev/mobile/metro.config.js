@@ -1,0 +1,11 @@
+const path = require("node:path");
+
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+const repositoryRoot = path.resolve(__dirname, "../..");
+
+config.watchFolders = ["dev", "mobile", "node_modules"].map((name) => path.join(repositoryRoot, name));
+config.server.unstable_serverRoot = repositoryRoot;
+
+module.exports = config;

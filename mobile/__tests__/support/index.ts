@@ -1,0 +1,4 @@
+export * from "./fake-api";
+export * from "./fake-devices";
+export * from "./render-screen";
+export * from "./session";

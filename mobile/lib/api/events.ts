@@ -1,0 +1,76 @@
+import { type QueryClient, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { z } from "zod";
+
+import { useCompanyId, useSessionStore } from "@/lib/store/session";
+
+import { apiClient, isUsingNetworkAdapter } from "./client";
+import { useIsOnline } from "./online";
+
+const INITIAL_RECONNECT_DELAY_MS = 1_000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
+/** Events that arrive within this interval cause one refetch per resource. */
+const BATCH_INTERVAL_MS = 200;
+
+const messageSchema = z.object({ type: z.string().optional(), resource: z.string().optional() });
+
+/** Invalidates the queries of each resource that the server reports. Returns the function that disconnects. */
+export function subscribeToEvents(queryClient: QueryClient, token: string, companyId: string): () => void {
+  const changedResources = new Set<string>();
+  let socket: WebSocket;
+  let reconnectDelayMs = INITIAL_RECONNECT_DELAY_MS;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let batchTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function invalidateChangedResources(): void {
+    for (const resource of changedResources) {
+      void queryClient.invalidateQueries({ queryKey: [resource] });
+    }
+    changedResources.clear();
+    batchTimer = undefined;
+  }
+
+  function handleMessage({ data }: MessageEvent): void {
+    const { type, resource } = messageSchema.parse(JSON.parse(data));
+    if (resource !== undefined) {
+      changedResources.add(resource);
+      batchTimer ??= setTimeout(invalidateChangedResources, BATCH_INTERVAL_MS);
+    } else if (type === "ready") {
+      reconnectDelayMs = INITIAL_RECONNECT_DELAY_MS;
+      // Events published before this subscription started were not delivered.
+      void queryClient.invalidateQueries({}, { cancelRefetch: false });
+    }
+  }
+
+  function connect(): void {
+    socket = new WebSocket(`${apiClient.defaults.baseURL}/events`.replace(/^http/, "ws"));
+    // The token travels in the first message because URLs are written to logs.
+    socket.onopen = () => socket.send(JSON.stringify({ token, company_id: companyId }));
+    socket.onmessage = handleMessage;
+    socket.onclose = () => {
+      reconnectTimer = setTimeout(connect, reconnectDelayMs);
+      reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
+    };
+  }
+
+  connect();
+  return () => {
+    clearTimeout(reconnectTimer);
+    clearTimeout(batchTimer);
+    socket.onclose = null;
+    socket.close();
+  };
+}
+
+export function useLiveEvents(): void {
+  const queryClient = useQueryClient();
+  const token = useSessionStore((state) => state.token);
+  const companyId = useCompanyId();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (token !== null && companyId !== null && isOnline && isUsingNetworkAdapter()) {
+      return subscribeToEvents(queryClient, token, companyId);
+    }
+  }, [queryClient, token, companyId, isOnline]);
+}

@@ -1,0 +1,80 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { isAxiosError } from "axios";
+
+import { type FileStorage, type LocalFile, useDevices } from "@/lib/devices";
+
+import { apiClient } from "./client";
+import { type ApiPath, buildUrl, type PathParams } from "./request";
+
+export const FILE_TRANSFER_TIMEOUT_MS = 300_000;
+
+export interface DownloadRequest {
+  url: ApiPath<"get">;
+  path?: PathParams;
+  query?: object;
+  /** The file name that the user sees, with its extension. */
+  name: string;
+}
+
+export type FormFields = Record<string, LocalFile | string | number | boolean | null | undefined>;
+
+/** With `responseType: "arraybuffer"` an error reply arrives as bytes too. */
+function decodeErrorReply(error: unknown): never {
+  if (isAxiosError(error) && error.response && String(error.response.headers["content-type"]).includes("json")) {
+    error.response.data = JSON.parse(new TextDecoder().decode(error.response.data));
+  }
+  throw error;
+}
+
+export async function downloadFile(
+  files: FileStorage,
+  { url, path, query, name }: DownloadRequest,
+): Promise<LocalFile> {
+  const response = await apiClient
+    .get<ArrayBuffer>(buildUrl(url, path), {
+      params: query,
+      responseType: "arraybuffer",
+      timeout: FILE_TRANSFER_TIMEOUT_MS,
+    })
+    .catch(decodeErrorReply);
+  const mimeType = String(response.headers["content-type"]).replace(/;.*/, "");
+  return files.writeTemporaryFile({ name, mimeType, content: new Uint8Array(response.data) });
+}
+
+/** Builds a multipart `body` for `api.post` or `api.put`. Null and undefined fields are omitted. */
+export async function createFormData(files: FileStorage, fields: FormFields): Promise<FormData> {
+  const formData = new FormData();
+  for (const [fieldName, value] of Object.entries(fields)) {
+    if (value === null || value === undefined) {
+      continue;
+    }
+    if (typeof value === "object") {
+      await files.appendToFormData(formData, fieldName, value);
+    } else {
+      formData.append(fieldName, String(value));
+    }
+  }
+  return formData;
+}
+
+/** Downloads a PDF or an image for display. A change of `queryKey` or `request` downloads it again. */
+export function useFileQuery(
+  queryKey: readonly unknown[],
+  request: DownloadRequest,
+  { enabled = true } = {},
+): UseQueryResult<LocalFile> {
+  const { files } = useDevices();
+  return useQuery({
+    queryKey: [...queryKey, request],
+    queryFn: () => downloadFile(files, request),
+    enabled,
+    gcTime: 60_000,
+    meta: { isPersisted: false },
+  });
+}
+
+/** Downloads a file and opens the system's share sheet. */
+export function useShareDownload(): UseMutationResult<void, Error, DownloadRequest> {
+  const { files, sharing } = useDevices();
+  return useMutation({ mutationFn: async (request) => sharing.shareFile(await downloadFile(files, request)) });
+}

@@ -1,0 +1,23 @@
+import { useMutation, type UseMutationOptions, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
+
+interface ApiMutationOptions<Data, Variables> extends UseMutationOptions<Data, Error, Variables> {
+  /** Resource names, each the first element of a query key, whose queries are refetched after success. */
+  invalidates?: readonly string[];
+}
+
+export function useApiMutation<Data, Variables = void>({
+  invalidates = [],
+  onSuccess,
+  ...options
+}: ApiMutationOptions<Data, Variables>): UseMutationResult<Data, Error, Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...options,
+    onSuccess: (...successArguments) => {
+      for (const resource of invalidates) {
+        void queryClient.invalidateQueries({ queryKey: [resource] });
+      }
+      return onSuccess?.(...successArguments);
+    },
+  });
+}

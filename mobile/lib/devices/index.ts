@@ -1,0 +1,15 @@
+import { createContext, useContext } from "react";
+
+import type { Devices } from "./types";
+
+export type * from "./types";
+
+export const DevicesContext = createContext<Devices | null>(null);
+
+export function useDevices(): Devices {
+  const devices = useContext(DevicesContext);
+  if (devices === null) {
+    throw new Error("useDevices requires a DevicesContext ancestor.");
+  }
+  return devices;
+}

@@ -1,0 +1,3 @@
+import type { OutboxHandler } from "./outbox-sender";
+
+export const OUTBOX_HANDLERS: readonly OutboxHandler[] = [];
