@@ -18,6 +18,8 @@ class Acceptance:
     uid: str
     qr_url: str
     authentication_code: str = ""
+    download_url: str = ""
+    """The provider's copy of the document. If present, the printed QR code holds it instead of `qr_url`."""
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -67,6 +67,7 @@ class Shipment:
     purpose_title: str = ""
     vehicle_plate: str = ""
     carrier_tax_id: str = ""
+    is_recipient_non_obligated: bool = False
 
 
 class TransmissionFailure(IntEnum):
@@ -92,6 +93,11 @@ class ProviderDocument:
     receiving_purpose_title: str = ""
     table_number: str = ""
     transmission_failure: TransmissionFailure | None = None
+
+    @property
+    def issuer(self) -> Party:
+        """On a self-billed document the supplier stays the issuer."""
+        return self.counterparty if self.is_self_billed and self.counterparty else self.company
 
 
 @dataclass(frozen=True, kw_only=True)

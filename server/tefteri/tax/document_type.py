@@ -67,6 +67,8 @@ class DocumentType:
     """Types that the document may be linked to."""
     requires_original: bool = False
     inherits_from_original: bool = False
+    original_mark_element: str | None = "correlatedInvoices"
+    """The XML element that carries the original's MARK; None if AADE forbids the link."""
     is_credit: bool = False
     credit_type: str | None = None
     """Type of the credit that reverses this type."""

@@ -147,6 +147,7 @@ _ROWS = (
     replace(
         _CREDIT, code="5.2", name="Πιστωτικό έκπτωσης", title="Πιστωτικό Τιμολόγιο - Μη Συσχετιζόμενο",
         series_code="ΠΤΕ", original_types=(*_SALES_INVOICES, *_SERVICE_INVOICES, "7.1"), inherits_from_original=False,
+        original_mark_element=None,
     ),
     _SELF_SUPPLY,
     replace(
@@ -209,6 +210,7 @@ _ROWS = (
         title_en="Retail Credit Receipt", group=DocumentGroup.CREDIT, original_types=_RECEIPTS, requires_original=True,
         is_credit=True, credit_type=None, allows_shipment=False, balance_sign=-1, sales_sign=-1,
         stock_effect=StockEffect.INCREASE_IF_RETURNED, classification_table="11.4",
+        original_mark_element="multipleConnectedMarks",
     ),
     replace(
         _RECEIPT, code="11.5", name="Απόδειξη για λογαριασμό τρίτων", series_code="ΑΛΤ",
