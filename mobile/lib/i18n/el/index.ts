@@ -17,6 +17,7 @@ import { pos } from "./pos";
 import { priceLists } from "./priceLists";
 import { privacy } from "./privacy";
 import { products } from "./products";
+import { providerErrors } from "./providerErrors";
 import { reports } from "./reports";
 import { search } from "./search";
 import { series } from "./series";
@@ -46,6 +47,7 @@ export const el = {
   priceLists,
   privacy,
   products,
+  providerErrors,
   reports,
   search,
   series,
