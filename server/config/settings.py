@@ -41,6 +41,7 @@ CARD_GATEWAY_KEY = env.str("CARD_GATEWAY_KEY", default="")
 LANGUAGE_MODEL_URL = env.str("LANGUAGE_MODEL_URL", default="")
 LANGUAGE_MODEL_NAME = env.str("LANGUAGE_MODEL_NAME", default="")
 LANGUAGE_MODEL_KEY = env.str("LANGUAGE_MODEL_KEY", default="")
+LANGUAGE_MODEL_TIMEOUT_SECONDS = env.float("LANGUAGE_MODEL_TIMEOUT_SECONDS", default=10)
 SIGN_IN_CODES_PER_EMAIL_PER_HOUR = env.int("SIGN_IN_CODES_PER_EMAIL_PER_HOUR", default=10)
 SIGN_IN_CODES_PER_IP_PER_HOUR = env.int("SIGN_IN_CODES_PER_IP_PER_HOUR", default=100)
 REQUESTS_PER_USER_PER_MINUTE = env.int("REQUESTS_PER_USER_PER_MINUTE", default=3000)
@@ -73,6 +74,7 @@ INSTALLED_APPS = [
     "pgtrigger",
     "tefteri.tax",
     *DOMAIN_APPS,
+    "tefteri.documents.summaries",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",

@@ -1,0 +1,53 @@
+from collections.abc import Sequence
+
+from tefteri.companies.lock_date import is_period_locked
+from tefteri.documents.models import Document, DocumentLine, DocumentOrigin, DocumentSide, LineLink
+from tefteri.documents.summaries.models import ReportLine
+from tefteri.tax.classifications import is_expense_category
+
+
+def build_report_lines(*, document: Document, lines: Sequence[DocumentLine], is_late: bool) -> list[ReportLine]:
+    """Return no lines for a document that is neither a sale nor an expense, such as a quote or a delivery note."""
+    rules = document.type_rules
+    sign = rules.sales_sign or rules.purchases_sign
+    if not sign or document.origin == DocumentOrigin.PREVIOUS_PROGRAM:
+        return []
+    original = document.related_document if rules.is_credit else None
+    report_lines: list[ReportLine] = []
+    counted_sides = set()
+    for line in lines:
+        is_settled_expense = rules.has_settlement_lines and is_expense_category(line.classification_category)
+        side = DocumentSide.EXPENSE if rules.purchases_sign or is_settled_expense else DocumentSide.INCOME
+        report_lines.append(
+            ReportLine(
+                company_id=document.company_id,
+                document_id=document.id,
+                contact_id=document.contact_id,
+                product_id=line.product_id,
+                created_by_id=document.created_by_id,
+                date=document.issue_date,
+                side=side,
+                document_type=(original or document).document_type,
+                vat_category=line.vat_category,
+                exemption_code=line.exemption_code or 0,
+                classification_category=line.classification_category,
+                e3_code=line.e3_code,
+                is_late=is_late,
+                quantity=0 if line.link == LineLink.REBATE else sign * line.quantity,
+                net_cents=sign * line.net_cents,
+                vat_cents=sign * line.vat_cents,
+                document_count=int(side not in counted_sides),
+            )
+        )
+        counted_sides.add(side)
+    return report_lines
+
+
+def add_document_to_summaries(*, document: Document, lines: Sequence[DocumentLine]) -> None:
+    """Call this last in the transaction: it holds a lock on the company's totals until the commit."""
+    is_late = is_period_locked(company=document.company, date=document.issue_date)
+    ReportLine.objects.bulk_create(build_report_lines(document=document, lines=lines, is_late=is_late))
+
+
+def remove_document_from_summaries(*, document: Document) -> None:
+    ReportLine.objects.filter(document_id=document.id).delete()

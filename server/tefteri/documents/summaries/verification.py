@@ -1,0 +1,58 @@
+"""Compares the projections with the documents, and rebuilds them."""
+
+from collections import Counter
+from collections.abc import Iterator
+from itertools import islice
+from operator import attrgetter
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Sum
+
+from tefteri.companies.models import Company
+from tefteri.core.locks import acquire_advisory_lock
+from tefteri.documents.models import Document
+from tefteri.documents.summaries.models import TOTAL_KEY_FIELDS, TOTAL_VALUE_FIELDS, DailyTotal, ReportLine
+from tefteri.documents.summaries.services import build_report_lines
+
+BATCH_SIZE = 1_000
+LINE_FIELDS = (*TOTAL_KEY_FIELDS, *TOTAL_VALUE_FIELDS, "document_id", "contact_id", "product_id", "quantity")
+
+
+def get_late_document_ids(company: Company) -> set[UUID]:
+    """Only the stored lines record that a document arrived late."""
+    return set(ReportLine.objects.filter(company=company, is_late=True).values_list("document_id", flat=True))
+
+
+def build_expected_lines(company: Company, late_ids: set[UUID]) -> Iterator[ReportLine]:
+    documents = Document.objects.posted().filter(company=company).select_related("related_document")
+    for document in documents.prefetch_related("lines").iterator(BATCH_SIZE):
+        yield from build_report_lines(
+            document=document, lines=list(document.lines.all()), is_late=document.id in late_ids
+        )
+
+
+def get_totals_by_key(model: type[ReportLine | DailyTotal], company: Company) -> set[tuple[Any, ...]]:
+    rows = model.objects.filter(company=company).values_list(*TOTAL_KEY_FIELDS).annotate(*map(Sum, TOTAL_VALUE_FIELDS))
+    return {row for row in rows if any(row[len(TOTAL_KEY_FIELDS) :])}
+
+
+def count_summary_differences(*, company: Company) -> int:
+    """Return the number of report lines and daily totals that are missing, extra or wrong."""
+    expected_lines = build_expected_lines(company, get_late_document_ids(company))
+    line_counts = Counter(map(attrgetter(*LINE_FIELDS), expected_lines))
+    line_counts.subtract(ReportLine.objects.filter(company=company).values_list(*LINE_FIELDS).iterator())
+    differing_totals = get_totals_by_key(ReportLine, company) ^ get_totals_by_key(DailyTotal, company)
+    return sum(map(abs, line_counts.values())) + len(differing_totals)
+
+
+@transaction.atomic
+def rebuild_summaries(*, company: Company) -> None:
+    """Replace the company's projections. Issuing in that company waits until this commits."""
+    acquire_advisory_lock(f"summaries{company.id}")
+    expected_lines = build_expected_lines(company, get_late_document_ids(company))
+    ReportLine.objects.filter(company=company).delete()
+    DailyTotal.objects.filter(company=company).delete()
+    while batch := list(islice(expected_lines, BATCH_SIZE)):
+        ReportLine.objects.bulk_create(batch)
