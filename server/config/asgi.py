@@ -1,8 +1,16 @@
 import os
 
-from channels.routing import ProtocolTypeRouter
+from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
+from django.urls import path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-application = ProtocolTypeRouter({"http": get_asgi_application()})
+# This call loads the models, so it comes before the consumer's import.
+http_application = get_asgi_application()
+
+from tefteri.companies.consumers import EventConsumer  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {"http": http_application, "websocket": URLRouter([path("api/v1/events", EventConsumer.as_asgi())])}
+)

@@ -120,6 +120,8 @@ if S3_BUCKET_NAME:
         },
     }
 
+CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache", "OPTIONS": {"MAX_ENTRIES": 10_000}}}
+
 REDIS_TIMEOUT_SECONDS = 1
 CHANNEL_LAYERS = {
     "default": {
@@ -137,12 +139,14 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE = {
+    "delete-sign-in-records": {"task": "tefteri.accounts.tasks.delete_expired_sign_in_records", "schedule": 3600},
     "enqueue-due-transmissions": {"task": "tefteri.documents.tasks.enqueue_due_transmissions", "schedule": 15},
 }
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["tefteri.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_THROTTLE_CLASSES": ["tefteri.accounts.throttling.RequestRateThrottle"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_PARSER_CLASSES": ["tefteri.core.parsers.LimitedJsonParser"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "tefteri.core.parsers.FirstRendererNegotiation",
@@ -164,6 +168,7 @@ SPECTACULAR_SETTINGS = {
     "SCHEMA_PATH_PREFIX": "/api/v1",
     "SCHEMA_PATH_PREFIX_TRIM": True,
     "COMPONENT_SPLIT_REQUEST": True,
+    "GET_LIB_DOC_EXCLUDES": "tefteri.companies.api.get_undocumented_classes",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "POSTPROCESSING_HOOKS": ["tefteri.core.openapi.name_enums"],
 }

@@ -3,6 +3,7 @@ from typing import Any, cast
 from rest_framework.generics import GenericAPIView
 from rest_framework.request import Request
 from rest_framework.serializers import BaseSerializer
+from rest_framework.viewsets import ViewSetMixin
 
 from tefteri.accounts.models import User
 
@@ -29,6 +30,15 @@ class ValidatingViewMixin:
 
 
 class UserAPIView(ValidatingViewMixin, GenericAPIView[Any]):
-    """Base of routes that need a signed-in user but no company."""
+    """The base of routes that need a signed-in user but no company."""
 
-    pagination_class = None
+    filter_backends = []
+
+
+class UserViewSet(ViewSetMixin, UserAPIView):
+    lookup_value_converter = "uuid"
+
+
+class PublicAPIView(UserAPIView):
+    authentication_classes = []
+    permission_classes = []

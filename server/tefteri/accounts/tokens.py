@@ -1,10 +1,14 @@
 import hashlib
 import secrets
 from datetime import datetime, timedelta
+from uuid import UUID
 
+from django.db import transaction
 from django.utils import timezone
 
 from tefteri.accounts.models import Token, User
+from tefteri.core.errors import NotFoundError
+from tefteri.core.events import publish_access_change
 
 TOKEN_IDLE_LIFETIME = timedelta(days=30)
 TOKEN_RENEWAL_INTERVAL = timedelta(hours=1)
@@ -37,3 +41,15 @@ def renew_token(*, key_hash: str, last_used_at: datetime) -> None:
     now = timezone.now()
     if now - last_used_at >= TOKEN_RENEWAL_INTERVAL:
         Token.objects.filter(key_hash=key_hash).update(last_used_at=now, expires_at=now + TOKEN_IDLE_LIFETIME)
+
+
+@transaction.atomic
+def revoke_token(*, user: User, token_id: UUID) -> None:
+    deleted_count, _ = Token.objects.filter(user=user, id=token_id).delete()
+    if not deleted_count:
+        raise NotFoundError()
+    publish_access_change(user_id=user.id)
+
+
+def delete_expired_tokens() -> None:
+    Token.objects.filter(expires_at__lte=timezone.now()).delete()

@@ -4,6 +4,7 @@ from collections.abc import Collection, Mapping
 from typing import Any, ClassVar, TypeVar, cast
 
 from django.db.models import Model, QuerySet
+from drf_spectacular.plumbing import get_lib_doc_excludes
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 from rest_framework.generics import GenericAPIView
@@ -12,7 +13,7 @@ from rest_framework.request import Request
 from rest_framework.views import APIView
 from rest_framework.viewsets import ViewSetMixin
 
-from tefteri.accounts.api import ValidatingViewMixin
+from tefteri.accounts.api import UserAPIView, ValidatingViewMixin
 from tefteri.companies.authentication import MembershipAuthentication
 from tefteri.companies.models import Company, Membership
 
@@ -73,3 +74,8 @@ class CompanyRelatedField(serializers.PrimaryKeyRelatedField[ModelT]):
         if record is None:
             self.fail("not_found")
         return record
+
+
+def get_undocumented_classes() -> list[type]:
+    """Return the base classes whose docstrings are left out of the OpenAPI descriptions."""
+    return [*get_lib_doc_excludes(), CompanyAPIView, UserAPIView, ViewSetMixin]  # type: ignore[no-untyped-call]

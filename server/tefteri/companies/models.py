@@ -80,6 +80,10 @@ class Membership(CompanyModel):
     class Meta:
         constraints = [models.UniqueConstraint(name="membership_unique_user", fields=["company", "user"])]
 
+    @property
+    def is_owner(self) -> bool:
+        return self.user_id == self.company.owner_id
+
 
 class Invitation(CompanyModel):
     email = models.EmailField(db_index=True)

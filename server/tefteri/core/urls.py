@@ -1,3 +1,5 @@
-from django.urls import URLPattern, URLResolver
+from django.urls import path
 
-urlpatterns: list[URLPattern | URLResolver] = []
+from tefteri.core.views import HealthView
+
+urlpatterns = [path("health", HealthView.as_view())]
