@@ -1,5 +1,6 @@
 import hypothesis
 import pytest
+from django.core.cache import cache
 
 from config import celery_app
 from tefteri.companies.models import Role
@@ -15,6 +16,11 @@ hypothesis.settings.load_profile("seeded")
 def media_root(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     return settings.MEDIA_ROOT
+
+
+@pytest.fixture(autouse=True)
+def reset_request_counts():
+    cache.clear()
 
 
 @pytest.fixture(autouse=True)

@@ -4,7 +4,6 @@ from django.conf import settings
 from django.core.cache import cache
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
-from rest_framework.views import APIView
 
 from tefteri.accounts.models import User
 
@@ -18,7 +17,7 @@ class RequestRateThrottle(BaseThrottle):
     applies to each API process.
     """
 
-    def allow_request(self, request: Request, view: APIView) -> bool:
+    def allow_request(self, request: Request, view: object) -> bool:
         user: object = request.user
         client_id = user.id if isinstance(user, User) else self.get_ident(request)
         cache_key = f"request-count:{client_id}:{int(time.time() // WINDOW_SECONDS)}"

@@ -1,6 +1,7 @@
 import factory
 
-from tefteri.accounts.models import User
+from tefteri.accounts.models import Token, User
+from tefteri.accounts.tokens import create_token, hash_token_key
 
 
 class UserFactory(factory.django.DjangoModelFactory):
@@ -9,3 +10,7 @@ class UserFactory(factory.django.DjangoModelFactory):
 
     email = factory.Sequence(lambda index: f"user{index}@example.test")
     display_name = factory.Sequence(lambda index: f"Χρήστης {index}")
+
+
+def create_session(user, device_name=""):
+    return Token.objects.get(key_hash=hash_token_key(create_token(user=user, device_name=device_name)))

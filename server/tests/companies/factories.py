@@ -1,7 +1,13 @@
+import io
+from datetime import timedelta
+
 import factory
+from django.core.files.uploadedfile import SimpleUploadedFile
+from django.utils import timezone
+from PIL import Image
 from stdnum.gr import vat
 
-from tefteri.companies.models import Company, Membership, Role
+from tefteri.companies.models import Company, Invitation, Membership, Role
 from tests.accounts.factories import UserFactory
 
 
@@ -46,3 +52,31 @@ def get_owner_membership(company):
     membership = Membership.objects.select_related("user").get(company=company, user=company.owner)
     membership.company = company
     return membership
+
+
+class InvitationFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Invitation
+
+    company = factory.SubFactory(CompanyFactory)
+    email = factory.Sequence(lambda index: f"invited{index}@example.test")
+    role = Role.CASHIER
+    invited_by = factory.SelfAttribute("company.owner")
+    expires_at = factory.LazyFunction(lambda: timezone.now() + timedelta(days=1))
+
+
+def build_company_body(**overrides):
+    return {
+        "tax_id": "700000011",
+        "name": "Καφεκοπτείο Άρωμα Ο.Ε.",
+        "tax_office": "Α΄ Πειραιά",
+        "vat_regime": "normal",
+        "address": {"street": "Σωτήρος", "number": "4", "postal_code": "18535", "city": "Πειραιάς"},
+        **overrides,
+    }
+
+
+def create_image_upload(size=(40, 20), image_format="PNG", mode="RGB"):
+    buffer = io.BytesIO()
+    Image.new(mode, size).save(buffer, image_format)
+    return SimpleUploadedFile(f"image.{image_format.lower()}", buffer.getvalue())
