@@ -4,7 +4,7 @@ from django.db.models import F
 from django.utils import timezone
 from rest_framework.request import Request
 
-from tefteri.accounts.authentication import BearerAuthentication
+from tefteri.accounts.authentication import BearerAuthentication, BearerScheme
 from tefteri.accounts.models import User
 from tefteri.accounts.tokens import renew_token
 from tefteri.companies.models import Membership
@@ -45,3 +45,8 @@ class MembershipAuthentication(BearerAuthentication):
         if company_id is None:
             raise DomainError(code="company_required", message="The X-Company-Id header must be a UUID.")
         raise NotFoundError(code="company_not_found", message=f"The user is not a member of company {company_id}.")
+
+
+class MembershipScheme(BearerScheme):  # type: ignore[no-untyped-call]
+    target_class = MembershipAuthentication
+    name = "memberBearer"

@@ -48,7 +48,9 @@ def revoke_invitation(*, actor: Membership, invitation_id: UUID) -> None:
 @transaction.atomic
 def accept_invitation(*, user: User, invitation_id: UUID) -> Membership:
     invitation = consume_invitation(user=user, invitation_id=invitation_id, action="invitation.accepted")
-    return Membership.objects.get_or_create(company=invitation.company, user=user, defaults={"role": invitation.role})[0]
+    return Membership.objects.get_or_create(company=invitation.company, user=user, defaults={"role": invitation.role})[
+        0
+    ]
 
 
 @transaction.atomic
