@@ -13,11 +13,9 @@ export const navigation = {
   banks: "Τράπεζες",
   reports: "Αναφορές",
   transmissions: "Διαβιβάσεις",
-  overview: "Επισκόπηση",
   settings: "Ρυθμίσεις",
   descriptions: {
     deliveries: "Δελτία αποστολής και παραδόσεις",
-    pos: "Πωλήσεις λιανικής",
     contacts: "Πελάτες και προμηθευτές",
     products: "Προϊόντα και υπηρεσίες",
     priceLists: "Ειδικές τιμές ανά πελάτη",
@@ -26,7 +24,6 @@ export const navigation = {
     banks: "Λογαριασμοί και συμφωνία κινήσεων",
     reports: "ΦΠΑ, Ε3, πωλήσεις και οφειλές",
     transmissions: "Ό,τι εκκρεμεί για το myDATA",
-    overview: "Όλες οι εταιρείες σας σε μία λίστα",
     settings: "Λογαριασμός, εταιρεία και εμφάνιση",
   },
   groups: {

@@ -1,0 +1,19 @@
+import { Tabs } from "expo-router/js-tabs";
+
+import { RouteGuard } from "@/components/shell/RouteGuard";
+import { TabBar } from "@/components/shell/TabBar";
+
+export default function TabsLayout() {
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) => <TabBar activeRouteName={state.routes[state.index]?.name} />}
+      screenLayout={({ route, children }) => (
+        <RouteGuard routeName={route.name} isTab>
+          {children}
+        </RouteGuard>
+      )}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import { usePathname, useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon, Logo, Text, Touchable, type IconName } from "@/components/ui";
+import {
+  DESTINATIONS,
+  findDestination,
+  getDestinationPath,
+  getSidebarDestinations,
+  type DestinationName,
+} from "@/lib/navigation/destinations";
+import type { SessionCompany } from "@/lib/store/session";
+import { createStyles, sizes, spacing, useAppearanceStore } from "@/lib/theme";
+
+interface SidebarItemProps {
+  icon: IconName;
+  label: string;
+  accessibilityLabel?: string;
+  isActive?: boolean;
+  onPress: () => void;
+}
+
+function SidebarItem({ icon, label, accessibilityLabel = label, isActive, onPress }: SidebarItemProps) {
+  const styles = useStyles();
+  const isCollapsed = useAppearanceStore((state) => state.isSidebarCollapsed);
+  const color = isActive ? "accentText" : "text";
+  return (
+    <Touchable
+      role={isActive === undefined ? "button" : "tab"}
+      aria-label={accessibilityLabel}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={[styles.item, isActive && styles.activeItem]}
+    >
+      <Icon name={icon} color={color} />
+      {!isCollapsed && (
+        <Text variant={isActive ? "bodyStrong" : "body"} color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+export function Sidebar({ company }: { company: SessionCompany }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const router = useRouter();
+  const insets = useSafeAreaInsets();
+  const activeName = findDestination(usePathname());
+  const isCollapsed = useAppearanceStore((state) => state.isSidebarCollapsed);
+  const toggleSidebar = useAppearanceStore((state) => state.toggleSidebar);
+
+  // It replaces the top screen when the destination is not in the stack, so sidebar taps do not grow the history.
+  const openDestination = (name: DestinationName) =>
+    router.canDismiss() ? router.dismissTo(getDestinationPath(name)) : router.navigate(getDestinationPath(name));
+
+  return (
+    <View role="navigation" style={{ width: isCollapsed ? sizes.collapsedSidebarWidth : sizes.sidebarWidth }}>
+      <View style={[styles.brand, { paddingTop: insets.top, height: insets.top + sizes.header }]}>
+        <Logo />
+        {!isCollapsed && (
+          <Text variant="title" color="textOnBrand">
+            {t("common.appName")}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.body, { paddingBottom: insets.bottom }]}>
+        <ScrollView role="tablist" contentContainerStyle={styles.items}>
+          {getSidebarDestinations(company.role).map((name) => (
+            <SidebarItem
+              key={name}
+              icon={DESTINATIONS[name][name === activeName ? "activeIcon" : "icon"]}
+              label={t(`navigation.${name}`)}
+              isActive={name === activeName}
+              onPress={() => openDestination(name)}
+            />
+          ))}
+        </ScrollView>
+        <View style={styles.footer}>
+          <SidebarItem
+            icon="swap-horizontal-outline"
+            label={company.name}
+            accessibilityLabel={t("navigation.switchCompany")}
+            onPress={() => router.navigate("/companies")}
+          />
+          <SidebarItem
+            icon={isCollapsed ? "chevron-forward" : "chevron-back"}
+            label={t(isCollapsed ? "navigation.expandSidebar" : "navigation.collapseSidebar")}
+            onPress={toggleSidebar}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  brand: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.brand,
+  },
+  body: { flex: 1, backgroundColor: colors.surface, borderRightWidth: sizes.border, borderColor: colors.border },
+  items: { paddingVertical: spacing.sm },
+  item: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: sizes.stripe,
+    borderColor: colors.surface,
+  },
+  activeItem: { backgroundColor: colors.accentTint, borderColor: colors.accent },
+  label: { flex: 1 },
+  footer: { borderTopWidth: sizes.border, borderColor: colors.border },
+}));

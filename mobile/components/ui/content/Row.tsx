@@ -1,0 +1,149 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { createStyles, sizes, spacing, type ColorName } from "@/lib/theme";
+
+import { Icon, type IconName } from "../base/Icon";
+import { Text } from "../base/Text";
+import { Touchable, type TouchableProps } from "../base/Touchable";
+import { Tile, type TileProps } from "./Tile";
+
+export interface RowProps extends Pick<TouchableProps, "role" | "aria-checked" | "disabled"> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  /** A strong figure at the end of the title's line. */
+  value?: string;
+  valueColor?: ColorName;
+  /** A `Badge`, or caption text, at the end of the subtitle's line. */
+  detail?: ReactNode;
+  /** Secondary text before the chevron, such as a setting's current value. */
+  hint?: string;
+  /** Shown in red under the text. */
+  error?: string;
+  icon?: IconName;
+  tile?: TileProps;
+  /** Replaces `icon` and `tile`. */
+  leading?: ReactNode;
+  /** Replaces the chevron, inside the pressable area. */
+  accessory?: ReactNode;
+  /** A separate control at the end, outside the pressable area. */
+  trailing?: ReactNode;
+  /** Further content under the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+  /** By default a pressable row has a chevron unless it ends in something else. */
+  hasChevron?: boolean;
+  isHighlighted?: boolean;
+  /** Lines per text before truncation. The default is 2. */
+  numberOfLines?: number;
+  /** Defaults to the row's text. */
+  accessibilityLabel?: string;
+}
+
+function RowValue({ value, valueColor }: RowProps) {
+  if (!value) return null;
+  return (
+    <Text variant="bodyStrong" color={valueColor} isTabular>
+      {value}
+    </Text>
+  );
+}
+
+function RowText(props: RowProps) {
+  const { title, titleColor, subtitle, detail, error, children, numberOfLines = 2 } = props;
+  const styles = useStyles();
+  return (
+    <View style={styles.text}>
+      <View style={styles.line}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={numberOfLines} style={styles.fill}>
+          {title}
+        </Text>
+        {detail ? <RowValue {...props} /> : null}
+      </View>
+      {subtitle || detail ? (
+        <View style={styles.line}>
+          <Text variant="caption" color="textSecondary" numberOfLines={numberOfLines} style={styles.fill}>
+            {subtitle}
+          </Text>
+          {typeof detail === "string" ? (
+            <Text variant="caption" color="textSecondary" isTabular>
+              {detail}
+            </Text>
+          ) : (
+            detail
+          )}
+        </View>
+      ) : null}
+      {children}
+      {error ? (
+        <Text role="alert" variant="caption" color="danger">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** One entry of a `RowGroup` or a `QueryList`. */
+export function Row(props: RowProps) {
+  const { icon, tile, leading, hint, accessory, trailing, onPress, value, detail } = props;
+  const styles = useStyles();
+  const hasChevron = props.hasChevron ?? Boolean(onPress && !value && !detail && !accessory && !trailing);
+
+  const content = (
+    <>
+      {leading ?? (tile ? <Tile {...tile} /> : icon && <Icon name={icon} color={props.titleColor} />)}
+      <RowText {...props} />
+      {detail ? null : <RowValue {...props} />}
+      {hint ? (
+        <Text variant="caption" color="textSecondary" align="right" numberOfLines={2} style={styles.hint}>
+          {hint}
+        </Text>
+      ) : null}
+      {accessory}
+      {hasChevron && <Icon name="chevron-forward" size={sizes.iconSmall} />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, props.isHighlighted && styles.highlighted]}>
+      {onPress ? (
+        <Touchable
+          role={props.role ?? "button"}
+          aria-label={props.accessibilityLabel}
+          aria-checked={props["aria-checked"]}
+          disabled={props.disabled}
+          onPress={onPress}
+          style={styles.content}
+          pressedStyle={styles.pressed}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: "row", alignItems: "center", backgroundColor: colors.surface },
+  highlighted: { backgroundColor: colors.accentTint },
+  content: {
+    flex: 1,
+    minHeight: sizes.row,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  pressed: { backgroundColor: colors.neutralTint },
+  text: { flex: 1, gap: spacing.xxs },
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  fill: { flex: 1 },
+  hint: { maxWidth: "50%" },
+  trailing: { paddingRight: spacing.md },
+}));

@@ -1,0 +1,37 @@
+import { usePreventRemove } from "expo-router";
+import { useState } from "react";
+
+import { t } from "@/lib/i18n";
+
+import { confirmAction } from "../overlays/dialog-store";
+
+/** Resolves to true when the user agrees to lose the changes. */
+export function confirmDiscardChanges(): Promise<boolean> {
+  return confirmAction({
+    title: t("ui.unsavedChanges.title"),
+    message: t("ui.unsavedChanges.message"),
+    confirmLabel: t("ui.unsavedChanges.discard"),
+    cancelLabel: t("ui.unsavedChanges.keepEditing"),
+    isDestructive: true,
+  });
+}
+
+/**
+ * Asks before the screen is removed while `hasUnsavedChanges`, whatever removes it: button, gesture or Android's back.
+ * Returns `allowLeaving`, to be called after a successful save and before navigating.
+ */
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
+  const [isLeavingAllowed, setIsLeavingAllowed] = useState(false);
+  if (isLeavingAllowed && !hasUnsavedChanges) setIsLeavingAllowed(false);
+
+  const disablePrevention = usePreventRemove(hasUnsavedChanges && !isLeavingAllowed, async ({ repeat }) => {
+    if (!(await confirmDiscardChanges())) return;
+    setIsLeavingAllowed(true);
+    repeat();
+  });
+
+  return function allowLeaving() {
+    setIsLeavingAllowed(true);
+    disablePrevention();
+  };
+}

@@ -1,0 +1,59 @@
+import { createContext, useCallback, useRef, type ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewInstance, type ViewStyle } from "react-native";
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+
+import { spacing } from "@/lib/theme";
+
+import { useRefreshControl } from "./use-refresh-control";
+
+/** Scrolls the enclosing `ScrollBody` until the given view is at its top. */
+export const ScrollToViewContext = createContext<(view: ViewInstance | null) => void>(() => undefined);
+
+interface ScrollBodyProps {
+  children: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  onRefresh?: () => Promise<unknown>;
+  /** The height of whatever is pinned between this view and the keyboard. */
+  footerHeight?: number;
+  /** False when a parent already resizes this view for the keyboard. */
+  avoidsKeyboard?: boolean;
+}
+
+export function ScrollBody({
+  children,
+  contentStyle,
+  onRefresh,
+  footerHeight = 0,
+  avoidsKeyboard = true,
+}: ScrollBodyProps) {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<ViewInstance>(null);
+  const refreshControl = useRefreshControl(onRefresh);
+
+  const scrollToView = useCallback((view: ViewInstance | null) => {
+    if (!contentRef.current) return;
+    view?.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y: y - spacing.lg }));
+  }, []);
+
+  return (
+    <ScrollToViewContext value={scrollToView}>
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        enabled={avoidsKeyboard}
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.container}
+      >
+        <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+    </ScrollToViewContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+});
