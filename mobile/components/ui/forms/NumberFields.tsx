@@ -91,11 +91,11 @@ function useNumberField<Values extends FieldValues, Output, Value>(
 export function MoneyField<Values extends FieldValues, Output>(
   props: BoundFieldProps<Values, Output> & NumberFieldProps<number | null>,
 ) {
-  return <MoneyInput {...useNumberField(props, null)} />;
+  return <MoneyInput {...useNumberField<Values, Output, number | null>(props, null)} />;
 }
 
 export function QuantityField<Values extends FieldValues, Output>(
   props: BoundFieldProps<Values, Output> & NumberFieldProps<string>,
 ) {
-  return <QuantityInput {...useNumberField(props, "")} />;
+  return <QuantityInput {...useNumberField<Values, Output, string>(props, "")} />;
 }
