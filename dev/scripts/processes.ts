@@ -4,6 +4,7 @@ import path from "node:path";
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, "server");
+export const DEV_APP_DIRECTORY = path.join(ROOT_DIRECTORY, "dev", "mobile");
 export const BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, "build");
 
 export function exitWithMessage(message: string): never {

@@ -1,0 +1,51 @@
+/** `npm run lint`: runs every static check, then names those that failed. */
+import { spawnSync } from "node:child_process";
+import { globSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+import { DATABASE_URL, DEV_STACK, getServerEnvironment, REDIS_URL } from "./environment";
+import { exitWithMessage, getServerProgram, ROOT_DIRECTORY, SERVER_DIRECTORY } from "./processes";
+
+const env = { ...process.env, ...getServerEnvironment(DEV_STACK), DATABASE_URL, REDIS_URL };
+
+function runCheck(program: string, args: string, cwd = ROOT_DIRECTORY): boolean {
+  return spawnSync(program, args.split(" "), { cwd, env, stdio: "inherit" }).status === 0;
+}
+
+function runServerCheck(program: string, args: string): boolean {
+  return runCheck(getServerProgram(program), args, SERVER_DIRECTORY);
+}
+
+function readGeneratedFiles(): string {
+  return globSync(["server/openapi.yaml", "mobile/lib/**/*.generated.ts"], { cwd: ROOT_DIRECTORY })
+    .sort()
+    .map((filePath) => readFileSync(path.join(ROOT_DIRECTORY, filePath), "utf8"))
+    .join();
+}
+
+function checkGeneratedFiles(): boolean {
+  const contentBefore = readGeneratedFiles();
+  return runCheck("tsx", "dev/scripts/generate.ts") && readGeneratedFiles() === contentBefore;
+}
+
+const checks: Record<string, () => boolean> = {
+  "ruff check": () => runServerCheck("ruff", "check .."),
+  "ruff format": () => runServerCheck("ruff", "format --check .."),
+  "import rules": () => runServerCheck("lint-imports", "--no-cache"),
+  "missing migrations": () => runServerCheck("python", "manage.py makemigrations --check --dry-run"),
+  "OpenAPI schema": () => runServerCheck("python", "manage.py spectacular --validate --fail-on-warn --file /dev/null"),
+  "stale generated files": checkGeneratedFiles,
+  mypy: () => runServerCheck("mypy", "config tefteri manage.py ../dev/server/tefteri_dev"),
+  Prettier: () => runCheck("prettier", "--check --log-level warn ."),
+  ESLint: () => runCheck("eslint", "--max-warnings 0 ."),
+  "tsc (app and its dev entry)": () => runCheck("tsc", "--project dev/mobile"),
+  "tsc (app)": () => runCheck("tsc", "--project mobile"),
+  "tsc (tools)": () => runCheck("tsc", "--project ."),
+};
+
+const failedNames: string[] = [];
+for (const [name, check] of Object.entries(checks)) {
+  console.log(`\n> ${name}`);
+  if (!check()) failedNames.push(name);
+}
+if (failedNames.length > 0) exitWithMessage(`\nFailed checks: ${failedNames.join(", ")}`);

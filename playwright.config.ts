@@ -1,0 +1,40 @@
+import { defineConfig } from "@playwright/test";
+import which from "which";
+
+import { APP_URL, USES_DEV_STACK } from "./test/support/addresses";
+
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  ["chromium", "chromium-browser", "google-chrome"].map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+if (!chromiumPath) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
+
+export default defineConfig({
+  outputDir: "build/playwright",
+  // A stand-in's mode is global, so tests run one at a time.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: APP_URL,
+    viewport: { width: 390, height: 844 },
+    locale: "el-GR",
+    timezoneId: "Europe/Athens",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: chromiumPath },
+  },
+  projects: [
+    { name: "e2e", testDir: "test/e2e" },
+    { name: "screenshots", testDir: "test/screenshots", timeout: 300_000 },
+  ],
+  webServer: USES_DEV_STACK
+    ? undefined
+    : {
+        command: "tsx dev/scripts/serve-test-stack.ts",
+        url: APP_URL,
+        timeout: 900_000,
+        gracefulShutdown: { signal: "SIGINT", timeout: 10_000 },
+      },
+});
