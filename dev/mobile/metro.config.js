@@ -6,6 +6,5 @@ const config = getDefaultConfig(__dirname);
 const repositoryRoot = path.resolve(__dirname, "../..");
 
 config.watchFolders = ["dev", "mobile", "node_modules"].map((name) => path.join(repositoryRoot, name));
-config.server.unstable_serverRoot = repositoryRoot;
 
 module.exports = config;

@@ -1,0 +1,64 @@
+import { QueryClient } from "@tanstack/react-query";
+
+import { setServerUrl } from "@/lib/api/client";
+import { subscribeToEvents } from "@/lib/api/events";
+
+class FakeSocket {
+  static instances: FakeSocket[] = [];
+  onopen?: () => void;
+  onclose?: (() => void) | null;
+  onmessage?: (event: { data: string }) => void;
+  send = jest.fn();
+  close = () => this.onclose?.();
+
+  constructor(readonly url: string) {
+    FakeSocket.instances.push(this);
+  }
+}
+
+function subscribe() {
+  const queryClient = new QueryClient();
+  const invalidateQueries = jest.spyOn(queryClient, "invalidateQueries");
+  const unsubscribe = subscribeToEvents(queryClient, "secret-token", "company-1");
+  return { socket: FakeSocket.instances[0]!, invalidateQueries, unsubscribe };
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  FakeSocket.instances = [];
+  Object.assign(globalThis, { WebSocket: FakeSocket });
+  setServerUrl("https://api.example.gr");
+});
+
+test("the token is sent in the first message and not in the URL", () => {
+  const { socket } = subscribe();
+
+  socket.onopen?.();
+
+  expect(socket.url).toBe("wss://api.example.gr/api/v1/events");
+  expect(socket.send).toHaveBeenCalledWith('{"token":"secret-token","company_id":"company-1"}');
+});
+
+test("a burst of events refetches the resource once", () => {
+  const { socket, invalidateQueries } = subscribe();
+
+  socket.onmessage?.({ data: '{"resource":"documents","id":"1"}' });
+  socket.onmessage?.({ data: '{"resource":"documents","id":"2"}' });
+  jest.runAllTimers();
+
+  expect(invalidateQueries.mock.calls).toEqual([[{ queryKey: ["documents"] }]]);
+});
+
+test("a closed socket reconnects", () => {
+  subscribe().socket.close();
+  jest.runAllTimers();
+
+  expect(FakeSocket.instances).toHaveLength(2);
+});
+
+test("unsubscribing does not reconnect", () => {
+  subscribe().unsubscribe();
+  jest.runAllTimers();
+
+  expect(FakeSocket.instances).toHaveLength(1);
+});

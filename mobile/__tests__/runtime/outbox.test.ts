@@ -1,0 +1,86 @@
+import { QueryClient } from "@tanstack/react-query";
+
+import { createErrorReply, type FakeRequest, NETWORK_FAILURE } from "@/__tests__/support/fake-api";
+import { createFakeDevices } from "@/__tests__/support/fake-devices";
+import { startTestSession } from "@/__tests__/support/session";
+import { apiClient } from "@/lib/api/client";
+import { addOutboxItem, useOutboxStore } from "@/lib/offline/outbox";
+import { flushOutbox, type OutboxHandler } from "@/lib/offline/outbox-sender";
+
+const handler: OutboxHandler = {
+  kind: "test",
+  roles: ["cashier"],
+  invalidates: [],
+  send: (item, { headers }) => apiClient.post("/items", { id: item.id }, { headers }),
+};
+
+async function addItems(ids: string[], owner = { companyId: "company-1", userId: "user-1" }) {
+  for (const id of ids) {
+    await addOutboxItem({ id, kind: "test", payload: null, ...owner });
+  }
+}
+
+const flush = () => flushOutbox([handler], { files: createFakeDevices().files, queryClient: new QueryClient() });
+const getWaitingIds = () => useOutboxStore.getState().items.map(({ id }) => id);
+
+test("items are sent in order after a restart", async () => {
+  const api = startTestSession({ "POST /items": {} });
+  await addItems(["c", "a", "b"]);
+  useOutboxStore.setState(useOutboxStore.getInitialState());
+
+  await flush();
+
+  expect(api.getRequests("POST /items").map(({ body }) => body.id)).toEqual(["c", "a", "b"]);
+  expect(getWaitingIds()).toEqual([]);
+});
+
+test("concurrent flushes send an item once", async () => {
+  const api = startTestSession({ "POST /items": {} });
+  await addItems(["a"]);
+
+  await Promise.all([flush(), flush()]);
+
+  expect(api.getRequests("POST /items")).toHaveLength(1);
+});
+
+test("a lost connection stops the flush and keeps every item", async () => {
+  const api = startTestSession({ "POST /items": NETWORK_FAILURE });
+  await addItems(["a", "b"]);
+
+  await flush();
+
+  expect(api.getRequests("POST /items")).toHaveLength(1);
+  expect(getWaitingIds()).toEqual(["a", "b"]);
+});
+
+test("a refused item stays with its message and does not block later ones", async () => {
+  const refusal = createErrorReply(400, { code: "invalid" });
+  startTestSession({ "POST /items": ({ body }: FakeRequest) => (body.id === "a" ? refusal : {}) });
+  await addItems(["a", "b"]);
+
+  await flush();
+
+  expect(useOutboxStore.getState().items).toMatchObject([{ id: "a", errorMessage: "Η τιμή δεν είναι έγκυρη." }]);
+});
+
+test("an item goes to its own company after a company switch", async () => {
+  const api = startTestSession({ "POST /items": {} });
+  await addItems(["a"], { companyId: "company-2", userId: "user-1" });
+
+  await flush();
+
+  expect(api.getRequests("POST /items")[0]?.headers["X-Company-Id"]).toBe("company-2");
+});
+
+test.each([
+  ["cashier", "company-1", []],
+  ["driver", "company-1", ["a"]],
+  ["cashier", "company-2", ["a"]],
+] as const)("a %s handles another user's item of %s and leaves %j", async (role, companyId, expectedIds) => {
+  startTestSession({ "POST /items": {} }, role);
+  await addItems(["a"], { companyId, userId: "user-2" });
+
+  await flush();
+
+  expect(getWaitingIds()).toEqual(expectedIds);
+});
