@@ -8,9 +8,12 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { BackgroundTasks } from "@/components/runtime/BackgroundTasks";
+import { AppOverlays } from "@/components/shell/AppOverlays";
 import { QueryProvider } from "@/lib/api/QueryProvider";
 import { useSessionStore } from "@/lib/store/session";
 import { useAppFonts, useTheme } from "@/lib/theme";
+
+export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
 
 export default function RootLayout() {
   const areFontsLoaded = useAppFonts();
@@ -43,6 +46,7 @@ export default function RootLayout() {
               </Stack.Protected>
             </Stack>
           </QueryProvider>
+          <AppOverlays />
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -19,6 +19,8 @@ async function renderBalance(fetchBalance: () => Promise<string>) {
       <Balance fetchBalance={fetchBalance} />
     </QueryProvider>,
   );
+  // The first interval restores the cache and fetches. The second lets the throttled write finish.
+  await act(() => jest.advanceTimersByTimeAsync(5_000));
   await act(() => jest.advanceTimersByTimeAsync(5_000));
   return view;
 }

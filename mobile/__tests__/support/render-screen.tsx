@@ -7,6 +7,7 @@ import type { ComponentType } from "react";
 import { Dimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { AppOverlays } from "@/components/shell/AppOverlays";
 import { createQueryClient } from "@/lib/api/query-client";
 import { type Devices, DevicesContext } from "@/lib/devices";
 import type { Role } from "@/lib/store/session";
@@ -43,6 +44,7 @@ export async function renderScreen(Screen: ComponentType, options: RenderOptions
         <DevicesContext value={devices}>
           <QueryClientProvider client={queryClient}>
             <Stack screenOptions={{ headerShown: false }} />
+            <AppOverlays />
           </QueryClientProvider>
         </DevicesContext>
       </GestureHandlerRootView>

@@ -11,8 +11,7 @@ function IdentityQueryProvider({ identity, children }: PropsWithChildren<{ ident
 
   useEffect(() => {
     void deleteOtherQueryCaches(identity);
-    return () => queryClient.clear();
-  }, [identity, queryClient]);
+  }, [identity]);
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
