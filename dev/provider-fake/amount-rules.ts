@@ -13,13 +13,15 @@ export function checkAmounts(invoice: Invoice): void {
   checkClassifications(invoice);
 }
 
-function checkLineVat({ invoiceDetails: lines }: Invoice): void {
+function checkLineVat({ invoiceHeader, invoiceDetails: lines }: Invoice): void {
+  // The last credit of a line takes whatever VAT the earlier ones left.
+  const isCredit = ["5.1", "5.2", "11.4"].includes(invoiceHeader.invoiceType);
   for (const line of lines) {
     const rate = VAT_RATES[line.vatCategory];
     enforce(rate !== undefined, 101, `vatCategory ${line.vatCategory} is unknown`);
     enforce(rate > 0 || parseCents(line.vatAmount) === 0, 218, "vatAmount must be 0 in this VAT category");
     const deviation = Math.abs(parseCents(line.vatAmount) - (parseCents(line.netValue) * rate) / 100);
-    enforce(deviation <= VAT_TOLERANCE_CENTS, 229, "vatAmount does not match the rate of vatCategory");
+    enforce(isCredit || deviation <= VAT_TOLERANCE_CENTS, 229, "vatAmount does not match the rate of vatCategory");
     if (line.vatCategory === "7") {
       enforce(line.vatExemptionCategory, 217, "vatExemptionCategory is mandatory with vatCategory 7");
     } else {

@@ -6,7 +6,7 @@ import { checkAmounts } from "./amount-rules";
 import { cancelNote, confirmOutcome, confirmReturn, registerTransfer } from "./delivery";
 import { calculateSha1, type Invoice } from "./invoice";
 import { renderDocumentsPage } from "./pages";
-import { type AcceptedDocument, Registry } from "./registry";
+import { createQrToken, Registry, type TrackedDocument } from "./registry";
 import { checkTypeRules } from "./type-rules";
 import { buildRefusalReply, buildSuccessReply, buildXml, enforce, parseXml, Refusal } from "./xml";
 
@@ -26,8 +26,8 @@ export function createApp(): Express {
     const { issuer_tax_id: taxId } = request.query;
     response.json(registry.listDocuments().filter((document) => !taxId || document.issuer_tax_id === taxId));
   });
-  app.get("/qr/:mark", (request, response, next) => {
-    const document = registry.findByMark(request.params.mark);
+  app.get("/qr/:token", (request, response, next) => {
+    const document = registry.findByQrToken(request.params.token);
     return document ? response.send(renderDocumentsPage("Document", [document])) : next();
   });
   app.get("/groups/:id", (request, response, next) => {
@@ -46,8 +46,8 @@ function createMethodRouter(registry: Registry, getMode: () => Mode): Router {
     router.post(`/${name}`, express.text({ type: () => true, limit: "10mb" }), createMethodHandler(handle, getMode));
   }
 
-  function getNote(qrUrl: string): AcceptedDocument {
-    const note = registry.findByMark(String(qrUrl).split("/qr/")[1]);
+  function getNote(qrUrl: string): TrackedDocument {
+    const note = registry.findByQrToken(String(qrUrl).split("/qr/")[1] ?? "");
     enforce(note, 806, "The QR URL is unknown");
     return note;
   }
@@ -72,12 +72,13 @@ function createMethodRouter(registry: Registry, getMode: () => Mode): Router {
     if (getMode() === "reject") {
       refuseUnchanged(invoice, request.body);
     }
-    const { uid, mark } = registry.accept(invoice);
+    const document = registry.accept(invoice);
+    const { uid, mark } = document;
     return buildSuccessReply({
       invoiceUid: uid,
       invoiceMark: mark,
       authenticationCode: calculateSha1(`${uid}-${mark}`),
-      qrUrl: `${getOrigin(request)}/qr/${mark}`,
+      qrUrl: `${getOrigin(request)}/qr/${createQrToken(document)}`,
     });
   });
 

@@ -1,5 +1,5 @@
 /** AADE's status changes of a delivery note, and the cancellation of notes. */
-import type { AcceptedDocument, DeliveryStatus } from "./registry";
+import type { TrackedDocument, DeliveryStatus } from "./registry";
 import { enforce } from "./xml";
 
 const OUTCOME_ERROR_CODES: Partial<Record<DeliveryStatus, number>> = {
@@ -9,19 +9,19 @@ const OUTCOME_ERROR_CODES: Partial<Record<DeliveryStatus, number>> = {
   Completed: 811,
 };
 
-function checkIsActiveNote(note: AcceptedDocument, cancelledErrorCode: number): void {
+function checkIsActiveNote(note: TrackedDocument, cancelledErrorCode: number): void {
   enforce(note.delivery_status, 805, "The document is not a delivery note");
   enforce(!note.is_cancelled, cancelledErrorCode, "The delivery note is cancelled");
 }
 
-export function registerTransfer(note: AcceptedDocument): void {
+export function registerTransfer(note: TrackedDocument): void {
   checkIsActiveNote(note, 821);
   const canStart = note.delivery_status === "Registered" || note.delivery_status === "InTransit";
   enforce(canStart, 800, `RegisterTransfer is not allowed in status ${note.delivery_status}`);
   note.delivery_status = "InTransit";
 }
 
-export function confirmOutcome(note: AcceptedDocument, outcome: string): void {
+export function confirmOutcome(note: TrackedDocument, outcome: string): void {
   checkIsActiveNote(note, 809);
   enforce(outcome === "FULL" || outcome === "NONE", 814, `Outcome ${outcome} needs deliveredPackaging`);
   const errorCode = note.delivery_status ? OUTCOME_ERROR_CODES[note.delivery_status] : undefined;
@@ -33,7 +33,7 @@ export function confirmOutcome(note: AcceptedDocument, outcome: string): void {
   }
 }
 
-export function confirmReturn(note: AcceptedDocument): void {
+export function confirmReturn(note: TrackedDocument): void {
   checkIsActiveNote(note, 825);
   enforce(note.delivery_status !== "Completed", 826, "The delivery is complete");
   enforce(note.delivery_status !== "Registered", 827, "The transfer has not started");
@@ -42,7 +42,7 @@ export function confirmReturn(note: AcceptedDocument): void {
   note.delivery_status = "Completed";
 }
 
-export function cancelNote(note: AcceptedDocument, cancellableTypes: readonly string[]): void {
+export function cancelNote(note: TrackedDocument, cancellableTypes: readonly string[]): void {
   enforce(cancellableTypes.includes(note.document_type), 283, `Type ${note.document_type} cannot be cancelled`);
   enforce(!note.is_cancelled, 251, "The document is already cancelled");
   const hasStarted = note.delivery_status !== null && note.delivery_status !== "Registered";

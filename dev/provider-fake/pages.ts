@@ -1,8 +1,8 @@
 import { escapeHtml } from "../stand-in/escape-html";
-import type { AcceptedDocument } from "./registry";
+import type { TrackedDocument } from "./registry";
 
 /** Renders the page that a document's or a group's QR code opens. */
-export function renderDocumentsPage(title: string, documents: readonly AcceptedDocument[]): string {
+export function renderDocumentsPage(title: string, documents: readonly TrackedDocument[]): string {
   const rows = documents.map((document) => {
     const status = document.is_cancelled ? "Cancelled" : (document.delivery_status ?? "Accepted");
     const cells = [`${document.series} ${document.number}`, document.document_type, document.mark, status];

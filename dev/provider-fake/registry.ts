@@ -5,14 +5,21 @@ import { enforce } from "./xml";
 
 export type DeliveryStatus = "Registered" | "InTransit" | "DeliveredByCarrier" | "FailedDelivery" | "Completed";
 
-/** An accepted document, as `GET /documents` lists it. */
-export interface AcceptedDocument {
+/** What a QR code leads to. */
+export interface TrackedDocument {
   mark: string;
-  uid: string;
-  issuer_tax_id: string;
   document_type: string;
   series: string;
   number: string;
+  is_cancelled: boolean;
+  is_recipient_non_obligated: boolean;
+  delivery_status: DeliveryStatus | null;
+}
+
+/** An accepted document, as `GET /documents` lists it. */
+export interface AcceptedDocument extends TrackedDocument {
+  uid: string;
+  issuer_tax_id: string;
   issue_date: string;
   net_cents: number;
   gross_cents: number;
@@ -20,18 +27,20 @@ export interface AcceptedDocument {
   transmission_failure: string | null;
   /** How many times this uid was sent, including the refused duplicates. */
   submission_count: number;
-  is_cancelled: boolean;
-  is_recipient_non_obligated: boolean;
-  delivery_status: DeliveryStatus | null;
 }
 
 const GROUP_LIFETIME_MS = 24 * 60 * 60 * 1000;
+
+export function createQrToken({ mark, document_type: type, number, series }: TrackedDocument): string {
+  return Buffer.from([mark, type, number, series].join("|")).toString("base64url");
+}
 
 /** The stand-in's state. It lives in memory. */
 export class Registry {
   private readonly documentsByUid = new Map<string, AcceptedDocument>();
   private readonly documentsByMark = new Map<string, AcceptedDocument>();
-  private readonly groups = new Map<string, { documents: AcceptedDocument[]; expiresAt: Date }>();
+  private readonly restoredDocuments = new Map<string, TrackedDocument>();
+  private readonly groups = new Map<string, { documents: TrackedDocument[]; expiresAt: Date }>();
   // Starting from the clock keeps MARKs distinct from those that a database kept from before a restart.
   private lastMark = 400_000_000_000_000 + Date.now() * 10;
 
@@ -45,6 +54,29 @@ export class Registry {
 
   findByMark(mark: string | undefined): AcceptedDocument | undefined {
     return this.documentsByMark.get(mark ?? "");
+  }
+
+  /** Also finds a document from before a restart, so that a development database's notes can still be delivered. */
+  findByQrToken(token: string): TrackedDocument | undefined {
+    const [mark, type, number, series] = Buffer.from(token, "base64url").toString().split("|");
+    if (!mark || !type || !number || !series) {
+      return undefined;
+    }
+    const document = this.findByMark(mark) ?? this.restoredDocuments.get(mark);
+    if (document) {
+      return document;
+    }
+    const restoredDocument: TrackedDocument = {
+      mark,
+      document_type: type,
+      series,
+      number,
+      is_cancelled: false,
+      is_recipient_non_obligated: false,
+      delivery_status: type.startsWith("9.") ? "Registered" : null,
+    };
+    this.restoredDocuments.set(mark, restoredDocument);
+    return restoredDocument;
   }
 
   refuseDuplicate(invoice: Invoice): void {
@@ -91,14 +123,14 @@ export class Registry {
     return document;
   }
 
-  createGroup(documents: AcceptedDocument[]): { id: string; expiresAt: Date } {
+  createGroup(documents: TrackedDocument[]): { id: string; expiresAt: Date } {
     const id = randomUUID();
     const expiresAt = new Date(Date.now() + GROUP_LIFETIME_MS);
     this.groups.set(id, { documents, expiresAt });
     return { id, expiresAt };
   }
 
-  findGroup(id: string): AcceptedDocument[] | undefined {
+  findGroup(id: string): TrackedDocument[] | undefined {
     const group = this.groups.get(id);
     return group && group.expiresAt > new Date() ? group.documents : undefined;
   }

@@ -128,7 +128,9 @@ def _check_http_status(response: httpx.Response) -> None:
         details = response.text[:500].replace("\x00", "")
         raise RejectedError([RejectionReason(code="http_400", message=f"{message} {details}".strip())])
     # A gateway can answer 5xx after it forwarded the request. Only announced downtime proves that it did not.
-    is_announced_downtime = response.status_code == httpx.codes.SERVICE_UNAVAILABLE and "retry-after" in response.headers
+    is_announced_downtime = (
+        response.status_code == httpx.codes.SERVICE_UNAVAILABLE and "retry-after" in response.headers
+    )
     raise ProviderUnavailableError(message, may_have_arrived=response.is_server_error and not is_announced_downtime)
 
 
