@@ -1,0 +1,207 @@
+"""Chooses the query. Every word must be accounted for, so a question is refused sooner than answered in part."""
+
+from dataclasses import dataclass, replace
+from datetime import date
+from itertools import pairwise
+
+from tefteri.assistant.parsing.period_expressions import TimeExpression
+from tefteri.assistant.parsing.periods import InvalidPeriodError, extract_period, get_preceding_expression, relabel_by_preceding_token
+from tefteri.assistant.parsing.records import Mention, Record, RecordIndex
+from tefteri.assistant.parsing.tokens import FILLER, UNKNOWN, Token, correct_typo, merge_phrases, split_tokens
+from tefteri.assistant.parsing.vocabulary import load_rule_set
+from tefteri.reports.periods import Period
+
+UNSUPPORTED = "unsupported"
+PERIOD_QUERIES = ("sales_for_period", "vat_for_period", "top_products", "top_customers")
+RECORD_TYPE_CONCEPTS = {"customers", "suppliers", "products", "code"}
+PRECEDING_CONCEPTS = {"previous", "ago"}
+# The concepts that make a question one about a single record, by the kind of that record.
+SUBJECT_CONCEPTS = {"product": {"stock", "code"}, "contact": {"debt", "own_debt", "balance"}}
+MAX_UNKNOWN_NAME_TOKEN_COUNT = 3
+MAX_LIMIT = 20
+
+
+@dataclass(frozen=True)
+class ParsedQuestion:
+    query: str
+    time_expression: TimeExpression | None = None
+    contact: Record | None = None
+    product: Record | None = None
+    is_product_named_by_code: bool = False
+    limit: int | None = None
+    # When a name fits several records, they are listed here and its argument stays empty.
+    choices: tuple[Record, ...] = ()
+    # The query needs a record that the question does not name, or that the company does not have.
+    is_record_missing: bool = False
+
+    @property
+    def period(self) -> Period | None:
+        return self.time_expression.period if self.time_expression else None
+
+
+@dataclass(frozen=True)
+class Context:
+    today: date
+    previous: ParsedQuestion | None
+
+
+def find_query(concepts: set[str], question: ParsedQuestion, today: date) -> str | None:
+    concepts = concepts | {record.kind for record in (question.contact, question.product) if record}
+    if question.period:
+        concepts.add("today" if question.period == Period(today, today) else "period")
+    if question.limit:
+        concepts.add("limit")
+    return next((rule.query for rule in load_rule_set().rules if rule.matches_concepts(concepts)), None)
+
+
+def extract_limit(tokens: list[Token]) -> tuple[int | None, list[Token]]:
+    """Take the 5 of "top 5 πελάτες" or "τα 5 καλύτερα" before it can be read as a day of the month."""
+    for index, token in enumerate(tokens):
+        adjacent_concepts = {other.concept for other in tokens[max(index - 1, 0) : index + 2]}
+        is_count = token.concept == "number" and 0 < token.value <= MAX_LIMIT
+        if is_count and adjacent_concepts & {"top", "best_sellers"} and not adjacent_concepts & {"day", "month"}:
+            return token.value, tokens[:index] + tokens[index + 1 :]
+    return None, tokens
+
+
+def apply_follow_up(concepts: set[str], question: ParsedQuestion, context: Context) -> ParsedQuestion | None:
+    """Complete a question that names only a period or a record with the rest of the previous one."""
+    previous, rule_set = context.previous, load_rule_set()
+    if previous is None or concepts - rule_set.ignored_concepts - RECORD_TYPE_CONCEPTS - PRECEDING_CONCEPTS:
+        return None
+    time_expression = question.time_expression
+    if concepts & PRECEDING_CONCEPTS:
+        if time_expression or not previous.time_expression:
+            return None
+        time_expression = get_preceding_expression(previous.time_expression, context.today)
+    if not (time_expression or question.contact or question.product):
+        return None
+    merged = replace(
+        question,
+        time_expression=time_expression or previous.time_expression,
+        contact=question.contact or previous.contact,
+        product=question.product or previous.product,
+        limit=previous.limit,
+    )
+    query = find_query(set(rule_set.follow_up_concepts.get(previous.query, {UNKNOWN})), merged, context.today)
+    return replace(merged, query=query) if query else None
+
+
+def interpret_tokens(tokens: list[Token], mentions: list[Mention], context: Context) -> ParsedQuestion | None:
+    """Return the query for `tokens` when `mentions` are read as records, or None when no rule matches."""
+    question = ParsedQuestion(UNSUPPORTED)
+    for mention in mentions:
+        tokens = [Token("", "", mention.kind) if i in mention.token_indexes else token for i, token in enumerate(tokens)]
+        if mention.kind == "product":
+            question = replace(question, product=mention.records[0], is_product_named_by_code=mention.is_code)
+        else:
+            question = replace(question, contact=mention.records[0])
+    tokens = tokens[:1] + [relabel_by_preceding_token(*pair, context.today) for pair in pairwise(tokens)]
+    tokens = [token for token in tokens if token.concept != FILLER]
+    starts_with_and = bool(tokens) and tokens[0].concept == "and"
+    limit, tokens = extract_limit(tokens)
+    try:
+        time_expression, tokens = extract_period(tokens, context.today)
+        question = replace(question, time_expression=time_expression, limit=limit)
+        concepts = {token.concept for token in tokens} - {mention.kind for mention in mentions}
+        previous = context.previous
+        is_reply = previous is not None and (previous.is_record_missing or bool(previous.choices))
+        if (starts_with_and or is_reply or not mentions) and (merged := apply_follow_up(concepts, question, context)):
+            return merged
+    except InvalidPeriodError:
+        return None
+
+    query = find_query(concepts, question, context.today)
+    if query is None:
+        return None
+    if query not in PERIOD_QUERIES:
+        return replace(question, query=query, time_expression=None)
+    if starts_with_and and previous and not time_expression:
+        return replace(question, query=query, time_expression=previous.time_expression)
+    return replace(question, query=query)
+
+
+def score_mentions(tokens: list[Token], mentions: list[Mention]) -> tuple[int, int, int]:
+    """Prefer fewer records, then longer names, then the kind that the word before the name suggests."""
+    hint_count = 0
+    for mention in mentions:
+        preceding_tokens = [token for token in tokens[: min(mention.token_indexes)] if token.concept != FILLER]
+        hints = ("how_much", "how_many", "quantity", "code") if mention.kind == "product" else ("to", "customers")
+        hint_count += bool(preceding_tokens) and preceding_tokens[-1].concept in hints
+    return -len(mentions), sum(len(mention.token_indexes) for mention in mentions), hint_count
+
+
+def interpret_with_records(tokens: list[Token], index: RecordIndex, context: Context) -> ParsedQuestion | None:
+    mentions = index.find_code_mentions(tokens) + index.find_name_mentions(tokens)
+    combinations = [[mention] for mention in mentions] + [
+        [contact, product]
+        for contact in mentions
+        for product in mentions
+        if contact.kind != "product" and product.kind == "product" and not contact.token_indexes & product.token_indexes
+    ]
+    unknown_indexes = {token_index for token_index, token in enumerate(tokens) if token.concept == UNKNOWN}
+    interpretations = [
+        (score_mentions(tokens, combination), combination, question)
+        for combination in combinations
+        if unknown_indexes <= frozenset().union(*(mention.token_indexes for mention in combination))
+        and (question := interpret_tokens(tokens, combination, context))
+    ]
+    if not interpretations:
+        return None
+    best_score, _, question = max(interpretations, key=lambda interpretation: interpretation[0])
+    best_combinations = [combination for score, combination, _ in interpretations if score == best_score]
+    for mentions_of_one_argument in zip(*best_combinations, strict=True):
+        records = tuple(dict.fromkeys(record for mention in mentions_of_one_argument for record in mention.records))
+        if len(records) > 1:
+            contact, product = (None if record in records else record for record in (question.contact, question.product))
+            return replace(question, contact=contact, product=product, choices=records)
+    return question
+
+
+def interpret_missing_record(tokens: list[Token], context: Context) -> ParsedQuestion | None:
+    """Recognize a balance or stock question whose subject is absent or matches no record."""
+    concepts = [token.concept for token in tokens]
+    name_indexes = [index for index, concept in enumerate(concepts) if concept in (UNKNOWN, "number")]
+    if name_indexes:
+        if name_indexes != list(range(name_indexes[0], name_indexes[-1] + 1))[:MAX_UNKNOWN_NAME_TOKEN_COUNT]:
+            return None
+    elif "stock" not in concepts:
+        return None
+    for kind, subject_concepts in SUBJECT_CONCEPTS.items():
+        is_asked_before_name = subject_concepts.intersection(concepts[: min(name_indexes, default=len(concepts))])
+        mention = Mention(frozenset(name_indexes), kind, (Record("", kind, ""),))
+        if is_asked_before_name and (question := interpret_tokens(tokens, [mention], context)):
+            return ParsedQuestion(question.query, question.time_expression, is_record_missing=True)
+    return None
+
+
+def parse_question(
+    text: str, *, index: RecordIndex, today: date, previous: ParsedQuestion | None = None
+) -> ParsedQuestion:
+    context = Context(today, previous)
+    # A word of a record's name is never corrected into a vocabulary word.
+    typo_candidates = {token for token in merge_phrases(split_tokens(text)) if token.concept == UNKNOWN}
+    tokens = merge_phrases(
+        [
+            correct_typo(token) if token in typo_candidates and not index.find_known_keys(token.key) else token
+            for token in split_tokens(text)
+        ]
+    )
+    return (
+        interpret_tokens(tokens, [], context)
+        or interpret_with_records(tokens, index, context)
+        or interpret_missing_record(tokens, context)
+        or ParsedQuestion(UNSUPPORTED)
+    )
+
+
+def build_arguments(question: ParsedQuestion) -> dict[str, str | None]:
+    """Return the arguments as the API reports them. An argument that the question did not name is None."""
+    period, product = question.period, question.product
+    return {
+        "date_from": period.date_from.isoformat() if period else None,
+        "date_to": period.date_to.isoformat() if period else None,
+        "contact_name": question.contact.name if question.contact else None,
+        "product_code": product.code if product and question.is_product_named_by_code else None,
+        "product_name": product.name if product and not question.is_product_named_by_code else None,
+    }
