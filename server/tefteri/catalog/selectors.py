@@ -1,8 +1,34 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from django.db.models import QuerySet
+
 from tefteri.catalog.models import PriceListItem, Product
 from tefteri.companies.models import Company
+from tefteri.core.search import filter_by_search_text
+
+
+def search_products(
+    *,
+    company: Company,
+    search: str = "",
+    kind: str | None = None,
+    category: str | None = None,
+    barcode: str | None = None,
+    is_stock_tracked: bool = False,
+    is_archived: bool = False,
+) -> QuerySet[Product]:
+    """Return the matching products by name."""
+    products = Product.objects.filter(company=company, is_archived=is_archived)
+    if kind:
+        products = products.filter(kind=kind)
+    if category:
+        products = products.filter(category=category)
+    if barcode:
+        products = products.filter(barcode=barcode)
+    if is_stock_tracked:
+        products = products.filter(track_stock=True)
+    return filter_by_search_text(products, search).order_by("name", "id")
 
 
 def get_price_overrides(*, price_list_id: UUID | None, product_ids: Iterable[UUID]) -> dict[UUID, int]:

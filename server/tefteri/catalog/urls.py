@@ -1,3 +1,9 @@
-from django.urls import URLPattern, URLResolver
+from tefteri.catalog.views.price_lists import PriceListViewSet
+from tefteri.catalog.views.products import ProductViewSet
+from tefteri.core.routers import create_router
 
-urlpatterns: list[URLPattern | URLResolver] = []
+router = create_router()
+router.register("products", ProductViewSet)
+router.register("price-lists", PriceListViewSet)
+
+urlpatterns = router.urls

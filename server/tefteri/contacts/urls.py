@@ -1,3 +1,7 @@
-from django.urls import URLPattern, URLResolver
+from tefteri.contacts.views import ContactViewSet
+from tefteri.core.routers import create_router
 
-urlpatterns: list[URLPattern | URLResolver] = []
+router = create_router()
+router.register("contacts", ContactViewSet)
+
+urlpatterns = router.urls

@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, OuterRef, QuerySet, Subquery, Sum
+from django.db.models import F, OuterRef, Q, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce
 
 from tefteri.catalog.models import Product
@@ -28,6 +28,13 @@ def filter_low_stock(products: QuerySet[Any]) -> QuerySet[Any]:
     return products.filter(track_stock=True, low_stock_level__isnull=False, stock_quantity__lte=F("low_stock_level"))
 
 
+def filter_in_transit(products: QuerySet[Any], *, company: Company) -> QuerySet[Any]:
+    """Keep the products that have goods in transit. `products` must have `transit_quantity`."""
+    # The subquery spares the database the per-product sum for every product that it excludes.
+    levels = StockLevel.objects.filter(company=company, transit_quantity__gt=0)
+    return products.filter(id__in=levels.values("product_id"), transit_quantity__gt=0)
+
+
 def get_low_stock_products(*, company: Company) -> QuerySet[Any]:
     """Return the active products that are low in stock, by name, with `stock_quantity`."""
     products = Product.objects.filter(company=company, is_archived=False)
@@ -50,3 +57,22 @@ def compute_running_totals(*, movements: QuerySet[StockMovement], page: Sequence
         running_totals[movement.id] = total
         total -= movement.quantity
     return running_totals
+
+
+def get_nonzero_levels() -> QuerySet[StockLevel]:
+    return StockLevel.objects.filter(~Q(quantity=0) | ~Q(transit_quantity=0))
+
+
+def find_inconsistent_levels(*, company: Company) -> list[tuple[UUID, UUID]]:
+    """Return the (product ID, warehouse ID) of each level that differs from the sum of its movements."""
+    columns = ["product_id", "warehouse_id"]
+    levels = get_nonzero_levels().filter(company=company).values_list(*columns, "quantity", "transit_quantity")
+    totals = (
+        StockMovement.objects.filter(company=company)
+        .values_list(*columns)
+        .annotate(total=Sum("quantity"), transit_total=Sum("transit_quantity"))
+        .filter(~Q(total=0) | ~Q(transit_total=0))
+    )
+    # One statement reads one snapshot, so a concurrent posting cannot appear as a difference.
+    differences = levels.difference(totals).union(totals.difference(levels))
+    return sorted({(product_id, warehouse_id) for product_id, warehouse_id, *_ in differences})

@@ -1,3 +1,8 @@
-from django.urls import URLPattern, URLResolver
+from tefteri.core.routers import create_router
+from tefteri.inventory.views import StockMovementViewSet, WarehouseViewSet
 
-urlpatterns: list[URLPattern | URLResolver] = []
+router = create_router()
+router.register("warehouses", WarehouseViewSet)
+router.register("stock-movements", StockMovementViewSet)
+
+urlpatterns = router.urls

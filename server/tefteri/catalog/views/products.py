@@ -1,0 +1,121 @@
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.decorators import action
+from rest_framework.generics import get_object_or_404
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from tefteri.catalog.models import Product
+from tefteri.catalog.selectors import get_product_categories, search_products
+from tefteri.catalog.serializers.products import (
+    ProductCategoriesSerializer,
+    ProductCreateSerializer,
+    ProductQuerySerializer,
+    ProductSerializer,
+    ProductStockSerializer,
+    ProductUpdateSerializer,
+)
+from tefteri.catalog.services.products import create_product, delete_product, update_product
+from tefteri.companies.api import CompanyViewSet
+from tefteri.companies.records import create_idempotently
+from tefteri.companies.roles import OFFICE_ROLES, READER_ROLES, SELLER_ROLES
+from tefteri.inventory.operations import check_untracked_product_has_no_stock, post_opening_stock
+from tefteri.inventory.selectors import (
+    annotate_stock_quantity,
+    filter_in_transit,
+    filter_low_stock,
+    get_product_stock_levels,
+)
+
+PRODUCT_READER_ROLES = READER_ROLES | SELLER_ROLES
+PRODUCT_COLUMNS = list(ProductSerializer().fields)
+
+
+class ProductViewSet(CompanyViewSet):
+    queryset = Product.objects.all()
+    serializer_class = ProductSerializer
+    allowed_roles = {
+        "list": PRODUCT_READER_ROLES,
+        "retrieve": PRODUCT_READER_ROLES,
+        "list_categories": PRODUCT_READER_ROLES,
+        "get_stock": PRODUCT_READER_ROLES,
+        "create": OFFICE_ROLES,
+        "partial_update": OFFICE_ROLES,
+        "destroy": OFFICE_ROLES,
+    }
+
+    @extend_schema(parameters=[ProductQuerySerializer])
+    def list(self, request: Request) -> Response:
+        filters = self.validate_query(ProductQuerySerializer)
+        warehouse = filters.pop("warehouse", None)
+        is_low_stock = filters.pop("is_low_stock", False)
+        is_in_transit = filters.pop("is_in_transit", False)
+        products: QuerySet[Any] = annotate_stock_quantity(
+            search_products(company=self.company, **filters), warehouse_id=warehouse.id if warehouse else None
+        )
+        if is_low_stock:
+            products = filter_low_stock(products)
+        if is_in_transit:
+            products = filter_in_transit(products, company=self.company)
+        rows = self.paginate_queryset(products.values(*PRODUCT_COLUMNS)) or []
+        return self.get_paginated_response(ProductSerializer(map(self.hide_cost, rows), many=True).data)
+
+    def retrieve(self, request: Request, pk: UUID) -> Response:
+        return Response(self.serialize_product(pk))
+
+    @extend_schema(request=ProductCreateSerializer, responses={201: ProductSerializer})
+    def create(self, request: Request) -> Response:
+        fields = self.validate_body(ProductCreateSerializer)
+        record_id = fields.pop("id", None)
+        warehouse = fields.pop("warehouse", None)
+        opening_stock = fields.pop("opening_stock", None)
+        if opening_stock is not None:
+            fields["track_stock"] = True
+
+        def create_with_stock(product_id: UUID) -> Product:
+            product = create_product(company=self.company, product_id=product_id, fields=fields)
+            if opening_stock:
+                quantities = {product_id: opening_stock}
+                post_opening_stock(
+                    company=self.company, warehouse=warehouse, quantities=quantities, created_by_id=self.user.id
+                )
+            return product
+
+        product = create_idempotently(Product, company=self.company, record_id=record_id, create=create_with_stock)
+        return Response(self.serialize_product(product.id), status=status.HTTP_201_CREATED)
+
+    @extend_schema(request=ProductUpdateSerializer)
+    @transaction.atomic
+    def partial_update(self, request: Request, pk: UUID) -> Response:
+        product_id = self.get_object().id
+        fields = self.validate_body(ProductUpdateSerializer, partial=True)
+        product = update_product(company=self.company, product_id=product_id, fields=fields)
+        check_untracked_product_has_no_stock(product=product)
+        return Response(self.serialize_product(product_id))
+
+    def destroy(self, request: Request, pk: UUID) -> Response:
+        delete_product(product=self.get_object())
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+    @extend_schema(responses=ProductCategoriesSerializer)
+    @action(detail=False, url_path="categories")
+    def list_categories(self, request: Request) -> Response:
+        return Response({"categories": get_product_categories(company=self.company)})
+
+    @extend_schema(responses=ProductStockSerializer)
+    @action(detail=True, url_path="stock")
+    def get_stock(self, request: Request, pk: UUID) -> Response:
+        levels = get_product_stock_levels(product_id=self.get_object().id)
+        return Response(ProductStockSerializer({"levels": levels}).data)
+
+    def serialize_product(self, product_id: UUID) -> dict[str, Any]:
+        row = get_object_or_404(annotate_stock_quantity(self.get_queryset()).values(*PRODUCT_COLUMNS), id=product_id)
+        return ProductSerializer(self.hide_cost(row)).data
+
+    def hide_cost(self, row: dict[str, Any]) -> dict[str, Any]:
+        return row if self.membership.role in READER_ROLES else {**row, "cost_cents": None}
