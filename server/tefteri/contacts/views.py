@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from tefteri.companies.api import CompanyViewSet
+from tefteri.companies.audit import record_audit_entry
 from tefteri.companies.records import create_idempotently
 from tefteri.companies.roles import OFFICE_ROLES, READER_ROLES
 from tefteri.contacts.models import Contact
@@ -72,6 +73,15 @@ class ContactViewSet(CompanyViewSet):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     def set_balance(self, contact: Contact, balance_cents: int | None) -> None:
-        if balance_cents is not None:
-            set_contact_balances(company=self.company, balances={contact.id: balance_cents})
-            contact.balance_cents = balance_cents
+        if balance_cents is None or balance_cents == contact.balance_cents:
+            return
+        set_contact_balances(company=self.company, balances={contact.id: balance_cents})
+        record_audit_entry(
+            company=self.company,
+            user=self.user,
+            action="contact.balance_corrected",
+            resource_id=contact.id,
+            label=contact.name,
+            details={"previous_balance_cents": contact.balance_cents, "balance_cents": balance_cents},
+        )
+        contact.balance_cents = balance_cents

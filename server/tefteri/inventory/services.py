@@ -65,7 +65,7 @@ def lock_products(*, company: Company, product_ids: Iterable[UUID]) -> dict[UUID
     return {product_id: LockedProduct(name, track_stock) for product_id, name, track_stock in rows}
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def post_stock_movements(
     *,
     company: Company,
@@ -121,7 +121,7 @@ def check_stock_is_available(*, company: Company, changes: Sequence[StockChange]
         raise _build_insufficient_stock_error(shortages[0], products, levels)
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def reverse_document_movements(
     *, company: Company, document_id: UUID, created_by_id: UUID | None = None, allow_negative: bool = False
 ) -> None:
@@ -138,7 +138,7 @@ def reverse_document_movements(
     _save_movements(company, reversals, levels)
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def complete_transit(
     *,
     company: Company,
@@ -166,7 +166,7 @@ def complete_transit(
     _save_movements(company, movements, _load_levels(movement.product_id for movement in movements))
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def return_from_transit(*, company: Company, document_id: UUID, created_by_id: UUID | None = None) -> None:
     """Put the document's goods in transit back into the warehouse that they left."""
     movements = _build_transit_reversals(company, document_id, created_by_id)
@@ -233,7 +233,9 @@ def _find_shortages(
     fields: dict[LevelKey, str | None] = {}
     for change in changes:
         key = (change.product_id, change.warehouse_id)
-        remaining_quantities[key] = remaining_quantities.get(key, _get_available_quantity(levels, key)) + change.quantity
+        remaining_quantities[key] = (
+            remaining_quantities.get(key, _get_available_quantity(levels, key)) + change.quantity
+        )
         fields[key] = change.field
     return [StockChange(*key, -quantity, fields[key]) for key, quantity in remaining_quantities.items() if quantity < 0]
 

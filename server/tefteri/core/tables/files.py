@@ -59,7 +59,9 @@ def read_rows(content: bytes, columns: Sequence[Column]) -> list[TableRow]:
     if len(content) > MAX_IMPORT_BYTES:
         raise build_file_too_large_error(MAX_IMPORT_BYTES)
     if content.startswith(COMPOUND_FILE_SIGNATURE):
-        raise DomainError(code="file_legacy_excel", message="The file is an XLS or an encrypted workbook.", field="file")
+        raise DomainError(
+            code="file_legacy_excel", message="The file is an XLS or an encrypted workbook.", field="file"
+        )
     rows = _read_xlsx(content, columns) if content.startswith(ZIP_SIGNATURE) else _read_csv(content)
     if not rows:
         raise DomainError(code="file_empty", message="The file has no rows.", field="file")
@@ -89,7 +91,9 @@ def _build_unreadable_error() -> DomainError:
 
 
 def _read_csv(content: bytes) -> list[TableRow]:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1, preemptive_behaviour=False).best()
+    match = charset_normalizer.from_bytes(
+        content, cp_isolation=ENCODINGS, threshold=1, preemptive_behaviour=False
+    ).best()
     if match is None or content.startswith(b"%PDF") or "\x00" in str(match).rstrip("\x00"):
         raise _build_unreadable_error()
     text = str(match)
