@@ -1,9 +1,10 @@
 from collections.abc import Iterable
+from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import BigIntegerField, OuterRef, QuerySet, Subquery, Value
 
-from tefteri.catalog.models import PriceListItem, Product
+from tefteri.catalog.models import PriceList, PriceListItem, Product
 from tefteri.companies.models import Company
 from tefteri.core.search import filter_by_search_text
 
@@ -15,11 +16,13 @@ def search_products(
     kind: str | None = None,
     category: str | None = None,
     barcode: str | None = None,
+    ids: Iterable[UUID] | None = None,
     is_stock_tracked: bool = False,
     is_archived: bool = False,
 ) -> QuerySet[Product]:
-    """Return the matching products by name."""
-    products = Product.objects.filter(company=company, is_archived=is_archived)
+    """Return the matching products by name. With `ids`, `is_archived` is ignored."""
+    products = Product.objects.filter(company=company)
+    products = products.filter(is_archived=is_archived) if ids is None else products.filter(id__in=ids)
     if kind:
         products = products.filter(kind=kind)
     if category:
@@ -29,6 +32,14 @@ def search_products(
     if is_stock_tracked:
         products = products.filter(track_stock=True)
     return filter_by_search_text(products, search).order_by("name", "id")
+
+
+def annotate_list_price(products: QuerySet[Any], *, price_list: PriceList | None) -> QuerySet[Any]:
+    """Add `list_price_cents`: the product's override in `price_list`, or None."""
+    if price_list is None:
+        return products.annotate(list_price_cents=Value(None, BigIntegerField()))
+    prices = price_list.items.filter(product=OuterRef("id")).values("price_cents")
+    return products.annotate(list_price_cents=Subquery(prices))
 
 
 def get_price_overrides(*, price_list_id: UUID | None, product_ids: Iterable[UUID]) -> dict[UUID, int]:

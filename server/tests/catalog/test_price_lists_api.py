@@ -19,7 +19,15 @@ def test_list_is_created_with_its_items(api_client, company):
 
     price_list_id = api_client.post(URL, body, format="json").json()["id"]
 
-    assert api_client.get(f"{URL}/{price_list_id}/prices").json() == {"prices": {str(product.id): 850}}
+    assert get_price_overrides(price_list_id=price_list_id, product_ids=[product.id]) == {product.id: 850}
+
+
+def test_products_carry_the_price_of_the_requested_list(api_client, company, item):
+    ProductFactory(company=company, name="Ψωμί")
+
+    products = api_client.get("/api/v1/products", {"price_list_id": item.price_list_id}).json()["results"]
+
+    assert [product["list_price_cents"] for product in products] == [900, None]
 
 
 def test_duplicate_name_is_refused(api_client, company):

@@ -131,6 +131,14 @@ def test_list_shows_the_stock_of_the_chosen_warehouse(api_client, company):
     assert response.json()["results"][0]["stock_quantity"] == "0.000"
 
 
+def test_list_by_ids_includes_archived_products(api_client, company):
+    products = [ProductFactory(company=company, is_archived=is_archived) for is_archived in (True, False, False)]
+
+    response = api_client.get(URL, {"ids": f"{products[0].id},{products[1].id}"})
+
+    assert {row["code"] for row in response.json()["results"]} == {products[0].code, products[1].code}
+
+
 def test_categories_are_distinct_and_sorted(api_client, company):
     for category in ["Ποτά", "Καφές", "Ποτά", ""]:
         ProductFactory(company=company, category=category)

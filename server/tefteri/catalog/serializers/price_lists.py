@@ -39,7 +39,3 @@ class PriceListItemSerializer(ProductPriceSerializer):
 
 class PriceListItemQuerySerializer(serializers.Serializer[Any]):
     search = serializers.CharField(max_length=200, allow_blank=True, default="")
-
-
-class PriceOverridesSerializer(serializers.Serializer[Any]):
-    prices = serializers.DictField(child=serializers.IntegerField(), help_text="Cents without VAT, by product ID.")

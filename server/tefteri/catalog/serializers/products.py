@@ -1,9 +1,10 @@
 from decimal import Decimal
 from typing import Any
+from uuid import UUID
 
 from rest_framework import serializers
 
-from tefteri.catalog.models import ProductKind, ProductUnit
+from tefteri.catalog.models import PriceList, ProductKind, ProductUnit
 from tefteri.companies.api import CompanyRelatedField
 from tefteri.core.serializers import CentsField, QuantityField
 from tefteri.inventory.models import Warehouse
@@ -20,6 +21,9 @@ class ProductSerializer(serializers.Serializer[Any]):
     exemption_code = serializers.IntegerField(allow_null=True)
     retail_price_cents = serializers.IntegerField(help_text="Includes VAT.")
     wholesale_price_cents = serializers.IntegerField(help_text="Excludes VAT.")
+    list_price_cents = serializers.IntegerField(
+        allow_null=True, help_text="The override, without VAT, in the `price_list_id` of a list request."
+    )
     cost_cents = serializers.IntegerField(allow_null=True, help_text="Excludes VAT. Null for a cashier.")
     barcode = serializers.CharField()
     category = serializers.CharField()
@@ -72,10 +76,15 @@ class ProductQuerySerializer(serializers.Serializer[Any]):
     category = serializers.CharField(max_length=60, required=False)
     barcode = serializers.CharField(max_length=50, required=False)
     warehouse_id = CompanyRelatedField(source="warehouse", queryset=Warehouse.objects.all(), required=False)
+    price_list_id = CompanyRelatedField(source="price_list", queryset=PriceList.objects.all(), required=False)
+    ids = serializers.CharField(required=False, help_text="Comma-separated product IDs. Archived products match too.")
     is_stock_tracked = serializers.BooleanField(required=False)
     is_low_stock = serializers.BooleanField(required=False)
     is_in_transit = serializers.BooleanField(required=False)
     is_archived = serializers.BooleanField(required=False)
+
+    def validate_ids(self, text: str) -> list[UUID]:
+        return [serializers.UUIDField().run_validation(part) for part in text.split(",")]
 
 
 class ProductCategoriesSerializer(serializers.Serializer[Any]):

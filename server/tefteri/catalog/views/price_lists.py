@@ -16,7 +16,6 @@ from tefteri.catalog.serializers.price_lists import (
     PriceListItemSerializer,
     PriceListSerializer,
     PriceListUpdateSerializer,
-    PriceOverridesSerializer,
     PriceSerializer,
 )
 from tefteri.catalog.services.price_lists import (
@@ -45,7 +44,6 @@ class PriceListViewSet(CompanyViewSet):
         "list": READER_ROLES,
         "retrieve": READER_ROLES,
         "list_items": READER_ROLES,
-        "get_prices": READER_ROLES,
         "create": OFFICE_ROLES,
         "partial_update": OFFICE_ROLES,
         "destroy": OFFICE_ROLES,
@@ -93,12 +91,6 @@ class PriceListViewSet(CompanyViewSet):
         page = self.paginate_queryset(filter_by_search_text(items, search, field="product__search_text"))
         return self.get_paginated_response(PriceListItemSerializer(page, many=True).data)
 
-    @extend_schema(responses=PriceOverridesSerializer)
-    @action(detail=True, url_path="prices")
-    def get_prices(self, request: Request, pk: UUID) -> Response:
-        prices = dict(self.get_object().items.values_list("product_id", "price_cents"))
-        return Response(PriceOverridesSerializer({"prices": prices}).data)
-
     @extend_schema(request=PriceSerializer, responses={204: None})
     @action(detail=True, methods=["put"], url_path="items/<uuid:product_id>")
     def set_item(self, request: Request, pk: UUID, product_id: UUID) -> Response:
@@ -106,6 +98,7 @@ class PriceListViewSet(CompanyViewSet):
         set_prices(price_list=price_list, prices={product_id: self.validate_body(PriceSerializer)["price_cents"]})
         return Response(status=status.HTTP_204_NO_CONTENT)
 
+    @extend_schema(responses={204: None})
     @set_item.mapping.delete
     def remove_item(self, request: Request, pk: UUID, product_id: UUID) -> Response:
         product = get_company_record(Product.objects.all(), company=self.company, record_id=product_id)

@@ -11,7 +11,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from tefteri.catalog.models import Product
-from tefteri.catalog.selectors import get_product_categories, search_products
+from tefteri.catalog.selectors import annotate_list_price, get_product_categories, search_products
 from tefteri.catalog.serializers.products import (
     ProductCategoriesSerializer,
     ProductCreateSerializer,
@@ -53,6 +53,7 @@ class ProductViewSet(CompanyViewSet):
     def list(self, request: Request) -> Response:
         filters = self.validate_query(ProductQuerySerializer)
         warehouse = filters.pop("warehouse", None)
+        price_list = filters.pop("price_list", None)
         is_low_stock = filters.pop("is_low_stock", False)
         is_in_transit = filters.pop("is_in_transit", False)
         products: QuerySet[Any] = annotate_stock_quantity(
@@ -62,6 +63,7 @@ class ProductViewSet(CompanyViewSet):
             products = filter_low_stock(products)
         if is_in_transit:
             products = filter_in_transit(products, company=self.company)
+        products = annotate_list_price(products, price_list=price_list)
         rows = self.paginate_queryset(products.values(*PRODUCT_COLUMNS)) or []
         return self.get_paginated_response(ProductSerializer(map(self.hide_cost, rows), many=True).data)
 
@@ -114,7 +116,8 @@ class ProductViewSet(CompanyViewSet):
         return Response(ProductStockSerializer({"levels": levels}).data)
 
     def serialize_product(self, product_id: UUID) -> dict[str, Any]:
-        row = get_object_or_404(annotate_stock_quantity(self.get_queryset()).values(*PRODUCT_COLUMNS), id=product_id)
+        products = annotate_list_price(annotate_stock_quantity(self.get_queryset()), price_list=None)
+        row = get_object_or_404(products.values(*PRODUCT_COLUMNS), id=product_id)
         return ProductSerializer(self.hide_cost(row)).data
 
     def hide_cost(self, row: dict[str, Any]) -> dict[str, Any]:
