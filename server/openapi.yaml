@@ -635,6 +635,730 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /documents:
+    get:
+      operationId: documents_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: contact_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: document_type
+        schema:
+          type: array
+          items:
+            type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: payment
+        schema:
+          enum:
+          - open
+          - overdue
+          type: string
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: side
+        schema:
+          enum:
+          - income
+          - expense
+          - none
+          type: string
+          minLength: 1
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - draft
+            - issued
+            - queued
+            - transmitted
+            - failed
+            - cancelled
+            type: string
+      tags:
+      - documents
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDocumentRowList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: documents_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentInputRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /documents/{id}:
+    get:
+      operationId: documents_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: documents_update
+      description: Replace a draft's content, which may be incomplete, or a failed
+        document's, which must be valid.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentInputRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: documents_partial_update
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDocumentChangesRequest'
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: documents_destroy
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - memberBearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /documents/{id}/cancel:
+    post:
+      operationId: documents_cancel_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentCancellationRequest'
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /documents/{id}/convert:
+    post:
+      operationId: documents_convert_create
+      description: Create a draft that follows this document, and return the draft.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentConversionRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /documents/{id}/credit:
+    post:
+      operationId: documents_credit_create
+      description: Issue a credit of this document, and return the credit.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentCreditRequest'
+      security:
+      - memberBearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /documents/{id}/duplicate:
+    post:
+      operationId: documents_duplicate_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentDuplicationRequest'
+      security:
+      - memberBearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /documents/{id}/issue:
+    post:
+      operationId: documents_issue_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /documents/{id}/remainder:
+    get:
+      operationId: documents_remainder_retrieve
+      description: What can still be credited, converted or returned.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentRemainder'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /documents/{id}/resolve:
+    post:
+      operationId: documents_resolve_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentResolutionRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /documents/{id}/retry:
+    post:
+      operationId: documents_retry_create
+      description: Queue a failed document again, or send a pending operation now.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /documents/{id}/xml:
+    get:
+      operationId: documents_xml_retrieve
+      description: The myDATA XML that the provider receives.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/xml:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /documents/previous:
+    post:
+      operationId: documents_previous_create
+      description: Register a document of a previous program, so that it can be credited.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviousDocumentRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /health:
     get:
       operationId: health_retrieve
@@ -1911,6 +2635,133 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /series:
+    get:
+      operationId: series_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - series
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSeriesList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: series_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - series
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeriesInputRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Series'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /series/{id}:
+    patch:
+      operationId: series_partial_update
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - series
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSeriesChangesRequest'
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Series'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /sessions:
     get:
       operationId: sessions_list
@@ -2313,6 +3164,12 @@ components:
       - label
       - resource_id
       - user_name
+    CancellationMethod:
+      enum:
+      - void
+      - credit
+      - provider
+      type: string
     Company:
       type: object
       description: A company, as the member in the request sees it.
@@ -2574,6 +3431,746 @@ components:
       - supplier
       - both
       type: string
+    Document:
+      type: object
+      description: A row of a list. It reads a `Document`, or a dictionary of these
+        fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        document_type:
+          type: string
+        status:
+          $ref: '#/components/schemas/DocumentStatus'
+        origin:
+          $ref: '#/components/schemas/DocumentOrigin'
+        is_void:
+          type: boolean
+        is_self_billing:
+          type: boolean
+        has_shipment:
+          type: boolean
+        series_code:
+          type: string
+        number:
+          type: integer
+          nullable: true
+        external_number:
+          type: string
+        issue_date:
+          type: string
+          format: date
+        listed_at:
+          type: string
+          format: date-time
+        contact_id:
+          type: string
+          format: uuid
+          nullable: true
+        counterparty_name:
+          type: string
+        sign:
+          type: integer
+          description: -1 on a credit, otherwise 1. The amounts are never negative.
+        net_cents:
+          type: integer
+        gross_cents:
+          type: integer
+        series_id:
+          type: string
+          format: uuid
+          nullable: true
+        issued_at:
+          type: string
+          format: date-time
+          nullable: true
+        due_date:
+          type: string
+          format: date
+          nullable: true
+        counterparty:
+          allOf:
+          - $ref: '#/components/schemas/DocumentParty'
+          nullable: true
+        related_document_id:
+          type: string
+          format: uuid
+          nullable: true
+        original_type:
+          type: string
+          nullable: true
+          description: The type of the related document.
+        warehouse_id:
+          type: string
+          format: uuid
+          nullable: true
+        payment_method:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/PaymentMethod'
+          - $ref: '#/components/schemas/NullEnum'
+        notes:
+          type: string
+        table_number:
+          type: string
+        goods_returned:
+          type: boolean
+        cancels_original:
+          type: boolean
+        side:
+          $ref: '#/components/schemas/DocumentSide'
+        prices_include_vat:
+          type: boolean
+        vat_cents:
+          type: integer
+        mark:
+          type: string
+          nullable: true
+        uid:
+          type: string
+          nullable: true
+        qr_url:
+          type: string
+          nullable: true
+        download_url:
+          type: string
+          nullable: true
+        cancellation_mark:
+          type: string
+          nullable: true
+        transmission_failure:
+          type: integer
+          nullable: true
+        error_code:
+          type: string
+          nullable: true
+        error_message:
+          type: string
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentLine'
+        other_taxes:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentTax'
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentPayment'
+        shipment:
+          allOf:
+          - $ref: '#/components/schemas/Shipment'
+          nullable: true
+        actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentAction'
+        cancellation_method:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/CancellationMethod'
+          - $ref: '#/components/schemas/NullEnum'
+        is_cancellation_pending:
+          type: boolean
+        supplementary_type:
+          type: string
+          nullable: true
+        settlement:
+          allOf:
+          - $ref: '#/components/schemas/DocumentSettlement'
+          nullable: true
+        transmission:
+          allOf:
+          - $ref: '#/components/schemas/DocumentTransmission'
+          nullable: true
+          description: The operation that is still open.
+        linked_documents:
+          type: array
+          items:
+            $ref: '#/components/schemas/LinkedDocument'
+        history:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentEvent'
+      required:
+      - actions
+      - cancellation_mark
+      - cancellation_method
+      - cancels_original
+      - contact_id
+      - counterparty
+      - counterparty_name
+      - document_type
+      - download_url
+      - due_date
+      - error_code
+      - error_message
+      - external_number
+      - goods_returned
+      - gross_cents
+      - has_shipment
+      - history
+      - id
+      - is_cancellation_pending
+      - is_self_billing
+      - is_void
+      - issue_date
+      - issued_at
+      - lines
+      - linked_documents
+      - listed_at
+      - mark
+      - net_cents
+      - notes
+      - number
+      - origin
+      - original_type
+      - other_taxes
+      - payment_method
+      - payments
+      - prices_include_vat
+      - qr_url
+      - related_document_id
+      - series_code
+      - series_id
+      - settlement
+      - shipment
+      - side
+      - sign
+      - status
+      - supplementary_type
+      - table_number
+      - transmission
+      - transmission_failure
+      - uid
+      - vat_cents
+      - warehouse_id
+    DocumentAction:
+      enum:
+      - edit
+      - delete
+      - issue
+      - retry
+      - retry_now
+      - resolve
+      - cancel
+      - credit
+      - supplement
+      - convert
+      - duplicate
+      - record_payment
+      - email
+      type: string
+    DocumentAddressRequest:
+      type: object
+      properties:
+        street:
+          type: string
+          default: ''
+          maxLength: 150
+        number:
+          type: string
+          default: ''
+          maxLength: 20
+        postal_code:
+          type: string
+          default: ''
+          maxLength: 20
+        city:
+          type: string
+          default: ''
+          maxLength: 100
+    DocumentCancellationRequest:
+      type: object
+      properties:
+        refund_method:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/PaymentMethod'
+          - $ref: '#/components/schemas/NullEnum'
+    DocumentConversionRequest:
+      type: object
+      description: Without `lines`, all that remains is converted.
+      properties:
+        id:
+          type: string
+          format: uuid
+          nullable: true
+        document_type:
+          type: string
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineQuantityRequest'
+      required:
+      - document_type
+    DocumentCreditRequest:
+      type: object
+      description: With neither `lines` nor `rebates`, all that remains is credited.
+      properties:
+        id:
+          type: string
+          format: uuid
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineQuantityRequest'
+        rebates:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineRebateRequest'
+        goods_returned:
+          type: boolean
+          nullable: true
+        payment_method:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/PaymentMethod'
+          - $ref: '#/components/schemas/NullEnum'
+        external_number:
+          type: string
+          maxLength: 50
+        notes:
+          type: string
+          maxLength: 2000
+    DocumentDuplicationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          nullable: true
+    DocumentEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/DocumentEventKind'
+        created_at:
+          type: string
+          format: date-time
+        user_name:
+          type: string
+          nullable: true
+        message:
+          type: string
+      required:
+      - created_at
+      - id
+      - kind
+      - message
+      - user_name
+    DocumentEventKind:
+      enum:
+      - issued
+      - registered
+      - renumbered
+      - transmitted
+      - rejected
+      - corrected
+      - resubmitted
+      - review_required
+      - outcome_resolved
+      - cancellation_requested
+      - cancellation_refused
+      - cancelled
+      - emailed
+      type: string
+    DocumentInputRequest:
+      type: object
+      description: A whole document. An omitted field takes the default that the editor
+        would propose.
+      properties:
+        document_type:
+          type: string
+        series_id:
+          type: string
+          format: uuid
+          nullable: true
+        contact_id:
+          type: string
+          format: uuid
+          nullable: true
+        related_document_id:
+          type: string
+          format: uuid
+          nullable: true
+        warehouse_id:
+          type: string
+          format: uuid
+          nullable: true
+        issue_date:
+          type: string
+          format: date
+          nullable: true
+          description: Of a recorded purchase only.
+        external_number:
+          type: string
+          maxLength: 50
+        due_date:
+          type: string
+          format: date
+          nullable: true
+        payment_method:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/PaymentMethod'
+          - $ref: '#/components/schemas/NullEnum'
+        notes:
+          type: string
+          maxLength: 2000
+        table_number:
+          type: string
+          maxLength: 50
+        is_self_billing:
+          type: boolean
+        goods_returned:
+          type: boolean
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineInputRequest'
+        other_taxes:
+          type: array
+          items:
+            $ref: '#/components/schemas/OtherTaxInputRequest'
+        shipment:
+          allOf:
+          - $ref: '#/components/schemas/ShipmentInputRequest'
+          nullable: true
+        id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - document_type
+    DocumentLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        product_id:
+          type: string
+          format: uuid
+          nullable: true
+        product_code:
+          type: string
+        description:
+          type: string
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,3})?$
+        unit:
+          $ref: '#/components/schemas/ProductUnit'
+        unit_name:
+          type: string
+        unit_price_cents:
+          type: integer
+        discount_cents:
+          type: integer
+        discount_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,2})?$
+          nullable: true
+        vat_category:
+          type: integer
+        exemption_code:
+          type: integer
+          nullable: true
+        classification_category:
+          type: string
+        e3_code:
+          type: string
+        net_cents:
+          type: integer
+        vat_cents:
+          type: integer
+        source_line_id:
+          type: string
+          format: uuid
+          nullable: true
+        link:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/LineLink'
+          - $ref: '#/components/schemas/NullEnum'
+      required:
+      - classification_category
+      - description
+      - discount_cents
+      - discount_percent
+      - e3_code
+      - exemption_code
+      - id
+      - link
+      - net_cents
+      - product_code
+      - product_id
+      - quantity
+      - source_line_id
+      - unit
+      - unit_name
+      - unit_price_cents
+      - vat_category
+      - vat_cents
+    DocumentOrigin:
+      enum:
+      - editor
+      - pos
+      - previous_program
+      type: string
+    DocumentParty:
+      type: object
+      properties:
+        name:
+          type: string
+        tax_id:
+          type: string
+        country:
+          type: string
+        tax_office:
+          type: string
+        email:
+          type: string
+        address:
+          $ref: '#/components/schemas/DocumentPartyAddress'
+      required:
+      - address
+      - country
+      - email
+      - name
+      - tax_id
+      - tax_office
+    DocumentPartyAddress:
+      type: object
+      properties:
+        street:
+          type: string
+        number:
+          type: string
+        postal_code:
+          type: string
+        city:
+          type: string
+      required:
+      - city
+      - number
+      - postal_code
+      - street
+    DocumentPayment:
+      type: object
+      properties:
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        amount_cents:
+          type: integer
+        reference:
+          type: string
+      required:
+      - amount_cents
+      - method
+      - reference
+    DocumentRelation:
+      enum:
+      - source
+      - follower
+      type: string
+    DocumentRemainder:
+      type: object
+      properties:
+        document:
+          $ref: '#/components/schemas/DocumentRow'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/RemainingLine'
+        other_taxes:
+          type: array
+          items:
+            $ref: '#/components/schemas/RemainingTax'
+        credit_type:
+          type: string
+          nullable: true
+        conversion_types:
+          type: array
+          items:
+            type: string
+        combinable_documents:
+          type: array
+          items:
+            $ref: '#/components/schemas/RemainingDocument'
+      required:
+      - combinable_documents
+      - conversion_types
+      - credit_type
+      - document
+      - lines
+      - other_taxes
+    DocumentResolutionRequest:
+      type: object
+      properties:
+        mark:
+          type: string
+          nullable: true
+          minLength: 1
+          description: Null confirms that the provider has no such document.
+          pattern: ^[1-9][0-9]{11,17}$
+      required:
+      - mark
+    DocumentRow:
+      type: object
+      description: A row of a list. It reads a `Document`, or a dictionary of these
+        fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        document_type:
+          type: string
+        status:
+          $ref: '#/components/schemas/DocumentStatus'
+        origin:
+          $ref: '#/components/schemas/DocumentOrigin'
+        is_void:
+          type: boolean
+        is_self_billing:
+          type: boolean
+        has_shipment:
+          type: boolean
+        series_code:
+          type: string
+        number:
+          type: integer
+          nullable: true
+        external_number:
+          type: string
+        issue_date:
+          type: string
+          format: date
+        listed_at:
+          type: string
+          format: date-time
+        contact_id:
+          type: string
+          format: uuid
+          nullable: true
+        counterparty_name:
+          type: string
+        sign:
+          type: integer
+          description: -1 on a credit, otherwise 1. The amounts are never negative.
+        net_cents:
+          type: integer
+        gross_cents:
+          type: integer
+      required:
+      - contact_id
+      - counterparty_name
+      - document_type
+      - external_number
+      - gross_cents
+      - has_shipment
+      - id
+      - is_self_billing
+      - is_void
+      - issue_date
+      - listed_at
+      - net_cents
+      - number
+      - origin
+      - series_code
+      - sign
+      - status
+    DocumentSettlement:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/SettlementStatus'
+        total_cents:
+          type: integer
+        open_cents:
+          type: integer
+        due_date:
+          type: string
+          format: date
+      required:
+      - due_date
+      - open_cents
+      - status
+      - total_cents
+    DocumentSide:
+      enum:
+      - income
+      - expense
+      - none
+      type: string
+    DocumentStatus:
+      enum:
+      - draft
+      - issued
+      - queued
+      - transmitted
+      - failed
+      - cancelled
+      type: string
+    DocumentTax:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/OtherTaxKind'
+        code:
+          type: integer
+          nullable: true
+        base_cents:
+          type: integer
+        has_custom_base:
+          type: boolean
+        unit_count:
+          type: integer
+        amount_cents:
+          type: integer
+      required:
+      - amount_cents
+      - base_cents
+      - code
+      - has_custom_base
+      - kind
+      - unit_count
+    DocumentTransmission:
+      type: object
+      properties:
+        operation:
+          $ref: '#/components/schemas/TransmissionOperation'
+        status:
+          $ref: '#/components/schemas/TransmissionStatus'
+        attempt_count:
+          type: integer
+        next_attempt_at:
+          type: string
+          format: date-time
+        error_code:
+          type: string
+          description: Empty, credentials_missing, credentials_refused, unavailable,
+            or the provider's code.
+        error_message:
+          type: string
+      required:
+      - attempt_count
+      - error_code
+      - error_message
+      - next_attempt_at
+      - operation
+      - status
     Error:
       type: object
       properties:
@@ -2653,6 +4250,107 @@ components:
       required:
       - email
       - role
+    LineInputRequest:
+      type: object
+      properties:
+        product_id:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          maxLength: 300
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,3})?$
+        unit:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/ProductUnit'
+          - $ref: '#/components/schemas/NullEnum'
+        unit_name:
+          type: string
+          maxLength: 30
+        unit_price_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+          nullable: true
+        discount_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        discount_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,2})?$
+          nullable: true
+        vat_category:
+          type: integer
+          nullable: true
+        exemption_code:
+          type: integer
+          nullable: true
+        classification_category:
+          type: string
+          maxLength: 20
+        e3_code:
+          type: string
+          maxLength: 20
+        source_line_id:
+          type: string
+          format: uuid
+          nullable: true
+        is_rebate:
+          type: boolean
+    LineLink:
+      enum:
+      - conversion
+      - credit
+      - rebate
+      - return
+      type: string
+    LineQuantityRequest:
+      type: object
+      properties:
+        source_line_id:
+          type: string
+          format: uuid
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,3})?$
+      required:
+      - quantity
+      - source_line_id
+    LineRebateRequest:
+      type: object
+      properties:
+        source_line_id:
+          type: string
+          format: uuid
+        amount_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+          description: Includes VAT on a retail document only.
+      required:
+      - amount_cents
+      - source_line_id
+    LinkedDocument:
+      type: object
+      properties:
+        relation:
+          $ref: '#/components/schemas/DocumentRelation'
+        document:
+          $ref: '#/components/schemas/DocumentRow'
+      required:
+      - document
+      - relation
     LogoRequest:
       type: object
       properties:
@@ -2762,6 +4460,48 @@ components:
       - address
       - name
       - tax_id
+    NullEnum:
+      enum:
+      - null
+    OtherTaxInputRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/OtherTaxKind'
+        code:
+          type: integer
+          maximum: 999
+          minimum: 1
+          nullable: true
+        base_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+          nullable: true
+          description: Null follows the document's net.
+        unit_count:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+        amount_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+          nullable: true
+          description: Ignored when the code has a rate.
+      required:
+      - kind
+    OtherTaxKind:
+      enum:
+      - withholding
+      - fee
+      - stamp
+      - digital_fee
+      - other
+      - deduction
+      type: string
     OwnerPlan:
       type: object
       properties:
@@ -2820,6 +4560,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Contact'
+        next:
+          type: string
+          nullable: true
+    PaginatedDocumentRowList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentRow'
         next:
           type: string
           nullable: true
@@ -2898,6 +4651,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ReceivedInvitation'
+        next:
+          type: string
+          nullable: true
+    PaginatedSeriesList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Series'
         next:
           type: string
           nullable: true
@@ -3048,6 +4814,68 @@ components:
             balance or a correction.
         is_archived:
           type: boolean
+    PatchedDocumentChangesRequest:
+      type: object
+      description: The fields to replace. A list is replaced whole.
+      properties:
+        document_type:
+          type: string
+        series_id:
+          type: string
+          format: uuid
+          nullable: true
+        contact_id:
+          type: string
+          format: uuid
+          nullable: true
+        related_document_id:
+          type: string
+          format: uuid
+          nullable: true
+        warehouse_id:
+          type: string
+          format: uuid
+          nullable: true
+        issue_date:
+          type: string
+          format: date
+          nullable: true
+          description: Of a recorded purchase only.
+        external_number:
+          type: string
+          maxLength: 50
+        due_date:
+          type: string
+          format: date
+          nullable: true
+        payment_method:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/PaymentMethod'
+          - $ref: '#/components/schemas/NullEnum'
+        notes:
+          type: string
+          maxLength: 2000
+        table_number:
+          type: string
+          maxLength: 50
+        is_self_billing:
+          type: boolean
+        goods_returned:
+          type: boolean
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineInputRequest'
+        other_taxes:
+          type: array
+          items:
+            $ref: '#/components/schemas/OtherTaxInputRequest'
+        shipment:
+          allOf:
+          - $ref: '#/components/schemas/ShipmentInputRequest'
+          nullable: true
     PatchedPriceListUpdateRequest:
       type: object
       properties:
@@ -3123,6 +4951,22 @@ components:
         display_name:
           type: string
           maxLength: 100
+    PatchedSeriesChangesRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+          pattern: ^[0-9A-Za-z\u0386\u0388-\u038a\u038c\u038e-\u03a1\u03a3-\u03ce._/-]+$
+        starting_number:
+          type: integer
+          maximum: 999999999
+          minimum: 1
+        is_default:
+          type: boolean
+        is_archived:
+          type: boolean
     PatchedWarehouseUpdateRequest:
       type: object
       properties:
@@ -3136,11 +4980,66 @@ components:
           type: boolean
         is_archived:
           type: boolean
+    PaymentMethod:
+      enum:
+      - cash
+      - card
+      - credit
+      - bank
+      - cheque
+      - iris
+      type: string
     Plan:
       enum:
       - basic
       - enterprise
       type: string
+    PreviousDocumentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          nullable: true
+        document_type:
+          type: string
+        contact_id:
+          type: string
+          format: uuid
+          nullable: true
+        series_code:
+          oneOf:
+          - type: string
+            default: ''
+            maxLength: 20
+            pattern: ^[0-9A-Za-z\u0386\u0388-\u038a\u038c\u038e-\u03a1\u03a3-\u03ce._/-]+$
+          - type: string
+            maxLength: 0
+        number:
+          type: integer
+          maximum: 999999999
+          minimum: 1
+        issue_date:
+          type: string
+          format: date
+        mark:
+          type: string
+          minLength: 1
+          pattern: ^[1-9][0-9]{11,17}$
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineInputRequest'
+        other_taxes:
+          type: array
+          items:
+            $ref: '#/components/schemas/OtherTaxInputRequest'
+      required:
+      - document_type
+      - issue_date
+      - lines
+      - mark
+      - number
     PriceList:
       type: object
       properties:
@@ -3492,6 +5391,61 @@ components:
       - id
       - inviter_email
       - role
+    RemainingDocument:
+      type: object
+      properties:
+        document:
+          $ref: '#/components/schemas/DocumentRow'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/RemainingLine'
+      required:
+      - document
+      - lines
+    RemainingLine:
+      type: object
+      properties:
+        line:
+          $ref: '#/components/schemas/DocumentLine'
+        convertible_quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,3})?$
+        creditable_quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,3})?$
+        creditable_net_cents:
+          type: integer
+        creditable_vat_cents:
+          type: integer
+        returnable_quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,3})?$
+          description: Zero when the line moved no goods, or they all came back.
+      required:
+      - convertible_quantity
+      - creditable_net_cents
+      - creditable_quantity
+      - creditable_vat_cents
+      - line
+      - returnable_quantity
+    RemainingTax:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/OtherTaxKind'
+        code:
+          type: integer
+          nullable: true
+        amount_cents:
+          type: integer
+      required:
+      - amount_cents
+      - code
+      - kind
     Role:
       enum:
       - admin
@@ -3499,6 +5453,70 @@ components:
       - cashier
       - driver
       - accountant
+      type: string
+    Series:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        document_type:
+          type: string
+        code:
+          type: string
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/SeriesKind'
+          description: The editor offers only standard series.
+        starting_number:
+          type: integer
+        next_number:
+          type: integer
+        is_default:
+          type: boolean
+        is_archived:
+          type: boolean
+        is_used:
+          type: boolean
+      required:
+      - code
+      - document_type
+      - id
+      - is_archived
+      - is_default
+      - is_used
+      - kind
+      - next_number
+      - starting_number
+    SeriesInputRequest:
+      type: object
+      properties:
+        document_type:
+          type: string
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+          pattern: ^[0-9A-Za-z\u0386\u0388-\u038a\u038c\u038e-\u03a1\u03a3-\u03ce._/-]+$
+        starting_number:
+          type: integer
+          maximum: 999999999
+          minimum: 1
+        id:
+          type: string
+          format: uuid
+          nullable: true
+        is_default:
+          type: boolean
+      required:
+      - code
+      - document_type
+    SeriesKind:
+      enum:
+      - standard
+      - register
+      - device
+      - recovery
       type: string
     Session:
       type: object
@@ -3527,6 +5545,117 @@ components:
       - id
       - is_current
       - last_used_at
+    SettlementStatus:
+      enum:
+      - paid
+      - partly_paid
+      - open
+      - overdue
+      type: string
+    Shipment:
+      type: object
+      properties:
+        movement_purpose:
+          type: integer
+          nullable: true
+        receiving_purpose:
+          type: integer
+          nullable: true
+        purpose_title:
+          type: string
+        transport_type:
+          type: integer
+          nullable: true
+        vehicle_number:
+          type: string
+        carrier_tax_id:
+          type: string
+        dispatch_date:
+          type: string
+          format: date
+          nullable: true
+        dispatch_time:
+          type: string
+          format: time
+          nullable: true
+        loading_address:
+          $ref: '#/components/schemas/DocumentPartyAddress'
+        delivery_address:
+          $ref: '#/components/schemas/DocumentPartyAddress'
+        destination_warehouse_id:
+          type: string
+          format: uuid
+          nullable: true
+        driver_id:
+          type: string
+          format: uuid
+          nullable: true
+        is_recipient_non_obligated:
+          type: boolean
+        transit_state:
+          $ref: '#/components/schemas/TransitState'
+      required:
+      - carrier_tax_id
+      - delivery_address
+      - destination_warehouse_id
+      - dispatch_date
+      - dispatch_time
+      - driver_id
+      - is_recipient_non_obligated
+      - loading_address
+      - movement_purpose
+      - purpose_title
+      - receiving_purpose
+      - transit_state
+      - transport_type
+      - vehicle_number
+    ShipmentInputRequest:
+      type: object
+      properties:
+        movement_purpose:
+          type: integer
+          nullable: true
+        receiving_purpose:
+          type: integer
+          nullable: true
+        purpose_title:
+          type: string
+          maxLength: 150
+        transport_type:
+          type: integer
+          nullable: true
+        vehicle_number:
+          type: string
+          maxLength: 50
+        carrier_tax_id:
+          type: string
+          maxLength: 20
+        dispatch_date:
+          type: string
+          format: date
+          nullable: true
+        dispatch_time:
+          type: string
+          format: time
+          nullable: true
+        loading_address:
+          allOf:
+          - $ref: '#/components/schemas/DocumentAddressRequest'
+          nullable: true
+        delivery_address:
+          allOf:
+          - $ref: '#/components/schemas/DocumentAddressRequest'
+          nullable: true
+        destination_warehouse_id:
+          type: string
+          format: uuid
+          nullable: true
+        driver_id:
+          type: string
+          format: uuid
+          nullable: true
+        is_recipient_non_obligated:
+          type: boolean
     SignInCodeRequest:
       type: object
       properties:
@@ -3697,6 +5826,28 @@ components:
       required:
       - kind
       - lines
+    TransitState:
+      enum:
+      - none
+      - in_transit
+      - delivered
+      - returned
+      type: string
+    TransmissionOperation:
+      enum:
+      - submission
+      - cancellation
+      - transfer_start
+      - delivery_outcome
+      - delivery_return
+      type: string
+    TransmissionStatus:
+      enum:
+      - pending
+      - needs_review
+      - succeeded
+      - failed
+      type: string
     VatPeriod:
       enum:
       - monthly

@@ -51,6 +51,9 @@ class ShipmentContent:
     loading_address: AddressSnapshot | None = None
     delivery_address: AddressSnapshot | None = None
     destination_warehouse_id: UUID | None = None
+    # A membership ID.
+    driver_id: UUID | None = None
+    is_recipient_non_obligated: bool = False
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -1,3 +1,9 @@
-from django.urls import URLPattern, URLResolver
+from tefteri.core.routers import create_router
+from tefteri.documents.api.documents import DocumentViewSet
+from tefteri.documents.api.series import SeriesViewSet
 
-urlpatterns: list[URLPattern | URLResolver] = []
+router = create_router()
+router.register("documents", DocumentViewSet)
+router.register("series", SeriesViewSet)
+
+urlpatterns = router.urls

@@ -1,10 +1,15 @@
 from django.db import models
 
-from tefteri.tax.codes import PaymentMethod
-from tefteri.tax.other_taxes import TaxKind
 
-PAYMENT_METHOD_CHOICES = [(method.value, method.name.capitalize()) for method in PaymentMethod]
-TAX_KIND_CHOICES = [(kind.value, kind.name.replace("_", " ").title()) for kind in TaxKind]
+class OtherTaxKind(models.TextChoices):
+    """`tax.other_taxes.TaxKind` as choices, which also name the OpenAPI enum."""
+
+    WITHHOLDING = "withholding"
+    FEE = "fee"
+    STAMP = "stamp"
+    DIGITAL_FEE = "digital_fee"
+    OTHER = "other"
+    DEDUCTION = "deduction"
 
 
 class DocumentStatus(models.TextChoices):
@@ -66,6 +71,7 @@ class TransitState(models.TextChoices):
 class DocumentEventKind(models.TextChoices):
     ISSUED = "issued"
     REGISTERED = "registered"
+    RENUMBERED = "renumbered"
     TRANSMITTED = "transmitted"
     REJECTED = "rejected"
     CORRECTED = "corrected"

@@ -5,9 +5,10 @@ from django.db import models
 
 from tefteri.catalog.models import ProductUnit
 from tefteri.core.models import CentsField, QuantityField
-from tefteri.documents.models.choices import PAYMENT_METHOD_CHOICES, TAX_KIND_CHOICES, LineLink, TransitState
+from tefteri.documents.models.choices import LineLink, OtherTaxKind, TransitState
 from tefteri.documents.models.document import Document
 from tefteri.documents.models.triggers import build_content_trigger
+from tefteri.ledger.models import PaymentMethod
 
 
 class OrderedContentModel(models.Model):
@@ -63,7 +64,7 @@ class DocumentTax(OrderedContentModel):
     """A withholding, fee, digital transaction fee, other tax or deduction on the whole document."""
 
     document = models.ForeignKey(Document, on_delete=models.CASCADE, related_name="other_taxes")
-    kind = models.CharField(max_length=12, choices=TAX_KIND_CHOICES)
+    kind = models.CharField(max_length=12, choices=OtherTaxKind)
     # The official category. Deductions have none.
     code = models.PositiveSmallIntegerField(null=True)
     base_cents = CentsField(default=0)
@@ -84,7 +85,7 @@ class DocumentPayment(OrderedContentModel):
     """A way of payment as issued and transmitted. The rows sum to the gross. Later payments are the ledger's."""
 
     document = models.ForeignKey(Document, on_delete=models.CASCADE, related_name="payments")
-    method = models.CharField(max_length=10, choices=PAYMENT_METHOD_CHOICES)
+    method = models.CharField(max_length=10, choices=PaymentMethod)
     amount_cents = CentsField()
     # An approval code or a bank reference.
     reference = models.CharField(max_length=100, blank=True)
@@ -117,7 +118,17 @@ class Shipment(models.Model):
     destination_warehouse = models.ForeignKey(
         "inventory.Warehouse", on_delete=models.RESTRICT, null=True, related_name="+"
     )
+    is_recipient_non_obligated = models.BooleanField(default=False)
+    driver = models.ForeignKey("companies.Membership", on_delete=models.SET_NULL, null=True, related_name="+")
+    started_at = models.DateTimeField(null=True)
     transit_state = models.CharField(max_length=12, choices=TransitState, default=TransitState.NONE)
 
     class Meta:
-        triggers = [build_content_trigger(mutable_columns=["transit_state"])]
+        indexes = [
+            models.Index(
+                fields=["driver"],
+                condition=models.Q(transit_state=TransitState.IN_TRANSIT),
+                name="shipment_in_transit_index",
+            )
+        ]
+        triggers = [build_content_trigger(mutable_columns=["transit_state", "driver_id", "started_at"])]

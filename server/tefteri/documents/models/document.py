@@ -6,9 +6,10 @@ from django.utils import timezone
 
 from tefteri.companies.models import CompanyModel
 from tefteri.core.models import CentsField, UuidModel
-from tefteri.documents.models.choices import PAYMENT_METHOD_CHOICES, DocumentEventKind, DocumentOrigin, DocumentSide, DocumentStatus
+from tefteri.documents.models.choices import DocumentEventKind, DocumentOrigin, DocumentSide, DocumentStatus
 from tefteri.documents.models.series import MAX_SERIES_CODE_LENGTH, Series
 from tefteri.documents.models.triggers import build_document_triggers
+from tefteri.ledger.models import PaymentMethod
 from tefteri.tax.document_types import DocumentType, resolve_document_type
 
 
@@ -58,7 +59,7 @@ class Document(CompanyModel):
     warehouse = models.ForeignKey(
         "inventory.Warehouse", on_delete=models.RESTRICT, null=True, related_name="+", db_index=False
     )
-    payment_method = models.CharField(max_length=10, choices=PAYMENT_METHOD_CHOICES, blank=True)
+    payment_method = models.CharField(max_length=10, choices=PaymentMethod, blank=True)
     notes = models.TextField(blank=True)
     table_number = models.CharField(max_length=50, blank=True)
     # The company is the buyer and issues the document in the name of the contact, its supplier.
@@ -70,6 +71,7 @@ class Document(CompanyModel):
     side = models.CharField(max_length=10, choices=DocumentSide, default=DocumentSide.NONE)
     # -1 on a credit, otherwise 1.
     sign = models.SmallIntegerField(default=1)
+    has_shipment = models.BooleanField(default=False)
     prices_include_vat = models.BooleanField(default=False)
     net_cents = CentsField(default=0)
     vat_cents = CentsField(default=0)
@@ -79,6 +81,7 @@ class Document(CompanyModel):
     uid = models.CharField(max_length=64, blank=True)
     authentication_code = models.CharField(max_length=64, blank=True)
     qr_url = models.TextField(blank=True)
+    download_url = models.TextField(blank=True)
     cancellation_mark = models.CharField(max_length=20, blank=True)
     # myDATA's `transmissionFailure` code, for a document made offline or sent after its issue date.
     transmission_failure = models.PositiveSmallIntegerField(null=True)
@@ -117,8 +120,18 @@ class Document(CompanyModel):
                 condition=~models.Q(status=DocumentStatus.TRANSMITTED),
                 name="document_status_index",
             ),
+            models.Index(
+                fields=["company", "-issue_date", "-listed_at", "-id"],
+                condition=models.Q(has_shipment=True),
+                name="document_shipment_index",
+            ),
             models.Index(fields=["company", "number"], name="document_number_index"),
             models.Index(fields=["company", "mark"], name="document_mark_index"),
+            models.Index(
+                fields=["company", "external_number"],
+                condition=~models.Q(external_number=""),
+                name="document_external_number_index",
+            ),
         ]
         triggers = build_document_triggers(
             mutable_columns=[
@@ -128,6 +141,7 @@ class Document(CompanyModel):
                 "uid",
                 "authentication_code",
                 "qr_url",
+                "download_url",
                 "cancellation_mark",
                 "transmission_failure",
                 "error_code",

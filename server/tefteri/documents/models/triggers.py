@@ -20,9 +20,9 @@ def build_document_triggers(*, mutable_columns: list[str]) -> list[pgtrigger.Tri
             name="protect_issued_update",
             operation=pgtrigger.Update,
             condition=pgtrigger.Condition(
-                f"(OLD.status NOT IN ({_EDITABLE_STATUS_LIST}) AND {_build_change_condition(mutable_columns)})"
+                f"((OLD.status NOT IN ({_EDITABLE_STATUS_LIST}) AND {_build_change_condition(mutable_columns)})"
                 f" OR (OLD.status <> '{draft}' AND NEW.status = '{draft}')"
-                " OR (OLD.mark <> '' AND (NEW.mark <> OLD.mark OR NEW.status NOT IN ('transmitted', 'cancelled')))"
+                " OR (OLD.mark <> '' AND (NEW.mark <> OLD.mark OR NEW.status NOT IN ('transmitted', 'cancelled'))))"
             ),
         ),
         pgtrigger.Protect(

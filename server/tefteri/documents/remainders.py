@@ -1,0 +1,114 @@
+"""What later documents have left of a line or a tax. The figures are final only under the source's lock."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from uuid import UUID
+
+from django.db.models import Q, QuerySet, Sum
+
+from tefteri.documents.aggregate import get_shipment
+from tefteri.documents.models import Document, DocumentLine, DocumentStatus, DocumentTax, LineLink, TransitState
+from tefteri.tax.totals import LineAmounts
+
+
+@dataclass
+class LineRemainder:
+    convertible_quantity: Decimal
+    creditable_quantity: Decimal
+    creditable_amounts: LineAmounts
+
+
+@dataclass
+class TaxRemainder:
+    tax: DocumentTax
+    base_cents: int
+    amount_cents: int
+
+
+def get_source_lines() -> QuerySet[DocumentLine]:
+    """Return lines with what `get_goods_line` and `get_returnable_quantities` read."""
+    return DocumentLine.objects.select_related("document__shipment", "goods_line__document__shipment")
+
+
+def get_goods_line(line: DocumentLine) -> DocumentLine | None:
+    """Return the line that first moved the goods of `line`, which may be `line` itself."""
+    return line.goods_line or (line if line.goods_quantity else None)
+
+
+def is_shipment_returned(document: Document) -> bool:
+    shipment = get_shipment(document)
+    return shipment is not None and shipment.transit_state == TransitState.RETURNED
+
+
+def get_line_remainders(
+    lines: Sequence[DocumentLine], *, excluded_document_id: UUID | None = None
+) -> dict[UUID, LineRemainder]:
+    """Return each line's remainder by ID. Queued and failed documents count, and drafts do not."""
+    is_credit = Q(link__in=[LineLink.CREDIT, LineLink.REBATE])
+    # A cancelled invoice or a refused shipment frees the quantity that it had converted.
+    is_converted = Q(link=LineLink.RETURN) | (
+        Q(link=LineLink.CONVERSION)
+        & ~Q(document__status=DocumentStatus.CANCELLED)
+        & (Q(document__shipment__isnull=True) | ~Q(document__shipment__transit_state=TransitState.RETURNED))
+    )
+    rows = (
+        DocumentLine.objects.filter(_is_in_force(excluded_document_id), source_line__in=lines)
+        .values_list("source_line_id")
+        .annotate(
+            converted_quantity=Sum("quantity", filter=is_converted, default=0),
+            credited_quantity=Sum("quantity", filter=Q(link=LineLink.CREDIT), default=0),
+            credited_net_cents=Sum("net_cents", filter=is_credit, default=0),
+            credited_vat_cents=Sum("vat_cents", filter=is_credit, default=0),
+        )
+    )
+    usage = {source_line_id: amounts for source_line_id, *amounts in rows}
+    remainders = {}
+    for line in lines:
+        converted_quantity, credited_quantity, net_cents, vat_cents = usage.get(line.id, (0, 0, 0, 0))
+        remainders[line.id] = LineRemainder(
+            convertible_quantity=max(line.quantity - converted_quantity, Decimal(0)),
+            creditable_quantity=line.quantity - credited_quantity,
+            creditable_amounts=LineAmounts(line.net_cents - net_cents, line.vat_cents - vat_cents),
+        )
+    return remainders
+
+
+def get_returned_quantities(
+    goods_lines: Sequence[DocumentLine], *, excluded_document_id: UUID | None = None
+) -> dict[UUID, Decimal]:
+    """Return, by ID, the signed quantity that later documents moved back. Lines with no later line are absent."""
+    returns = DocumentLine.objects.filter(_is_in_force(excluded_document_id), goods_line__in=goods_lines)
+    return dict(returns.values_list("goods_line_id").annotate(Sum("goods_quantity")))
+
+
+def get_returnable_quantities(
+    goods_lines: Sequence[DocumentLine], *, excluded_document_id: UUID | None = None
+) -> dict[UUID, Decimal]:
+    """Return, by ID, how much of what each of `goods_lines` moved has not come back."""
+    returned_quantities = get_returned_quantities(goods_lines, excluded_document_id=excluded_document_id)
+    return {
+        line.id: (
+            Decimal(0)
+            if is_shipment_returned(line.document)
+            else abs(line.goods_quantity + returned_quantities.get(line.id, 0))
+        )
+        for line in goods_lines
+    }
+
+
+def get_tax_remainders(document: Document, *, excluded_document_id: UUID | None = None) -> list[TaxRemainder]:
+    taxes = list(document.other_taxes.all())
+    shares = DocumentTax.objects.filter(_is_in_force(excluded_document_id), source_tax__in=taxes)
+    rows = shares.values_list("source_tax_id").annotate(Sum("base_cents"), Sum("amount_cents"))
+    credited = {tax_id: amounts for tax_id, *amounts in rows}
+    remainders = []
+    for tax in taxes:
+        base_cents, amount_cents = credited.get(tax.id, (0, 0))
+        remainders.append(TaxRemainder(tax, tax.base_cents - base_cents, tax.amount_cents - amount_cents))
+    return remainders
+
+
+def _is_in_force(excluded_document_id: UUID | None) -> Q:
+    condition = Q(document__number__isnull=False, document__is_void=False)
+    return condition & ~Q(document_id=excluded_document_id) if excluded_document_id else condition

@@ -1,0 +1,106 @@
+from collections.abc import Mapping
+from dataclasses import replace
+from decimal import Decimal
+from uuid import UUID
+
+from tefteri.accounts.models import User
+from tefteri.companies.models import Company
+from tefteri.core.errors import DomainError, NotFoundError
+from tefteri.documents.aggregate import DocumentAggregate, extract_content, get_document, load_aggregate
+from tefteri.documents.building.sources import calculate_discount_share
+from tefteri.documents.content import DocumentContent, LineContent, ShipmentContent
+from tefteri.documents.conversions import get_conversion_types
+from tefteri.documents.errors import DocumentStateError
+from tefteri.documents.models import Document, DocumentLine, LineLink
+from tefteri.documents.remainders import get_line_remainders
+from tefteri.documents.services.drafts import create_draft
+from tefteri.tax.codes import OTHER_RECEIVING_PURPOSE, RETURN_PURPOSE
+from tefteri.tax.document_types import DOCUMENT_TYPES, DocumentType, Side
+from tefteri.tax.totals import add_vat
+
+RETURN_PURPOSE_TITLE = "Επιστροφή"
+
+
+def convert_document(
+    *,
+    company: Company,
+    user: User,
+    source_id: UUID,
+    document_type: str,
+    quantities: Mapping[UUID, Decimal] | None = None,
+    document_id: UUID | None = None,
+) -> DocumentAggregate:
+    """Create a draft of `document_type` from `quantities` by line ID, or from all that the source has left.
+
+    The lines may also be of other documents of the same contact. Issuing the draft checks the remainders.
+    """
+    source = get_document(company=company, document_id=source_id)
+    if document_type not in get_conversion_types(source):
+        raise DocumentStateError(source, f"convert to type {document_type}")
+    source_aggregate = load_aggregate(source)
+    quantities = _get_remaining_quantities(source_aggregate) if quantities is None else quantities
+    lines = DocumentLine.objects.filter(document__company=company).select_related("document", "source_line__document")
+    source_lines = lines.in_bulk(quantities.keys())
+    if missing_ids := quantities.keys() - source_lines.keys():
+        raise NotFoundError(message=f"Line {min(missing_ids)} was not found.", field="lines")
+
+    rules = DOCUMENT_TYPES[document_type]
+    # A typed tax amount belongs to the whole source, so only taxes that follow the net carry over.
+    other_taxes = [tax for tax in extract_content(source_aggregate).other_taxes if tax.base_cents is None]
+    content = DocumentContent(
+        document_type=document_type,
+        contact_id=source.contact_id,
+        related_document_id=source.id if rules.requires_original else None,
+        warehouse_id=source.warehouse_id,
+        notes=source.notes,
+        lines=[_build_line(source_lines[line_id], quantity, rules) for line_id, quantity in quantities.items()],
+        other_taxes=other_taxes,
+        shipment=_build_return_shipment(source, rules),
+    )
+    return create_draft(company=company, user=user, content=content, document_id=document_id)
+
+
+def _get_remaining_quantities(source: DocumentAggregate) -> dict[UUID, Decimal]:
+    remainders = get_line_remainders([line for line in source.lines if line.link != LineLink.RETURN])
+    quantities = {key: item.convertible_quantity for key, item in remainders.items() if item.convertible_quantity}
+    if not quantities:
+        raise DomainError(code="nothing_to_convert", message=f"Document {source.document.label} is fully converted.")
+    return quantities
+
+
+def _build_line(source: DocumentLine, quantity: Decimal, rules: DocumentType) -> LineContent:
+    content = LineContent(
+        source_line_id=source.id,
+        product_id=source.product_id,
+        description=source.description,
+        quantity=quantity,
+        unit=source.unit,
+        unit_name=source.unit_name,
+    )
+    # A delivery note has no prices, so its invoice takes those of the order behind it.
+    priced_line = source if DOCUMENT_TYPES[source.document.document_type].has_values else source.source_line
+    if priced_line is None or not (rules.has_values and DOCUMENT_TYPES[priced_line.document.document_type].has_values):
+        return content
+
+    unit_price_cents, discount_cents = priced_line.unit_price_cents, calculate_discount_share(priced_line, quantity)
+    if rules.prices_include_vat:
+        unit_price_cents = add_vat(unit_price_cents, priced_line.vat_category)
+        discount_cents = add_vat(discount_cents, priced_line.vat_category)
+    keeps_vat = rules.default_exemption_code is None
+    return replace(
+        content,
+        unit_price_cents=unit_price_cents,
+        discount_cents=discount_cents,
+        discount_percent=priced_line.discount_percent,
+        vat_category=priced_line.vat_category if keeps_vat else None,
+        exemption_code=priced_line.exemption_code if keeps_vat else None,
+    )
+
+
+def _build_return_shipment(source: Document, rules: DocumentType) -> ShipmentContent | None:
+    """Propose the purpose of a note that takes goods back from a customer or sends them back to a supplier."""
+    if rules.requires_receiving_purpose:
+        return ShipmentContent(receiving_purpose=OTHER_RECEIVING_PURPOSE, purpose_title=RETURN_PURPOSE_TITLE)
+    if rules.requires_shipment and source.type_rules.side == Side.EXPENSE:
+        return ShipmentContent(movement_purpose=RETURN_PURPOSE)
+    return None

@@ -1,0 +1,94 @@
+"""Documents for tests, made through the services."""
+
+from decimal import Decimal
+from itertools import count
+
+from tefteri.documents.content import DocumentContent, LineContent, ShipmentContent
+from tefteri.documents.services.drafts import create_draft
+from tefteri.documents.services.issue import issue_document
+from tefteri.documents.transmission.worker import transmit_due
+from tefteri.provider.interface import Acceptance
+from tefteri.provider.uid import calculate_uid
+from tests.contacts.factories import ContactFactory
+
+_marks = count(400_000_000_000_001)
+
+
+class FakeProvider:
+    """Accepts every call, except that it raises the items of `errors` first, one per call."""
+
+    def __init__(self, *errors):
+        self.errors = list(errors)
+        self.calls = []
+
+    def submit_document(self, document):
+        mark = self._answer("submit_document", document)
+        uid = calculate_uid(document)
+        return Acceptance(mark=mark, uid=uid, qr_url=f"https://example.test/qr/{uid}", authentication_code="AUTH")
+
+    def cancel_document(self, **arguments):
+        return self._answer("cancel_document", arguments)
+
+    def register_transfer(self, transfer):
+        return self._answer("register_transfer", transfer)
+
+    def confirm_delivery_outcome(self, **arguments):
+        return self._answer("confirm_delivery_outcome", arguments)
+
+    def confirm_delivery_return(self, **arguments):
+        return self._answer("confirm_delivery_return", arguments)
+
+    def _answer(self, method_name, arguments):
+        self.calls.append((method_name, arguments))
+        if self.errors:
+            raise self.errors.pop(0)
+        return str(next(_marks))
+
+
+def build_line(product=None, quantity=1, **fields):
+    """Return a line of `product`, or a free-text line of 10.00 a unit."""
+    defaults = {"product_id": product.id} if product else {"description": "Υπηρεσία", "unit_price_cents": 1000}
+    return LineContent(quantity=Decimal(quantity), **(defaults | fields))
+
+
+def build_shipment(**fields):
+    return ShipmentContent(**({"vehicle_number": "ΙΚΧ1234"} | fields))
+
+
+def create_document_draft(membership, document_type="1.1", *, lines=None, **fields):
+    """Return a draft. Pass `contact`, or None for no contact; a new Greek customer is the default."""
+    company = membership.company
+    is_linked = "related_document_id" in fields
+    contact = fields.pop("contact") if "contact" in fields else None if is_linked else ContactFactory(company=company)
+    if document_type.startswith("9."):
+        fields.setdefault("shipment", build_shipment())
+    content = DocumentContent(
+        document_type=document_type,
+        contact_id=contact.id if contact else None,
+        lines=[build_line()] if lines is None else lines,
+        **fields,
+    )
+    return create_draft(company=company, user=membership.user, content=content).document
+
+
+def issue_draft(membership, draft):
+    return issue_document(company=membership.company, user=membership.user, document_id=draft.id).document
+
+
+def create_issued_document(membership, document_type="1.1", **fields):
+    """Return a document that is queued, or issued if its type is not transmitted."""
+    return issue_draft(membership, create_document_draft(membership, document_type, **fields))
+
+
+def transmit(document, *errors):
+    """Send all that is due in the document's company, reload `document`, and return the provider."""
+    provider = FakeProvider(*errors)
+    transmit_due(document.company_id, create_provider=lambda company_id: provider)
+    document.refresh_from_db()
+    return provider
+
+
+def create_transmitted_document(membership, document_type="1.1", **fields):
+    document = create_issued_document(membership, document_type, **fields)
+    transmit(document)
+    return document
