@@ -58,6 +58,7 @@ export function getServerEnvironment(stack: Stack): Record<string, string> {
     LANGUAGE_MODEL_NAME: "stand-in",
     SIGN_IN_CODES_PER_EMAIL_PER_HOUR: "1000",
     SIGN_IN_CODES_PER_IP_PER_HOUR: "10000",
+    REQUESTS_PER_USER_PER_MINUTE: "1000000",
   };
 }
 

@@ -9,5 +9,5 @@ INSTALLED_APPS = [*production_settings.INSTALLED_APPS, "corsheaders", "tefteri_d
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production_settings.MIDDLEWARE]
 
 CORS_ALLOW_ALL_ORIGINS = True
-CORS_ALLOW_HEADERS = [*default_headers, "x-company-id", "x-register-secret", "cache-control"]
+CORS_ALLOW_HEADERS = [*default_headers, "x-company-id", "cache-control"]
 CORS_EXPOSE_HEADERS = ["content-disposition", "date", "retry-after"]
