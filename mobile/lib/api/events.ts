@@ -9,8 +9,9 @@ import { useIsOnline } from "./online";
 
 const INITIAL_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
-/** Events that arrive within this interval cause one refetch per resource. */
-const BATCH_INTERVAL_MS = 200;
+/** Events within one interval cause one refetch per resource. The interval doubles while events keep arriving. */
+const INITIAL_BATCH_INTERVAL_MS = 100;
+const MAX_BATCH_INTERVAL_MS = 3_200;
 
 const messageSchema = z.object({ type: z.string().optional(), resource: z.string().optional() });
 
@@ -22,19 +23,24 @@ export function subscribeToEvents(queryClient: QueryClient, token: string, compa
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let batchTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function invalidateChangedResources(): void {
-    for (const resource of changedResources) {
-      void queryClient.invalidateQueries({ queryKey: [resource] });
-    }
-    changedResources.clear();
-    batchTimer = undefined;
+  function startBatch(intervalMs: number): void {
+    batchTimer = setTimeout(() => {
+      batchTimer = undefined;
+      if (changedResources.size > 0) {
+        changedResources.forEach((resource) => void queryClient.invalidateQueries({ queryKey: [resource] }));
+        changedResources.clear();
+        startBatch(Math.min(intervalMs * 2, MAX_BATCH_INTERVAL_MS));
+      }
+    }, intervalMs);
   }
 
   function handleMessage({ data }: MessageEvent): void {
     const { type, resource } = messageSchema.parse(JSON.parse(data));
     if (resource !== undefined) {
       changedResources.add(resource);
-      batchTimer ??= setTimeout(invalidateChangedResources, BATCH_INTERVAL_MS);
+      if (batchTimer === undefined) {
+        startBatch(INITIAL_BATCH_INTERVAL_MS);
+      }
     } else if (type === "ready") {
       reconnectDelayMs = INITIAL_RECONNECT_DELAY_MS;
       // Events published before this subscription started were not delivered.

@@ -11,7 +11,6 @@ import { documents } from "./documents";
 import { errors } from "./errors";
 import { imports } from "./imports";
 import { navigation } from "./navigation";
-import { offline } from "./offline";
 import { payments } from "./payments";
 import { pos } from "./pos";
 import { priceLists } from "./priceLists";
@@ -19,6 +18,7 @@ import { privacy } from "./privacy";
 import { products } from "./products";
 import { providerErrors } from "./providerErrors";
 import { reports } from "./reports";
+import { scanner } from "./scanner";
 import { search } from "./search";
 import { series } from "./series";
 import { settings } from "./settings";
@@ -41,7 +41,6 @@ export const el = {
   errors,
   imports,
   navigation,
-  offline,
   payments,
   pos,
   priceLists,
@@ -49,6 +48,7 @@ export const el = {
   products,
   providerErrors,
   reports,
+  scanner,
   search,
   series,
   settings,
