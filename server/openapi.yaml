@@ -3,6 +3,41 @@ info:
   title: Tefteri API
   version: '1'
 paths:
+  /allocations/{id}:
+    delete:
+      operationId: allocations_destroy
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - allocations
+      security:
+      - memberBearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /audit-entries:
     get:
       operationId: audit_entries_list
@@ -117,6 +152,679 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SignInResult'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bank-accounts:
+    get:
+      operationId: bank_accounts_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-accounts
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/BankAccount'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: bank_accounts_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BankAccountInputRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankAccount'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bank-accounts/{id}:
+    get:
+      operationId: bank_accounts_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-accounts
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankAccount'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: bank_accounts_partial_update
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedBankAccountUpdateRequest'
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankAccount'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: bank_accounts_destroy
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-accounts
+      security:
+      - memberBearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bank-accounts/{id}/import:
+    post:
+      operationId: bank_accounts_import_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-accounts
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/StatementUploadRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StatementImport'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bank-accounts/{id}/import/preview:
+    post:
+      operationId: bank_accounts_import_preview_create
+      description: Say what importing the file would do, without storing anything.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-accounts
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/StatementUploadRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StatementPreview'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bank-imports/{id}:
+    delete:
+      operationId: bank_imports_destroy
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-imports
+      security:
+      - memberBearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bank-movements:
+    get:
+      operationId: bank_movements_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: account_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: state
+        schema:
+          enum:
+          - pending
+          - done
+          type: string
+          minLength: 1
+      tags:
+      - bank-movements
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBankMovementList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: bank_movements_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-movements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BankMovementInputRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankMovement'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bank-movements/{id}:
+    get:
+      operationId: bank_movements_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-movements
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankMovement'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: bank_movements_partial_update
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-movements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedBankMovementUpdateRequest'
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankMovement'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: bank_movements_destroy
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-movements
+      security:
+      - memberBearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bank-movements/{id}/match:
+    post:
+      operationId: bank_movements_match_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-movements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BankMatchInputRequest'
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankMovement'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bank-movements/{id}/payments:
+    get:
+      operationId: bank_movements_payments_list
+      description: List the recorded payments that fit in what remains of the movement,
+        newest first.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - bank-movements
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPaymentList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bank-movements/{id}/unmatch:
+    post:
+      operationId: bank_movements_unmatch_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bank-movements
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankMovement'
           description: ''
         4XX:
           description: Error
@@ -635,6 +1343,300 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /contacts/{id}/reminder:
+    post:
+      operationId: contacts_reminder_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequestRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /contacts/{id}/statement:
+    get:
+      operationId: contacts_statement_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Statement'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /contacts/{id}/statement/csv:
+    get:
+      operationId: contacts_statement_csv_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /contacts/{id}/statement/email:
+    post:
+      operationId: contacts_statement_email_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StatementEmailRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /contacts/{id}/statement/pdf:
+    get:
+      operationId: contacts_statement_pdf_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /contacts/{id}/statement/rows:
+    get:
+      operationId: contacts_statement_rows_list
+      description: List the period's entries newest first, each with the balance after
+        it.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - contacts
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStatementRowList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /documents:
     get:
       operationId: documents_list
@@ -1115,6 +2117,47 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /documents/{id}/email:
+    post:
+      operationId: documents_email_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequestRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /documents/{id}/issue:
     post:
       operationId: documents_issue_create
@@ -1141,6 +2184,87 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /documents/{id}/ledger-entry:
+    get:
+      operationId: documents_ledger_entry_retrieve
+      description: Return the document's entry with what settles it. A document that
+        is not posted has none.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerEntryDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /documents/{id}/pdf:
+    get:
+      operationId: documents_pdf_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           description: Error
@@ -1503,6 +2627,90 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /ledger-entries/{id}:
+    get:
+      operationId: ledger_entries_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ledger-entries
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerEntryDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /ledger-entries/{id}/allocate:
+    post:
+      operationId: ledger_entries_allocate_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ledger-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AllocateRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerEntryDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /members:
     get:
       operationId: members_list
@@ -1655,6 +2863,295 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /open-entries:
+    get:
+      operationId: open_entries_list
+      description: List the entries that are not fully allocated, earliest due date
+        first.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: contact_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: is_debit
+        schema:
+          type: boolean
+          nullable: true
+        description: True for positive open amounts, false for negative ones.
+      - in: query
+        name: is_overdue
+        schema:
+          type: boolean
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: side
+        schema:
+          enum:
+          - receivable
+          - payable
+          type: string
+          minLength: 1
+      tags:
+      - open-entries
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLedgerEntryList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /open-entries/totals:
+    get:
+      operationId: open_entries_totals_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - open-entries
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerTotals'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /payments:
+    get:
+      operationId: payments_list
+      description: List the payments that have a contact. Anonymous retail payments
+        belong to their receipts.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: contact_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: side
+        schema:
+          enum:
+          - receivable
+          - payable
+          type: string
+          minLength: 1
+      tags:
+      - payments
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPaymentRowList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: payments_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentInputRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /payments/{id}:
+    get:
+      operationId: payments_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /payments/{id}/reverse:
+    post:
+      operationId: payments_reverse_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentDetail'
           description: ''
         4XX:
           description: Error
@@ -3125,6 +4622,46 @@ components:
           type: string
           default: ''
           maxLength: 100
+    AllocateRequest:
+      type: object
+      properties:
+        allocations:
+          type: array
+          items:
+            $ref: '#/components/schemas/AllocationInputRequest'
+          maxItems: 500
+      required:
+      - allocations
+    Allocation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        amount_cents:
+          type: integer
+        entry:
+          allOf:
+          - $ref: '#/components/schemas/LedgerEntry'
+          description: The other entry of the allocation.
+      required:
+      - amount_cents
+      - entry
+      - id
+    AllocationInputRequest:
+      type: object
+      properties:
+        entry_id:
+          type: string
+          format: uuid
+        amount_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+      required:
+      - amount_cents
+      - entry_id
     AuditEntry:
       type: object
       properties:
@@ -3164,12 +4701,217 @@ components:
       - label
       - resource_id
       - user_name
+    BankAccount:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        iban:
+          type: string
+        opening_balance_cents:
+          type: integer
+        is_printed:
+          type: boolean
+        is_archived:
+          type: boolean
+        balance_cents:
+          type: integer
+        last_movement_date:
+          type: string
+          format: date
+          nullable: true
+        pending_count:
+          type: integer
+          description: Movements that are neither fully matched nor ignored.
+      required:
+      - balance_cents
+      - iban
+      - id
+      - is_archived
+      - is_printed
+      - last_movement_date
+      - name
+      - opening_balance_cents
+      - pending_count
+    BankAccountInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        iban:
+          type: string
+          minLength: 1
+          maxLength: 60
+        opening_balance_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: -99999999999
+          format: int64
+        is_printed:
+          type: boolean
+          description: Whether PDFs and reminders show the IBAN.
+        is_archived:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+      required:
+      - iban
+      - name
+    BankLayout:
+      enum:
+      - alpha
+      - national
+      - eurobank
+      - piraeus
+      type: string
+    BankMatch:
+      type: object
+      properties:
+        payment:
+          $ref: '#/components/schemas/Payment'
+        created_payment:
+          type: boolean
+          description: True when unmatching reverses the payment.
+      required:
+      - created_payment
+      - payment
+    BankMatchInputRequest:
+      type: object
+      properties:
+        payment_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        allocations:
+          type: array
+          items:
+            $ref: '#/components/schemas/AllocationInputRequest'
+          maxItems: 500
+        remainder_contact_id:
+          type: string
+          format: uuid
+          description: Receives the rest of the movement as an unallocated payment.
+        expected_remaining_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+          description: The match is refused if this is out of date.
+    BankMovement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        account_id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        amount_cents:
+          type: integer
+          description: Positive for money in.
+        description:
+          type: string
+        counterparty_name:
+          type: string
+        reference:
+          type: string
+        import_id:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          $ref: '#/components/schemas/BankMovementStatus'
+        remaining_cents:
+          type: integer
+        matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/BankMatch'
+        suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchSuggestion'
+          description: Best first. A list gives at most one a movement.
+      required:
+      - account_id
+      - amount_cents
+      - counterparty_name
+      - date
+      - description
+      - id
+      - import_id
+      - matches
+      - reference
+      - remaining_cents
+      - status
+      - suggestions
+    BankMovementInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        account_id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        amount_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: -99999999999
+          format: int64
+        description:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - account_id
+      - amount_cents
+      - date
+      - description
+    BankMovementStatus:
+      enum:
+      - unmatched
+      - partly_matched
+      - matched
+      - ignored
+      type: string
     CancellationMethod:
       enum:
       - void
       - credit
       - provider
       type: string
+    CellError:
+      type: object
+      properties:
+        row_number:
+          type: integer
+        column_key:
+          type: string
+          nullable: true
+        code:
+          type: string
+        value:
+          type: string
+      required:
+      - code
+      - column_key
+      - row_number
+      - value
     Company:
       type: object
       description: A company, as the member in the request sees it.
@@ -3430,6 +5172,11 @@ components:
       - customer
       - supplier
       - both
+      type: string
+    DecimalMark:
+      enum:
+      - comma
+      - dot
       type: string
     Document:
       type: object
@@ -4171,6 +5918,29 @@ components:
       - next_attempt_at
       - operation
       - status
+    EmailRequestRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        message:
+          type: string
+          default: ''
+          maxLength: 2000
+      required:
+      - email
+    EntryKind:
+      enum:
+      - opening_balance
+      - correction
+      - document
+      - payment
+      - payment_reversal
+      - void
+      type: string
     Error:
       type: object
       properties:
@@ -4250,6 +6020,168 @@ components:
       required:
       - email
       - role
+    LedgerEntry:
+      type: object
+      description: A positive amount means that the contact owes the company.
+      properties:
+        id:
+          type: string
+          format: uuid
+        contact_id:
+          type: string
+          format: uuid
+          nullable: true
+        contact_name:
+          type: string
+          default: ''
+        kind:
+          $ref: '#/components/schemas/EntryKind'
+        side:
+          $ref: '#/components/schemas/Side'
+        date:
+          type: string
+          format: date
+        due_date:
+          type: string
+          format: date
+        amount_cents:
+          type: integer
+        open_cents:
+          type: integer
+        status:
+          allOf:
+          - $ref: '#/components/schemas/SettlementStatus'
+          readOnly: true
+        document_id:
+          type: string
+          format: uuid
+          nullable: true
+        label:
+          type: string
+        description:
+          type: string
+        payment_id:
+          type: string
+          format: uuid
+          nullable: true
+        payment_kind:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/PaymentKind'
+          - $ref: '#/components/schemas/NullEnum'
+        payment_method:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/PaymentMethod'
+          - $ref: '#/components/schemas/NullEnum'
+        is_reversed:
+          type: boolean
+      required:
+      - amount_cents
+      - contact_id
+      - date
+      - description
+      - document_id
+      - due_date
+      - id
+      - is_reversed
+      - kind
+      - label
+      - open_cents
+      - payment_id
+      - payment_kind
+      - payment_method
+      - side
+      - status
+    LedgerEntryDetail:
+      type: object
+      description: A positive amount means that the contact owes the company.
+      properties:
+        id:
+          type: string
+          format: uuid
+        contact_id:
+          type: string
+          format: uuid
+          nullable: true
+        contact_name:
+          type: string
+          default: ''
+        kind:
+          $ref: '#/components/schemas/EntryKind'
+        side:
+          $ref: '#/components/schemas/Side'
+        date:
+          type: string
+          format: date
+        due_date:
+          type: string
+          format: date
+        amount_cents:
+          type: integer
+        open_cents:
+          type: integer
+        status:
+          allOf:
+          - $ref: '#/components/schemas/SettlementStatus'
+          readOnly: true
+        document_id:
+          type: string
+          format: uuid
+          nullable: true
+        label:
+          type: string
+        description:
+          type: string
+        payment_id:
+          type: string
+          format: uuid
+          nullable: true
+        payment_kind:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/PaymentKind'
+          - $ref: '#/components/schemas/NullEnum'
+        payment_method:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/PaymentMethod'
+          - $ref: '#/components/schemas/NullEnum'
+        is_reversed:
+          type: boolean
+        allocations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Allocation'
+          readOnly: true
+      required:
+      - allocations
+      - amount_cents
+      - contact_id
+      - date
+      - description
+      - document_id
+      - due_date
+      - id
+      - is_reversed
+      - kind
+      - label
+      - open_cents
+      - payment_id
+      - payment_kind
+      - payment_method
+      - side
+      - status
+    LedgerTotals:
+      type: object
+      properties:
+        receivable:
+          $ref: '#/components/schemas/OpenTotals'
+        payable:
+          $ref: '#/components/schemas/OpenTotals'
+      required:
+      - payable
+      - receivable
     LineInputRequest:
       type: object
       properties:
@@ -4359,6 +6291,34 @@ components:
           format: binary
       required:
       - logo
+    MatchReason:
+      enum:
+      - amount
+      - document_number
+      - name
+      type: string
+    MatchSuggestion:
+      type: object
+      properties:
+        reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchReason'
+        is_confident:
+          type: boolean
+        payment:
+          allOf:
+          - $ref: '#/components/schemas/Payment'
+          nullable: true
+        allocations:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuggestedAllocation'
+      required:
+      - allocations
+      - is_confident
+      - payment
+      - reasons
     Member:
       type: object
       properties:
@@ -4463,6 +6423,19 @@ components:
     NullEnum:
       enum:
       - null
+    OpenTotals:
+      type: object
+      properties:
+        total_cents:
+          type: integer
+        overdue_cents:
+          type: integer
+        overdue_count:
+          type: integer
+      required:
+      - overdue_cents
+      - overdue_count
+      - total_cents
     OtherTaxInputRequest:
       type: object
       properties:
@@ -4537,6 +6510,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedBankMovementList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BankMovement'
+        next:
+          type: string
+          nullable: true
     PaginatedCompanySummaryList:
       type: object
       required:
@@ -4589,6 +6575,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedLedgerEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LedgerEntry'
+        next:
+          type: string
+          nullable: true
     PaginatedMemberList:
       type: object
       required:
@@ -4599,6 +6598,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Member'
+        next:
+          type: string
+          nullable: true
+    PaginatedPaymentList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+        next:
+          type: string
+          nullable: true
+    PaginatedPaymentRowList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentRow'
         next:
           type: string
           nullable: true
@@ -4680,6 +6705,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedStatementRowList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatementRow'
+        next:
+          type: string
+          nullable: true
     PaginatedStockMovementList:
       type: object
       required:
@@ -4706,6 +6744,32 @@ components:
         next:
           type: string
           nullable: true
+    PatchedBankAccountUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        iban:
+          type: string
+          minLength: 1
+          maxLength: 60
+        opening_balance_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: -99999999999
+          format: int64
+        is_printed:
+          type: boolean
+          description: Whether PDFs and reminders show the IBAN.
+        is_archived:
+          type: boolean
+    PatchedBankMovementUpdateRequest:
+      type: object
+      properties:
+        is_ignored:
+          type: boolean
     PatchedCompanyDetailsRequest:
       type: object
       properties:
@@ -4980,6 +7044,144 @@ components:
           type: boolean
         is_archived:
           type: boolean
+    Payment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        contact_id:
+          type: string
+          format: uuid
+          nullable: true
+        contact_name:
+          type: string
+          default: ''
+        kind:
+          $ref: '#/components/schemas/PaymentKind'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        amount_cents:
+          type: integer
+        date:
+          type: string
+          format: date
+        reference:
+          type: string
+        document_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set on a payment made at issue.
+        reversed_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - amount_cents
+      - contact_id
+      - date
+      - document_id
+      - id
+      - kind
+      - method
+      - reference
+      - reversed_at
+    PaymentDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        contact_id:
+          type: string
+          format: uuid
+          nullable: true
+        contact_name:
+          type: string
+          default: ''
+        kind:
+          $ref: '#/components/schemas/PaymentKind'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        amount_cents:
+          type: integer
+        date:
+          type: string
+          format: date
+        reference:
+          type: string
+        document_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set on a payment made at issue.
+        reversed_at:
+          type: string
+          format: date-time
+          nullable: true
+        entry:
+          $ref: '#/components/schemas/LedgerEntryDetail'
+        bank_movement_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amount_cents
+      - bank_movement_id
+      - contact_id
+      - date
+      - document_id
+      - entry
+      - id
+      - kind
+      - method
+      - reference
+      - reversed_at
+    PaymentInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        contact_id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PaymentKind'
+        method:
+          allOf:
+          - $ref: '#/components/schemas/PaymentMethod'
+          description: Any method but `credit`.
+        amount_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+        date:
+          type: string
+          format: date
+          description: Today when absent.
+        reference:
+          type: string
+          maxLength: 200
+        allocations:
+          type: array
+          items:
+            $ref: '#/components/schemas/AllocationInputRequest'
+          maxItems: 500
+      required:
+      - amount_cents
+      - contact_id
+      - kind
+      - method
+    PaymentKind:
+      enum:
+      - customer_receipt
+      - customer_refund
+      - supplier_payment
+      - supplier_refund
+      type: string
     PaymentMethod:
       enum:
       - cash
@@ -4989,6 +7191,52 @@ components:
       - cheque
       - iris
       type: string
+    PaymentRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        contact_id:
+          type: string
+          format: uuid
+          nullable: true
+        contact_name:
+          type: string
+          default: ''
+        kind:
+          $ref: '#/components/schemas/PaymentKind'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        amount_cents:
+          type: integer
+        date:
+          type: string
+          format: date
+        reference:
+          type: string
+        document_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set on a payment made at issue.
+        reversed_at:
+          type: string
+          format: date-time
+          nullable: true
+        unallocated_cents:
+          type: integer
+      required:
+      - amount_cents
+      - contact_id
+      - date
+      - document_id
+      - id
+      - kind
+      - method
+      - reference
+      - reversed_at
+      - unallocated_cents
     Plan:
       enum:
       - basic
@@ -5656,6 +7904,11 @@ components:
           nullable: true
         is_recipient_non_obligated:
           type: boolean
+    Side:
+      enum:
+      - receivable
+      - payable
+      type: string
     SignInCodeRequest:
       type: object
       properties:
@@ -5695,6 +7948,154 @@ components:
       required:
       - token
       - user
+    SourceColumn:
+      type: object
+      properties:
+        index:
+          type: integer
+        header:
+          type: string
+        samples:
+          type: array
+          items:
+            type: string
+      required:
+      - header
+      - index
+      - samples
+    Statement:
+      type: object
+      properties:
+        opening_cents:
+          type: integer
+        debit_cents:
+          type: integer
+        credit_cents:
+          type: integer
+        closing_cents:
+          type: integer
+        receivable:
+          allOf:
+          - $ref: '#/components/schemas/OpenTotals'
+          description: What the contact owes today, whatever the period.
+      required:
+      - closing_cents
+      - credit_cents
+      - debit_cents
+      - opening_cents
+      - receivable
+    StatementEmailRequest:
+      type: object
+      properties:
+        date_from:
+          type: string
+          format: date
+        date_to:
+          type: string
+          format: date
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        message:
+          type: string
+          default: ''
+          maxLength: 2000
+      required:
+      - email
+    StatementImport:
+      type: object
+      properties:
+        import_id:
+          type: string
+          format: uuid
+        created_count:
+          type: integer
+        duplicate_count:
+          type: integer
+        locked_count:
+          type: integer
+      required:
+      - created_count
+      - duplicate_count
+      - import_id
+      - locked_count
+    StatementMovement:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        amount_cents:
+          type: integer
+        description:
+          type: string
+      required:
+      - amount_cents
+      - date
+      - description
+    StatementPreview:
+      type: object
+      properties:
+        table:
+          $ref: '#/components/schemas/TablePreview'
+        layout:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/BankLayout'
+          - $ref: '#/components/schemas/NullEnum'
+        new_count:
+          type: integer
+        duplicate_count:
+          type: integer
+        locked_count:
+          type: integer
+        incoming_cents:
+          type: integer
+        outgoing_cents:
+          type: integer
+        balance_difference_cents:
+          type: integer
+          nullable: true
+          description: The file's last balance less the account's balance on that
+            date after the import.
+        movements:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatementMovement'
+          description: The newest of the new movements.
+      required:
+      - balance_difference_cents
+      - duplicate_count
+      - incoming_cents
+      - layout
+      - locked_count
+      - movements
+      - new_count
+      - outgoing_cents
+      - table
+    StatementRow:
+      type: object
+      properties:
+        entry:
+          $ref: '#/components/schemas/LedgerEntry'
+        balance_cents:
+          type: integer
+          description: The balance after the entry.
+      required:
+      - balance_cents
+      - entry
+    StatementUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        options:
+          description: The table options, as JSON text.
+      required:
+      - file
     StockLevel:
       type: object
       properties:
@@ -5826,6 +8227,75 @@ components:
       required:
       - kind
       - lines
+    SuggestedAllocation:
+      type: object
+      properties:
+        entry:
+          $ref: '#/components/schemas/LedgerEntry'
+        amount_cents:
+          type: integer
+      required:
+      - amount_cents
+      - entry
+    TableColumn:
+      type: object
+      properties:
+        key:
+          type: string
+        title:
+          type: string
+        is_required:
+          type: boolean
+      required:
+      - is_required
+      - key
+      - title
+    TablePreview:
+      type: object
+      description: Serializes the result of `build_table_preview`.
+      properties:
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/TableColumn'
+        source_columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/SourceColumn'
+        mapping:
+          type: object
+          additionalProperties:
+            type: integer
+        missing_column_keys:
+          type: array
+          items:
+            type: string
+        header_row_number:
+          type: integer
+        decimal_mark:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/DecimalMark'
+          - $ref: '#/components/schemas/NullEnum'
+        row_count:
+          type: integer
+        error_count:
+          type: integer
+        cell_errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/CellError'
+          description: The first 100 errors.
+      required:
+      - cell_errors
+      - columns
+      - decimal_mark
+      - error_count
+      - header_row_number
+      - mapping
+      - missing_column_keys
+      - row_count
+      - source_columns
     TransitState:
       enum:
       - none

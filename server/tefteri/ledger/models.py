@@ -91,6 +91,10 @@ class Payment(CompanyModel):
         return self.kind in INCOMING_PAYMENT_KINDS
 
     @property
+    def entry(self) -> "LedgerEntry":
+        return self.entries.get(kind=EntryKind.PAYMENT)
+
+    @property
     def side(self) -> Side:
         return Side.RECEIVABLE if self.kind in RECEIVABLE_PAYMENT_KINDS else Side.PAYABLE
 

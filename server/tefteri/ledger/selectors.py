@@ -7,10 +7,11 @@ from typing import Any
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Count, F, Q, QuerySet, Sum
+from django.db.models import Count, F, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models.functions import Abs
 
 from tefteri.core.time import get_today
-from tefteri.ledger.models import EntryKind, LedgerEntry, Payment, Side
+from tefteri.ledger.models import Allocation, EntryKind, LedgerEntry, Payment, Side
 
 
 class SettlementStatus(models.TextChoices):
@@ -105,12 +106,6 @@ def get_open_document_ids(*, company_id: UUID, overdue_only: bool = False) -> Qu
     return entries.filter(kind=EntryKind.DOCUMENT).values("document_id")
 
 
-def get_issue_payments(*, company_id: UUID, document_id: UUID) -> list[Payment]:
-    """Return the payments that the document was last issued with, including any that a user reversed since."""
-    payments = Payment.objects.filter(company_id=company_id, document_id=document_id)
-    return list(payments.exclude(entries__kind=EntryKind.VOID).order_by("created_at"))
-
-
 def get_open_totals(*, company_id: UUID, side: str, contact_id: UUID | None = None) -> OpenTotals:
     """Return what contacts owe (receivable) or are owed (payable), net of unallocated payments and credits."""
     is_overdue = IS_DEBT & Q(due_date__lt=get_today())
@@ -146,3 +141,20 @@ def get_aging(*, company_id: UUID, side: str) -> list[AgingRow]:
 
 def _sum_open_amounts(side: str, condition: Q | None = None) -> Sum:
     return Sum(F("open_cents") * get_debt_sign(side), filter=condition, default=0)
+
+
+def get_entry_allocations(entry: LedgerEntry) -> list[Allocation]:
+    allocations = Allocation.objects.filter(Q(debit_entry=entry) | Q(credit_entry=entry)).order_by("created_at")
+    related_names = [f"{side}_entry__{name}" for side in ("debit", "credit") for name in ("contact", "payment")]
+    return list(allocations.select_related(*related_names))
+
+
+def get_contact_payments(*, company_id: UUID) -> QuerySet[Payment]:
+    """Return the payments that have a contact, newest first, with `unallocated_cents`."""
+    entries = LedgerEntry.objects.filter(payment=OuterRef("id"), kind=EntryKind.PAYMENT)
+    return (
+        Payment.objects.filter(company_id=company_id, contact__isnull=False)
+        .select_related("contact")
+        .annotate(unallocated_cents=Abs(Subquery(entries.values("open_cents"))))
+        .order_by("-date", "-created_at", "-id")
+    )

@@ -41,7 +41,9 @@ def test_invoice_paid_at_issue_leaves_no_balance_in_three_queries(contact, djang
 
 
 def test_sale_without_contact_is_paid(contact):
-    entry = create_document_entry(contact, 749, contact_id=None, payments=[PaymentData(method="cash", amount_cents=749)])
+    entry = create_document_entry(
+        contact, 749, contact_id=None, payments=[PaymentData(method="cash", amount_cents=749)]
+    )
 
     assert get_settlement(entry).status == "paid"
 

@@ -9,8 +9,8 @@ from django.db.models import Q
 
 from tefteri.companies.lock_date import check_period_is_open
 from tefteri.companies.models import Company
-from tefteri.contacts.models import Contact
 from tefteri.companies.roles import READER_ROLES
+from tefteri.contacts.models import Contact
 from tefteri.core.events import publish_event
 from tefteri.core.time import get_today
 from tefteri.ledger.models import EntryKind, LedgerEntry, Side

@@ -104,9 +104,7 @@ class LedgerBatch:
         Allocation.objects.filter(id__in=[allocation.id for allocation in allocations]).delete()
         return allocations
 
-    def reverse_entry(
-        self, entry: LedgerEntry, *, kind: EntryKind, date: datetime.date
-    ) -> list[ReleasedAllocation]:
+    def reverse_entry(self, entry: LedgerEntry, *, kind: EntryKind, date: datetime.date) -> list[ReleasedAllocation]:
         """Release the entry's allocations and settle it with a new opposite entry."""
         allocations = self.release_allocations(Q(debit_entry=entry) | Q(credit_entry=entry))
         reversal = self.add_entry(

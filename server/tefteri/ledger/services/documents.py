@@ -130,5 +130,7 @@ def _void_document(
 
 def _publish_changes(posting: DocumentPosting) -> None:
     if posting.contact_id:
-        publish_event(company_id=posting.company_id, resource="contacts", resource_id=posting.contact_id, roles=READER_ROLES)
+        publish_event(
+            company_id=posting.company_id, resource="contacts", resource_id=posting.contact_id, roles=READER_ROLES
+        )
         publish_event(company_id=posting.company_id, resource="payments", roles=READER_ROLES)

@@ -13,7 +13,7 @@ from tefteri.companies.audit import record_audit_entry
 from tefteri.companies.lock_date import check_period_is_open
 from tefteri.companies.models import Membership
 from tefteri.companies.roles import READER_ROLES
-from tefteri.core.errors import DomainError
+from tefteri.core.errors import DomainError, NotFoundError
 from tefteri.core.events import publish_event
 from tefteri.core.formatting import format_money
 from tefteri.core.time import get_today
@@ -111,11 +111,15 @@ def remove_allocation(*, membership: Membership, allocation: Allocation) -> None
 
 
 def _add_allocations(batch: LedgerBatch, *, source: LedgerEntry, allocations: Sequence[AllocationData]) -> None:
-    condition = Q(id__in=[allocation.entry_id for allocation in allocations], contact_id=source.contact_id)
-    targets = {entry.id: entry for entry in batch.load_entries(condition)}
+    entry_ids = [allocation.entry_id for allocation in allocations]
+    targets = {entry.id: entry for entry in batch.load_entries(Q(id__in=entry_ids))}
     for index, allocation in enumerate(allocations):
         target = targets.get(allocation.entry_id)
-        if target is None or target.amount_cents * source.amount_cents >= 0:
+        if target is None:
+            raise NotFoundError(
+                message=f"Entry {allocation.entry_id} was not found.", field=f"allocations.{index}.entry_id"
+            )
+        if target.contact_id != source.contact_id or target.amount_cents * source.amount_cents >= 0:
             raise DomainError(
                 code="allocation_entry_mismatch",
                 message=f"Entry {allocation.entry_id} is not an entry of the same contact with the opposite sign.",

@@ -1,0 +1,1 @@
+"""Import of bank statement files."""

@@ -1,0 +1,1 @@
+"""Proposes what a bank movement pays. A person confirms every proposal."""

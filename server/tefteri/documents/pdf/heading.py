@@ -1,0 +1,145 @@
+"""Everything above the lines: letterhead, notices, counterparty, dates and shipment."""
+
+from django.utils import timezone
+from reportlab.platypus import Flowable
+
+from tefteri.companies.letterhead import get_letterhead_logo
+from tefteri.companies.models import Company
+from tefteri.core.formatting import format_address, format_date, join_details
+from tefteri.core.pdf import blocks
+from tefteri.core.pdf.blocks import Field, Party
+from tefteri.documents.models import DocumentOrigin, DocumentStatus, Shipment
+from tefteri.documents.models.snapshots import AddressSnapshot, PartySnapshot
+from tefteri.documents.pdf.source import PdfSource
+from tefteri.documents.pdf.wording import Wording
+from tefteri.tax.codes import MOVEMENT_PURPOSES, RECEIVING_PURPOSES, TRANSPORT_TYPES
+from tefteri.tax.countries import COUNTRY_NAMES, GREECE
+from tefteri.tax.document_type import DocumentGroup, Side
+from tefteri.tax.tax_ids import format_vat_number
+
+STATUS_NOTICES: dict[str, str] = {
+    DocumentStatus.DRAFT: "Πρόχειρο. Δεν έχει εκδοθεί και δεν αποτελεί φορολογικό στοιχείο.",
+    DocumentStatus.QUEUED: "Αναμονή ΜΑΡΚ: δεν έχει διαβιβαστεί ακόμη στο myDATA.",
+    DocumentStatus.FAILED: "Χωρίς ΜΑΡΚ: η διαβίβαση στο myDATA απορρίφθηκε.",
+    DocumentStatus.CANCELLED: "Ακυρώθηκε με πιστωτικό παραστατικό.",
+}
+TRANSMISSION_FAILURE_NOTICES = {1: "Απώλεια Διασύνδεσης Οντότητας - Παρόχου", 3: "Απώλεια Διασύνδεσης"}
+COPY_NOTICE = "Αντίγραφο καταχώρισης. Δεν αντικαθιστά το πρωτότυπο παραστατικό."
+
+
+def build_heading(source: PdfSource, *, company: Company) -> list[Flowable]:
+    document, wording = source.document, source.wording
+    flowables = blocks.build_letterhead(
+        company=_get_party(document.issuer, wording),
+        logo=get_letterhead_logo(company),
+        title=source.title,
+        subtitle=join_details(
+            source.title_en if wording.is_bilingual else "",
+            wording.translate("Αυτοτιμολόγηση") if document.is_self_billing else "",
+            separator="\n",
+        ),
+        headline=source.number_text,
+    )
+    if notice := _get_notice(source):
+        flowables += [blocks.build_notice(notice), blocks.build_gap()]
+    if document.counterparty:
+        label = wording.translate(_get_counterparty_label(source))
+        flowables += blocks.build_party(label=label, party=_get_party(document.counterparty, wording))
+        flowables.append(blocks.build_gap())
+    flowables.append(blocks.build_field_panel(_translate_labels(_get_document_fields(source), wording)))
+    if source.shipment:
+        flowables += _build_shipment(source.shipment, wording)
+    return [*flowables, blocks.build_gap()]
+
+
+def _get_party(party: PartySnapshot, wording: Wording) -> Party:
+    country = party["country"]
+    tax_id = format_vat_number(party["tax_id"], country) if wording.is_bilingual else party["tax_id"]
+    country_name = f"{COUNTRY_NAMES.get(country, '')} ({country})" if wording.is_bilingual else ""
+    identifiers = join_details(
+        party["tax_id"] and f"{wording.translate('ΑΦΜ')} {tax_id}",
+        party["tax_office"] and f"ΔΟΥ {party['tax_office']}" if country == GREECE else "",
+        party["registry_number"] and f"ΓΕΜΗ {party['registry_number']}",
+        f"Εγκατάσταση {party['branch_number']}" if party["branch_number"] else "",
+    )
+    address = join_details(_format_address(party["address"]), country_name, separator=", ")
+    return Party(party["name"], [party["activity"], address, identifiers, join_details(party["phone"], party["email"])])
+
+
+def _format_address(address: AddressSnapshot) -> str:
+    return format_address(address["street"], address["number"], address["postal_code"], address["city"])
+
+
+def _get_notice(source: PdfSource) -> str:
+    document = source.document
+    notice = "Το παραστατικό έχει ακυρωθεί." if document.is_void else STATUS_NOTICES.get(document.status, "")
+    if not notice and (source.rules.is_recorded or document.origin == DocumentOrigin.PREVIOUS_PROGRAM):
+        notice = COPY_NOTICE
+    failure_notice = ""
+    if code := document.transmission_failure:
+        failure_notice = join_details(TRANSMISSION_FAILURE_NOTICES.get(code, ""), f"Transmission Failure_{code}")
+    return join_details(source.wording.translate(notice, separator="\n"), failure_notice, separator="\n")
+
+
+def _get_counterparty_label(source: PdfSource) -> str:
+    if source.rules.group == DocumentGroup.DELIVERY_NOTE:
+        return "Παραλήπτης"
+    if source.rules.group == DocumentGroup.RECEIVING_NOTE:
+        return "Αποστολέας"
+    return "Προμηθευτής" if source.rules.side == Side.EXPENSE else "Πελάτης"
+
+
+def _get_document_fields(source: PdfSource) -> list[Field]:
+    document, rules = source.document, source.rules
+    fields = [Field("Ημερομηνία", format_date(document.issue_date))]
+    if document.issued_at and rules.is_transmitted and document.origin != DocumentOrigin.PREVIOUS_PROGRAM:
+        fields.append(Field("Ώρα έκδοσης", f"{timezone.localtime(document.issued_at):%H:%M:%S}"))
+    if source.shows_prices and rules.has_payment and document.payment_method:
+        is_split = len({payment.method for payment in source.payments}) > 1
+        method = source.wording.translate("Μικτή") if is_split else source.describe_method(document.payment_method)
+        fields.append(Field("Πληρωμή", method))
+    if source.shows_prices and document.due_date and document.due_date != document.issue_date:
+        fields.append(Field("Λήξη" if rules.has_payment else "Ισχύει έως", format_date(document.due_date)))
+    if document.external_number and document.origin != DocumentOrigin.PREVIOUS_PROGRAM:
+        fields.append(Field("Αρ. προμηθευτή" if rules.is_recorded else "Αρ. εκτύπωσης", document.external_number))
+    if original := document.related_document:
+        reference = f"{original.label} · {format_date(original.issue_date)}"
+        fields.append(
+            Field("Σχετικό", join_details(reference, original.mark and f"ΜΑΡΚ {original.mark}", separator="\n"))
+        )
+    if document.table_number:
+        fields.append(Field("Τραπέζι", document.table_number))
+    return fields
+
+
+def _build_shipment(shipment: Shipment, wording: Wording) -> list[Flowable]:
+    movement_purpose = MOVEMENT_PURPOSES.get(shipment.movement_purpose or 0)
+    purpose = (
+        movement_purpose.label if movement_purpose else RECEIVING_PURPOSES.get(shipment.receiving_purpose or 0, "")
+    )
+    dispatch = join_details(
+        format_date(shipment.dispatch_date) if shipment.dispatch_date else "",
+        f"{shipment.dispatch_time:%H:%M}" if shipment.dispatch_time is not None else "",
+    )
+    transport = join_details(shipment.vehicle_number, TRANSPORT_TYPES.get(shipment.transport_type or 0, ""))
+    field_rows = [
+        [
+            Field("Σκοπός", join_details(purpose, shipment.purpose_title, separator=": ")),
+            Field("Έναρξη διακίνησης", dispatch),
+            Field("Μέσο", transport),
+            Field("ΑΦΜ μεταφορέα", shipment.carrier_tax_id),
+        ],
+        [
+            Field("Τόπος φόρτωσης", _format_address(shipment.loading_address)),
+            Field("Τόπος παράδοσης", _format_address(shipment.delivery_address)),
+        ],
+    ]
+    flowables: list[Flowable] = []
+    for row in field_rows:
+        if fields := [field for field in row if field.value]:
+            flowables += [blocks.build_gap(2), blocks.build_field_panel(_translate_labels(fields, wording))]
+    return flowables
+
+
+def _translate_labels(fields: list[Field], wording: Wording) -> list[Field]:
+    return [Field(wording.translate(field.label), field.value) for field in fields]

@@ -1,0 +1,1 @@
+"""The contact statement (καρτέλα): its figures, files and emails."""
