@@ -5,6 +5,7 @@ from typing import Any
 
 import environ
 
+from config import validation
 from tefteri.core import limits
 
 BASE_DIR = Path(__file__).resolve().parent.parent
@@ -46,6 +47,13 @@ SIGN_IN_CODES_PER_EMAIL_PER_HOUR = env.int("SIGN_IN_CODES_PER_EMAIL_PER_HOUR", d
 SIGN_IN_CODES_PER_IP_PER_HOUR = env.int("SIGN_IN_CODES_PER_IP_PER_HOUR", default=100)
 REQUESTS_PER_USER_PER_MINUTE = env.int("REQUESTS_PER_USER_PER_MINUTE", default=3000)
 LOG_LEVEL = env.str("LOG_LEVEL", default="INFO")
+
+validation.check_not_empty(SECRET_KEY=SECRET_KEY, CREDENTIAL_KEYS=CREDENTIAL_KEYS)
+validation.check_credential_keys(CREDENTIAL_KEYS)
+if HTTPS_ONLY:
+    validation.check_https_urls(
+        PROVIDER_URL=PROVIDER_URL, CARD_GATEWAY_URL=CARD_GATEWAY_URL, LANGUAGE_MODEL_URL=LANGUAGE_MODEL_URL
+    )
 
 DEBUG = False
 

@@ -31,7 +31,7 @@ def test_creator_becomes_owner_and_admin(new_user_client):
 def test_invalid_tax_id_is_refused(new_user_client, tax_id):
     response = new_user_client.post("/api/v1/companies", build_company_body(tax_id=tax_id))
 
-    assert get_errors(response) == [("invalid_tax_id", "tax_id")]
+    assert get_errors(response) == [("invalid_company_tax_id", "tax_id")]
 
 
 def test_tax_id_is_stored_without_its_prefix(new_user_client):

@@ -1,10 +1,8 @@
 """The WebSocket, through the ASGI application and a real Redis."""
 
 import json
-from contextlib import AsyncExitStack
 
 import pytest
-from asgiref.sync import sync_to_async
 from asgiref.testing import ApplicationCommunicator
 from channels.db import database_sync_to_async
 from channels.layers import get_channel_layer

@@ -1,5 +1,4 @@
 import socket
-import time
 
 import pytest
 from celery import Celery

@@ -36,7 +36,7 @@ class CompanyDetailsSerializer(serializers.Serializer[Any]):
     def validate_tax_id(self, tax_id: str) -> str:
         tax_id = normalize_tax_id(tax_id)
         if not is_valid_greek_tax_id(tax_id):
-            raise serializers.ValidationError("tax_id is not a valid Greek tax ID.", code="invalid_tax_id")
+            raise serializers.ValidationError("tax_id is not a valid Greek tax ID.", code="invalid_company_tax_id")
         return tax_id
 
 

@@ -1,0 +1,12 @@
+import { Stack } from "expo-router";
+
+export const unstable_settings = { anchor: "sign-in" };
+
+export default function AuthLayout() {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="sign-in" />
+      <Stack.Screen name="verify" />
+    </Stack>
+  );
+}
