@@ -6416,10 +6416,32 @@ components:
         id:
           type: string
           format: uuid
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewSeriesRequest'
+          maxItems: 100
       required:
       - address
       - name
       - tax_id
+    NewSeriesRequest:
+      type: object
+      properties:
+        document_type:
+          type: string
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+          pattern: ^[0-9A-Za-z\u0386\u0388-\u038a\u038c\u038e-\u03a1\u03a3-\u03ce._/-]+$
+        starting_number:
+          type: integer
+          maximum: 999999999
+          minimum: 1
+      required:
+      - code
+      - document_type
     NullEnum:
       enum:
       - null

@@ -26,7 +26,11 @@ export function CodeInput({ value, onChange, error }: CodeInputProps) {
           {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
             <View
               key={index}
-              style={[styles.box, Boolean(error) && styles.invalid, isFocused && index === value.length && styles.active]}
+              style={[
+                styles.box,
+                Boolean(error) && styles.invalid,
+                isFocused && index === value.length && styles.active,
+              ]}
             >
               <Text variant="heading" isTabular>
                 {value[index]}

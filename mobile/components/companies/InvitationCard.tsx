@@ -36,7 +36,12 @@ export function InvitationCard({ invitation }: { invitation: Schemas["ReceivedIn
           {t("companies.invitations.from", { email: inviter_email })}
         </Text>
         <Columns>
-          <Button variant="secondary" size="small" label={t("companies.invitations.decline")} onPress={confirmDecline} />
+          <Button
+            variant="secondary"
+            size="small"
+            label={t("companies.invitations.decline")}
+            onPress={confirmDecline}
+          />
           <Button
             variant="solid"
             size="small"

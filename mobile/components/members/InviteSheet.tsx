@@ -36,7 +36,13 @@ export function InviteSheet({ sheet }: { sheet: Disclosure }) {
       footer={<Button label={t("settings.members.sendInvitation")} onPress={sendInvitation} />}
     >
       <FormError control={form.control} />
-      <TextField control={form.control} name="email" label={t("auth.email")} icon="mail-outline" {...EMAIL_INPUT_PROPS} />
+      <TextField
+        control={form.control}
+        name="email"
+        label={t("auth.email")}
+        icon="mail-outline"
+        {...EMAIL_INPUT_PROPS}
+      />
       <FieldFrame label={t("settings.members.role")}>
         <RowGroup>
           {ROLE_OPTIONS.map(({ value, label, description }) => (

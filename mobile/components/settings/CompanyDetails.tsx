@@ -18,7 +18,10 @@ export function CompanyDetails({ company }: { company: Company }) {
         <KeyValueRow label={t("companies.form.phone")} value={company.phone} />
         <KeyValueRow label={t("companies.form.email")} value={company.email} />
         <KeyValueRow label={t("companies.form.registryNumber")} value={company.registry_number} />
-        <KeyValueRow label={t("companies.form.vatRegime")} value={t(`companies.form.vatRegimes.${company.vat_regime}`)} />
+        <KeyValueRow
+          label={t("companies.form.vatRegime")}
+          value={t(`companies.form.vatRegimes.${company.vat_regime}`)}
+        />
       </Card>
       <Notice tone="neutral" message={t("settings.adminOnly")} />
     </>

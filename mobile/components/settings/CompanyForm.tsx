@@ -52,7 +52,13 @@ export function CompanyForm({ company }: { company: Company }) {
       <FormError control={control} />
       <CompanyFields control={control} />
       <Section title={t("companies.form.contact")} footnote={t("companies.form.contactNote")}>
-        <TextField control={control} name="phone" label={t("companies.form.phone")} keyboardType="phone-pad" isOptional />
+        <TextField
+          control={control}
+          name="phone"
+          label={t("companies.form.phone")}
+          keyboardType="phone-pad"
+          isOptional
+        />
         <TextField control={control} name="email" label={t("companies.form.email")} {...EMAIL_INPUT_PROPS} isOptional />
         <TextField
           control={control}

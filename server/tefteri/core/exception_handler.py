@@ -2,16 +2,20 @@
 
 from typing import Any
 
-from django.core.exceptions import SuspiciousOperation
+from django.core.exceptions import RequestDataTooBig, SuspiciousOperation
 from django.http import HttpRequest, JsonResponse
 from drf_standardized_errors.handler import exception_handler
 from rest_framework.exceptions import ParseError
 from rest_framework.response import Response
 
+from tefteri.core import limits
 from tefteri.core.errors import DomainError, MultipleDomainError, NotFoundError
+from tefteri.core.parsers import RequestTooLargeError
 
 
 def handle_exception(exception: Exception, context: Any) -> Response | None:
+    if isinstance(exception, RequestDataTooBig):
+        exception = RequestTooLargeError(limits.MAX_JSON_BODY_BYTES)
     if isinstance(exception, DomainError):
         return Response(format_domain_error(exception), status=exception.status_code)
     if isinstance(exception, SuspiciousOperation):

@@ -11,21 +11,21 @@ from tefteri.core import limits
 from tefteri.core.errors import TooLargeError
 
 
-def check_body_size(parser_context: Mapping[str, Any] | None, max_bytes: int) -> None:
-    content_length = int(parser_context["request"].META.get("CONTENT_LENGTH") or 0) if parser_context else 0
-    if content_length > max_bytes:
-        raise TooLargeError(
+class RequestTooLargeError(TooLargeError):
+    def __init__(self, max_bytes: int) -> None:
+        super().__init__(
             code="request_too_large",
-            message=f"The request body has {content_length} bytes; the limit is {max_bytes}.",
+            message=f"The request body exceeds {max_bytes} bytes.",
             params={"max_megabytes": max_bytes // limits.MEGABYTE},
         )
 
 
 class LimitedJsonParser(JSONParser):
+    """Limits the nesting depth. Django limits the size, through DATA_UPLOAD_MAX_MEMORY_SIZE."""
+
     def parse(
         self, stream: IO[Any], media_type: str | None = None, parser_context: Mapping[str, Any] | None = None
     ) -> Any:
-        check_body_size(parser_context, limits.MAX_JSON_BODY_BYTES)
         try:
             return super().parse(stream, media_type, parser_context)
         except RecursionError as error:
@@ -36,7 +36,9 @@ class LimitedMultiPartParser(MultiPartParser):
     def parse(
         self, stream: IO[Any], media_type: str | None = None, parser_context: Mapping[str, Any] | None = None
     ) -> Any:
-        check_body_size(parser_context, limits.MAX_MULTIPART_BODY_BYTES)
+        content_length = parser_context["request"].META.get("CONTENT_LENGTH") if parser_context else None
+        if int(content_length or 0) > limits.MAX_MULTIPART_BODY_BYTES:
+            raise RequestTooLargeError(limits.MAX_MULTIPART_BODY_BYTES)
         return super().parse(stream, media_type, parser_context)
 
 

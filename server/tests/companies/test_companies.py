@@ -7,9 +7,11 @@ from django.db import ProgrammingError
 from PIL import Image
 
 from tefteri.companies.models import AuditEntry, Company
+from tefteri.documents.models import Series
 from tests.accounts.factories import UserFactory
 from tests.clients import create_user_client, get_errors
-from tests.companies.factories import MembershipFactory, build_company_body, create_image_upload
+from tests.companies.factories import MembershipFactory, build_company_body, build_tax_id, create_image_upload
+from tests.documents.factories import create_issued_document
 
 
 @pytest.fixture
@@ -86,7 +88,7 @@ def test_update_is_audited_with_the_changed_values(api_client, user, company):
 def test_audit_entries_cannot_be_deleted(api_client):
     api_client.patch("/api/v1/company", {"vat_regime": "exempt"})
 
-    with pytest.raises(ProgrammingError, match="Cannot delete or update"):
+    with pytest.raises(ProgrammingError, match="Cannot update or delete"):
         AuditEntry.objects.all().delete()
 
 
@@ -115,3 +117,28 @@ def test_logo_over_fifty_megapixels_is_refused(api_client):
     response = upload_logo(api_client, create_image_upload(size=(10_000, 5_001), mode="1"))
 
     assert get_errors(response) == [("image_too_large", "logo")]
+
+
+def test_company_is_created_with_its_series(new_user_client):
+    series = [{"document_type": "1.1", "code": "Α", "starting_number": 501}]
+
+    new_user_client.post("/api/v1/companies", build_company_body(series=series))
+
+    assert Series.objects.values_list("document_type", "code", "next_number").get() == ("1.1", "Α", 501)
+
+
+def test_refused_series_creates_no_company(new_user_client):
+    series = [{"document_type": "1.1", "code": "Α"}] * 2
+
+    response = new_user_client.post("/api/v1/companies", build_company_body(series=series))
+
+    assert (response.status_code, Company.objects.count()) == (400, 0)
+
+
+def test_tax_id_can_change_only_before_the_first_issue(api_client, membership):
+    assert api_client.patch("/api/v1/company", {"tax_id": build_tax_id(900_001)}).status_code == 200
+    create_issued_document(membership)
+
+    response = api_client.patch("/api/v1/company", {"tax_id": build_tax_id(900_002)})
+
+    assert get_errors(response) == [("company_tax_id_locked", "tax_id")]

@@ -1,10 +1,15 @@
+from datetime import timedelta
+
 import pytest
 from cryptography.fernet import Fernet
 from django.core.management import call_command
+from django.utils import timezone
 
 from tefteri.companies.credentials import ProviderCredentials, get_provider_credentials
 from tefteri.companies.models import AuditEntry, EncryptedCredentials
+from tefteri.documents.transmission.queue import get_due_transmissions
 from tests.clients import get_errors
+from tests.documents.factories import create_issued_document
 
 CREDENTIALS = {"user_id": "aigaio-user", "subscription_key": "secret-subscription-key"}
 
@@ -48,3 +53,12 @@ def test_old_key_can_be_removed_after_rotation(api_client, company, settings):
 
     settings.CREDENTIAL_KEYS = [new_key]
     assert get_provider_credentials(company_id=company.id) == ProviderCredentials(**CREDENTIALS)
+
+
+def test_saving_credentials_makes_queued_transmissions_due(api_client, membership):
+    document = create_issued_document(membership)
+    document.transmissions.update(next_attempt_at=timezone.now() + timedelta(hours=1))
+
+    put_credentials(api_client)
+
+    assert get_due_transmissions().get().document == document

@@ -42,9 +42,8 @@ def test_task_is_dropped_while_redis_is_down(
 ):
     app = Celery(broker=unavailable_redis_url, set_as_current=False)
     app.conf.broker_transport_options = settings.CELERY_BROKER_TRANSPORT_OPTIONS
-    task = app.task(name="example", shared=False)(lambda: None)
 
     with django_capture_on_commit_callbacks(execute=True):
-        enqueue_task(task)
+        enqueue_task(app.signature("example"))
 
     assert "Task example was not enqueued" in caplog.text

@@ -23,7 +23,8 @@ export default function CompanyPickerScreen() {
   const upgradeSheet = useDisclosure();
 
   const invitations = invitationsQuery.data ?? [];
-  const hasOverview = (companiesQuery.data ?? []).filter(({ role }) => role !== "cashier" && role !== "driver").length > 1;
+  const hasOverview =
+    (companiesQuery.data ?? []).filter(({ role }) => role !== "cashier" && role !== "driver").length > 1;
   const openSetup = () => router.push("/companies/new");
   const addCompany = () => (planQuery.data?.can_add_company === false ? upgradeSheet.open() : openSetup());
   const refetch = () => Promise.all([companiesQuery.refetch(), invitationsQuery.refetch()]);
@@ -39,7 +40,7 @@ export default function CompanyPickerScreen() {
       <QueryList
         query={{ ...companiesQuery, refetch }}
         header={
-          invitations.length > 0 && (
+          invitations.length === 0 ? null : (
             <Section title={t("companies.invitations.title")}>
               {invitations.map((invitation) => (
                 <InvitationCard key={invitation.id} invitation={invitation} />
@@ -50,7 +51,7 @@ export default function CompanyPickerScreen() {
         getSectionTitle={() => t("companies.yourCompanies")}
         renderItem={(company) => <CompanyRow company={company} />}
         footer={
-          hasOverview && (
+          !hasOverview ? null : (
             <RowGroup>
               <Row
                 icon="albums-outline"
@@ -62,7 +63,9 @@ export default function CompanyPickerScreen() {
           )
         }
         emptyState={
-          invitations.length === 0 && (
+          invitations.length > 0 ? (
+            <></>
+          ) : (
             <EmptyState
               icon="business-outline"
               title={t("companies.emptyTitle")}

@@ -51,7 +51,7 @@ export default function DevicesScreen() {
       <QueryList
         query={sessionsQuery}
         renderItem={(session) => <SessionRow session={session} />}
-        emptyState={null}
+        emptyState={<></>}
         footer={
           <Text variant="caption" color="textSecondary">
             {t("settings.devices.note")}

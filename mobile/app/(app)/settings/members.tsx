@@ -25,9 +25,9 @@ export default function MembersScreen() {
         query={{ ...membersQuery, refetch }}
         getSectionTitle={() => t("settings.members.members")}
         renderItem={(member) => <MemberRow member={member} />}
-        emptyState={null}
+        emptyState={<></>}
         footer={
-          invitations.length > 0 && (
+          invitations.length === 0 ? null : (
             <Section title={t("settings.members.pendingInvitations")}>
               <RowGroup>
                 {invitations.map((invitation) => (

@@ -7,6 +7,7 @@ from rest_framework import serializers
 
 from tefteri.companies.models import AuditEntry, Company, Membership, Plan, ProviderStatus, Role, VatPeriod, VatRegime
 from tefteri.core.serializers import AddressSerializer
+from tefteri.documents.api.series import NewSeriesSerializer
 from tefteri.tax.tax_ids import MAX_TAX_ID_LENGTH, is_valid_greek_tax_id, normalize_tax_id
 
 MAX_INITIAL_SERIES_COUNT = 100
@@ -42,6 +43,7 @@ class CompanyDetailsSerializer(serializers.Serializer[Any]):
 
 class NewCompanySerializer(CompanyDetailsSerializer):
     id = serializers.UUIDField(required=False)
+    series = serializers.ListField(child=NewSeriesSerializer(), max_length=MAX_INITIAL_SERIES_COUNT, required=False)
 
 
 class CompanySerializer(serializers.ModelSerializer[Company]):

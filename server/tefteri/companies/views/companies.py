@@ -18,6 +18,8 @@ from tefteri.companies.services import companies, plans
 from tefteri.core.errors import DomainError, NotFoundError
 from tefteri.core.parsers import LimitedMultiPartParser
 from tefteri.documents.models import Document
+from tefteri.documents.services.series import create_series
+from tefteri.documents.transmission.queue import retry_company_transmissions
 
 
 def serialize_company(membership: Membership, *, status: int = 200) -> Response:
@@ -38,8 +40,11 @@ class CompanyListViewSet(ListModelMixin, UserViewSet):
     @transaction.atomic
     def create(self, request: Request) -> Response:
         details = self.validate_body(serializers.NewCompanySerializer)
-        company_id = details.pop("id", None)
-        company, _ = companies.create_company(owner=self.user, details=details, company_id=company_id)
+        company_id, initial_series = details.pop("id", None), details.pop("series", [])
+        company, is_new = companies.create_company(owner=self.user, details=details, company_id=company_id)
+        if is_new:
+            for series in initial_series:
+                create_series(company=company, user=self.user, **series)
         return serialize_company(company.memberships.get(user=self.user), status=201)
 
 
@@ -117,6 +122,7 @@ class ProviderCredentialsView(CompanyAPIView):
         """Save the credentials and retry the company's queued transmissions at once."""
         credentials = ProviderCredentials(**self.validate_body(serializers.ProviderCredentialsSerializer))
         save_provider_credentials(company=self.company, user=self.user, credentials=credentials)
+        retry_company_transmissions(company=self.company)
         return self.get(request)
 
 
