@@ -45,6 +45,7 @@ export * from "./layout/Columns";
 export * from "./layout/placement";
 export * from "./layout/Screen";
 export * from "./layout/ScrollBody";
+export * from "./layout/ScrollTarget";
 export * from "./layout/SplitView";
 export * from "./layout/Stacks";
 
@@ -58,5 +59,6 @@ export * from "./states/EmptyState";
 export * from "./states/ErrorState";
 export * from "./states/GroupedList";
 export * from "./states/QueryList";
+export * from "./states/QueryScreen";
 export * from "./states/QueryView";
 export * from "./states/Skeleton";

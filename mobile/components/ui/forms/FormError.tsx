@@ -1,9 +1,7 @@
-import { use, useEffect, useRef } from "react";
 import { useFormState, type Control, type FieldValues } from "react-hook-form";
-import { View, type ViewInstance } from "react-native";
 
 import { Notice } from "../content/Notice";
-import { ScrollToViewContext } from "../layout/ScrollBody";
+import { ScrollTarget } from "../layout/ScrollTarget";
 
 /** Shows, and scrolls to, the message that `applyErrorToForm` could not put at a field. */
 export function FormError<Values extends FieldValues, Output>({
@@ -12,17 +10,10 @@ export function FormError<Values extends FieldValues, Output>({
   control: Control<Values, unknown, Output>;
 }) {
   const message = useFormState({ control }).errors.root?.server?.message;
-  const viewRef = useRef<ViewInstance>(null);
-  const scrollToView = use(ScrollToViewContext);
-
-  useEffect(() => {
-    if (message) scrollToView(viewRef.current);
-  }, [message, scrollToView]);
-
   if (!message) return null;
   return (
-    <View ref={viewRef}>
+    <ScrollTarget trigger={message}>
       <Notice tone="danger" message={message} />
-    </View>
+    </ScrollTarget>
   );
 }

@@ -18,14 +18,16 @@ export function confirmDiscardChanges(): Promise<boolean> {
 
 /**
  * Asks before the screen is removed while `hasUnsavedChanges`, whatever removes it: button, gesture or Android's back.
+ * A form that saves itself passes `trySave`, and then asks only when that resolves to false.
  * Returns `allowLeaving`, to be called after a successful save and before navigating.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean, trySave?: () => Promise<boolean>): () => void {
   const [isLeavingAllowed, setIsLeavingAllowed] = useState(false);
   if (isLeavingAllowed && !hasUnsavedChanges) setIsLeavingAllowed(false);
 
   const disablePrevention = usePreventRemove(hasUnsavedChanges && !isLeavingAllowed, async ({ repeat }) => {
-    if (!(await confirmDiscardChanges())) return;
+    const canLeave = (await trySave?.()) || (await confirmDiscardChanges());
+    if (!canLeave) return;
     setIsLeavingAllowed(true);
     repeat();
   });

@@ -31,10 +31,13 @@ interface QueryViewProps<Data> extends QueryFallbackProps {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders `children` once there is data. Cached data stays visible when a refetch fails, unless the record is gone. */
+/** Cached data stays visible when a refetch fails, unless the record is gone. */
+export function getDisplayedData<Data>(query: QueryState<Data>): Data | undefined {
+  return hasErrorCode(query.error, "not_found") ? undefined : query.data;
+}
+
+/** Renders `children` once there is data, and the query's loading or error state until then. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
-  if (query.data === undefined || hasErrorCode(query.error, "not_found")) {
-    return <QueryFallback query={query} skeleton={skeleton} />;
-  }
-  return children(query.data);
+  const data = getDisplayedData(query);
+  return data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : children(data);
 }
