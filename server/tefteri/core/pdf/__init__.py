@@ -1,1 +1,1 @@
-"""A4 PDF building blocks on reportlab. Every block takes plain text and escapes it."""
+"""A4 PDF building blocks on reportlab. Every block takes plain text, never markup."""

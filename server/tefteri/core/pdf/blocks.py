@@ -1,26 +1,24 @@
 """Text, columns and panels."""
 
 import io
-import re
 import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
-from xml.sax.saxutils import escape
 
 from reportlab.lib.colors import Color
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.platypus import Flowable, HRFlowable, Image, Paragraph, Spacer, Table
+from reportlab.platypus import Flowable, HRFlowable, Image, Spacer, Table
 
 from tefteri.core.pdf import styles
+from tefteri.core.pdf.text import PlainText
 
 LOGO_MAX_WIDTH = 150
 LOGO_MAX_HEIGHT = 46
-PANEL_PADDING = 9
+PANEL_PADDING = 8
+FIELD_COLUMN_COUNT = 4
 NO_PADDING = [(f"{edge}PADDING", (0, 0), (-1, -1), 0) for edge in ("LEFT", "RIGHT", "TOP", "BOTTOM")]
 # Without it, reportlab sets Helvetica for each cell and lists that font in the file.
 CELL_FONT = ("FONT", (0, 0), (-1, -1), styles.REGULAR_FONT, styles.BODY.fontSize, styles.BODY.leading)
-
-_control_characters = re.compile(r"[\x00-\x09\x0b-\x1f\x7f-\x9f]")
 
 
 @dataclass(frozen=True)
@@ -35,16 +33,11 @@ class Field:
     value: str
 
 
-def normalize_text(text: str) -> str:
-    """Compose accents, which reportlab cannot position, and replace control characters other than line feeds."""
-    return _control_characters.sub(" ", unicodedata.normalize("NFC", text))
+def build_text(text: str, style: ParagraphStyle = styles.BODY) -> Flowable:
+    return PlainText(text, style)
 
 
-def build_text(text: str, style: ParagraphStyle = styles.BODY) -> Paragraph:
-    return Paragraph(escape(normalize_text(text)).replace("\n", "<br/>"), style)
-
-
-def build_label(text: str) -> Paragraph:
+def build_label(text: str) -> Flowable:
     return build_text(convert_to_capitals(text), styles.LABEL)
 
 
@@ -82,8 +75,10 @@ def build_field(field: Field) -> list[Flowable]:
     return [build_label(field.label), build_text(field.value, styles.BODY_BOLD)]
 
 
-def build_field_panel(fields: Sequence[Field]) -> Table:
-    widths = [styles.CONTENT_WIDTH / len(fields)] * len(fields)
+def build_field_panel(fields: Sequence[Field], *, column_count: int = FIELD_COLUMN_COUNT) -> Table:
+    """Lay out `fields` on a grid that consecutive panels share. The last field takes the rest of the row."""
+    column_width = styles.CONTENT_WIDTH / max(len(fields), column_count)
+    widths = [column_width] * (len(fields) - 1) + [styles.CONTENT_WIDTH - column_width * (len(fields) - 1)]
     return build_panel([build_field(field) for field in fields], widths=widths)
 
 

@@ -12,7 +12,7 @@ from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageTemplate
 
 from tefteri.core.pdf import styles
-from tefteri.core.pdf.blocks import normalize_text
+from tefteri.core.pdf.text import normalize_text
 
 PDF_CONTENT_TYPE = "application/pdf"
 BOTTOM_MARGIN = 54

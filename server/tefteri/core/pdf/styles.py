@@ -38,5 +38,7 @@ COMPANY_NAME = ParagraphStyle("company_name", BODY_BOLD, fontSize=13, leading=17
 TITLE = ParagraphStyle("title", BODY_BOLD, fontSize=11.5, leading=15, textColor=BRAND, alignment=TA_RIGHT)
 SUBTITLE = ParagraphStyle("subtitle", DETAIL, alignment=TA_RIGHT)
 HEADLINE = ParagraphStyle("headline", TITLE, fontSize=20, leading=25, spaceBefore=4)
+MARK = ParagraphStyle("mark", NAME, textColor=BRAND, alignment=TA_RIGHT)
+MARK_LABEL = ParagraphStyle("mark_label", LABEL, alignment=TA_RIGHT, spaceAfter=2)
 NOTICE = ParagraphStyle("notice", BODY_BOLD, textColor=WARNING)
 TOTAL_LABEL = ParagraphStyle("total_label", BODY_BOLD, fontSize=9.5, textColor=white)

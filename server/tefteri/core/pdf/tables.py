@@ -6,10 +6,11 @@ from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.platypus import Flowable, LongTable, Table
 
 from tefteri.core.pdf import styles
-from tefteri.core.pdf.blocks import CELL_FONT, Field, build_text, convert_to_capitals, normalize_text
+from tefteri.core.pdf.blocks import CELL_FONT, Field, build_text, convert_to_capitals
+from tefteri.core.pdf.text import normalize_text
 
 CELL_PADDING = 6
-MAX_TEXT_COLUMN_WIDTH = 80
+MAX_TEXT_COLUMN_WIDTH = 70
 MIN_FLEXIBLE_COLUMN_SHARE = 0.15
 
 
@@ -100,7 +101,7 @@ def _measure_column(column: Column, title: str, values: Sequence[str]) -> float:
 
 
 def _build_text_cell(text: str, width: float) -> str | Flowable:
-    """A string cell is drawn as it is and costs far less than a paragraph, but it does not wrap."""
+    """A string cell is drawn as it is and costs less than a flowable, but it does not wrap."""
     text = normalize_text(text)
     fits = stringWidth(text, styles.REGULAR_FONT, styles.BODY.fontSize) <= width and "\n" not in text
     # Line feeds become spaces, so that no row grows taller than a page.

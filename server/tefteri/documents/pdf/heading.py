@@ -6,8 +6,9 @@ from reportlab.platypus import Flowable
 from tefteri.companies.letterhead import get_letterhead_logo
 from tefteri.companies.models import Company
 from tefteri.core.formatting import format_address, format_date, join_details
-from tefteri.core.pdf import blocks
+from tefteri.core.pdf import blocks, styles
 from tefteri.core.pdf.blocks import Field, Party
+from tefteri.core.pdf.qr_code import QrCode
 from tefteri.documents.models import DocumentOrigin, DocumentStatus, Shipment
 from tefteri.documents.models.snapshots import AddressSnapshot, PartySnapshot
 from tefteri.documents.pdf.source import PdfSource
@@ -24,13 +25,15 @@ STATUS_NOTICES: dict[str, str] = {
     DocumentStatus.CANCELLED: "Ακυρώθηκε με πιστωτικό παραστατικό.",
 }
 TRANSMISSION_FAILURE_NOTICES = {1: "Απώλεια Διασύνδεσης Οντότητας - Παρόχου", 3: "Απώλεια Διασύνδεσης"}
+QR_CODE_SIZE = 76
+MARK_WIDTH = 130
 COPY_NOTICE = "Αντίγραφο καταχώρισης. Δεν αντικαθιστά το πρωτότυπο παραστατικό."
 
 
 def build_heading(source: PdfSource, *, company: Company) -> list[Flowable]:
     document, wording = source.document, source.wording
     flowables = blocks.build_letterhead(
-        company=_get_party(document.issuer, wording),
+        company=_get_party(source.issuer, wording),
         logo=get_letterhead_logo(company),
         title=source.title,
         subtitle=join_details(
@@ -42,14 +45,28 @@ def build_heading(source: PdfSource, *, company: Company) -> list[Flowable]:
     )
     if notice := _get_notice(source):
         flowables += [blocks.build_notice(notice), blocks.build_gap()]
-    if document.counterparty:
-        label = wording.translate(_get_counterparty_label(source))
-        flowables += blocks.build_party(label=label, party=_get_party(document.counterparty, wording))
-        flowables.append(blocks.build_gap())
+    if document.counterparty or document.mark:
+        flowables += [_build_counterparty_and_mark(source), blocks.build_gap()]
     flowables.append(blocks.build_field_panel(_translate_labels(_get_document_fields(source), wording)))
     if source.shipment:
         flowables += _build_shipment(source.shipment, wording)
     return [*flowables, blocks.build_gap()]
+
+
+def _build_counterparty_and_mark(source: PdfSource) -> Flowable:
+    document, wording = source.document, source.wording
+    party_cell, mark_cell, qr_cell = [], [], []
+    if document.counterparty:
+        label = wording.translate(_get_counterparty_label(source))
+        party_cell = blocks.build_party(label=label, party=_get_party(document.counterparty, wording))
+    if document.mark:
+        mark_label = blocks.build_text("myDATA · ΜΑΡΚ (MARK)", styles.MARK_LABEL)
+        mark_cell = [mark_label, blocks.build_text(document.mark, styles.MARK)]
+    # AADE's delivery events identify a shipment by `qr_url`. Other documents print the provider's download address.
+    if url := (document.qr_url if source.shipment else document.download_url or document.qr_url):
+        qr_cell.append(QrCode(url, size=QR_CODE_SIZE))
+    widths = [styles.CONTENT_WIDTH - MARK_WIDTH - QR_CODE_SIZE, MARK_WIDTH, QR_CODE_SIZE]
+    return blocks.build_columns([party_cell, mark_cell, qr_cell], widths=widths, gap=12)
 
 
 def _get_party(party: PartySnapshot, wording: Wording) -> Party:
@@ -59,11 +76,12 @@ def _get_party(party: PartySnapshot, wording: Wording) -> Party:
     identifiers = join_details(
         party["tax_id"] and f"{wording.translate('ΑΦΜ')} {tax_id}",
         party["tax_office"] and f"ΔΟΥ {party['tax_office']}" if country == GREECE else "",
-        party["registry_number"] and f"ΓΕΜΗ {party['registry_number']}",
         f"Εγκατάσταση {party['branch_number']}" if party["branch_number"] else "",
     )
     address = join_details(_format_address(party["address"]), country_name, separator=", ")
-    return Party(party["name"], [party["activity"], address, identifiers, join_details(party["phone"], party["email"])])
+    registry = party["registry_number"] and f"ΓΕΜΗ {party['registry_number']}"
+    channels = join_details(party["phone"], party["email"], registry)
+    return Party(party["name"], [party["activity"], address, identifiers, channels])
 
 
 def _format_address(address: AddressSnapshot) -> str:
@@ -137,7 +155,8 @@ def _build_shipment(shipment: Shipment, wording: Wording) -> list[Flowable]:
     flowables: list[Flowable] = []
     for row in field_rows:
         if fields := [field for field in row if field.value]:
-            flowables += [blocks.build_gap(2), blocks.build_field_panel(_translate_labels(fields, wording))]
+            panel = blocks.build_field_panel(_translate_labels(fields, wording), column_count=len(row))
+            flowables += [blocks.build_gap(2), panel]
     return flowables
 
 

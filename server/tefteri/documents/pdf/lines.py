@@ -19,6 +19,7 @@ from tefteri.tax.vat import OUTSIDE_VAT_CATEGORY, VAT_CATEGORIES, VAT_EXEMPTION_
 
 TOTALS_WIDTH = 232
 COLUMN_GAP = 24
+MAX_TAXES_BESIDE_ANALYSIS = 8
 
 # Wording that the VAT law requires beside the exemption's article, by exemption code.
 EXEMPTION_PHRASES = {
@@ -62,7 +63,7 @@ def build_line_table(source: PdfSource) -> Flowable:
     return build_data_table([column for column, _ in columns], rows)
 
 
-def build_amount_summary(source: PdfSource) -> Flowable:
+def build_amount_summary(source: PdfSource) -> list[Flowable]:
     document, wording = source.document, source.wording
     rows = [
         Field(wording.translate("Καθαρή αξία"), format_money(document.net_cents)),
@@ -71,14 +72,12 @@ def build_amount_summary(source: PdfSource) -> Flowable:
     ]
     total = Field(wording.translate(_get_total_label(source)), format_money(document.gross_cents))
     analysis_width = styles.CONTENT_WIDTH - TOTALS_WIDTH
-    return blocks.build_columns(
-        [
-            [_build_vat_analysis(source, width=analysis_width - COLUMN_GAP)],
-            [build_totals(rows, total=total, width=TOTALS_WIDTH)],
-        ],
-        widths=[analysis_width, TOTALS_WIDTH],
-        gap=COLUMN_GAP,
-    )
+    analysis = _build_vat_analysis(source, width=analysis_width - COLUMN_GAP)
+    totals = build_totals(rows, total=total, width=TOTALS_WIDTH)
+    # Columns cannot break across pages, so a long list of taxes goes below the analysis.
+    if len(source.other_taxes) > MAX_TAXES_BESIDE_ANALYSIS:
+        return [analysis, blocks.build_gap(), totals]
+    return [blocks.build_columns([[analysis], [totals]], widths=[analysis_width, TOTALS_WIDTH], gap=COLUMN_GAP)]
 
 
 def build_quantity_summary(source: PdfSource) -> Flowable:

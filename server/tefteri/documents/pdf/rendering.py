@@ -5,7 +5,6 @@ from reportlab.platypus import Flowable, HRFlowable
 from tefteri.companies.models import Company
 from tefteri.core.formatting import format_money, join_details
 from tefteri.core.pdf import blocks, styles
-from tefteri.core.pdf.qr_code import QrCode
 from tefteri.core.pdf.rendering import PdfFile, render_pdf
 from tefteri.documents.models import Document, DocumentStatus
 from tefteri.documents.pdf.heading import build_heading
@@ -18,7 +17,6 @@ from tefteri.documents.pdf.lines import (
 from tefteri.documents.pdf.source import PdfSource, load_pdf_source
 from tefteri.tax.document_type import DocumentGroup, Side
 
-QR_CODE_SIZE = 82
 SIGNATURE_HEIGHT = 34
 
 
@@ -31,17 +29,16 @@ def render_document_pdf(
         *build_heading(source, company=company),
         build_line_table(source),
         blocks.build_gap(),
-        build_amount_summary(source) if source.shows_prices else build_quantity_summary(source),
+        *(build_amount_summary(source) if source.shows_prices else [build_quantity_summary(source)]),
         *_build_remarks(source, bank_accounts),
     ]
     if source.shipment:
         flowables += [blocks.build_gap(20), _build_signatures(source)]
-    if document.mark:
-        flowables += [blocks.build_gap(18), _build_registration(source)]
+    flowables += _build_registration(source)
     return render_pdf(
         flowables,
         title=source.full_title,
-        author=document.issuer["name"],
+        author=source.issuer["name"],
         page_label=source.wording.translate("Σελίδα"),
         watermark=_get_watermark(document),
     )
@@ -100,31 +97,18 @@ def _build_signatures(source: PdfSource) -> Flowable:
     return blocks.build_columns(cells, widths=[styles.CONTENT_WIDTH / 2] * 2)
 
 
-def _build_registration(source: PdfSource) -> Flowable:
-    """Build the box with the MARK, the QR code and the provider's identity."""
+def _build_registration(source: PdfSource) -> list[Flowable]:
+    """Build the small print that a document issued through a provider must carry."""
     document, wording = source.document, source.wording
+    authentication_label = wording.translate("Κωδικός αυθεντικοποίησης")
     details = [
         document.uid and f"UID: {document.uid}",
-        document.authentication_code
-        and f"{wording.translate('Κωδικός αυθεντικοποίησης')}: {document.authentication_code}",
+        document.authentication_code and f"{authentication_label}: {document.authentication_code}",
         document.cancellation_mark and f"ΜΑΡΚ ακύρωσης: {document.cancellation_mark}",
     ]
     if (provider := document.provider) and provider["name"]:
         license_text = provider["license"] and f"{wording.translate('Αρ. άδειας')} {provider['license']}"
         identity = join_details(provider["name"], provider["website"], license_text)
         details.append(f"{wording.translate('Πάροχος ηλεκτρονικής τιμολόγησης')}: {identity}")
-    text_cell = [
-        blocks.build_text("myDATA · ΜΑΡΚ (MARK)", styles.LABEL),
-        blocks.build_text(document.mark, styles.COMPANY_NAME),
-        *(blocks.build_text(detail, styles.CAPTION) for detail in details if detail),
-    ]
-    # AADE's delivery events identify a shipment by `qr_url`. Other documents print the provider's download address.
-    url = document.qr_url if source.shipment else document.download_url or document.qr_url
-    if not url:
-        return blocks.build_panel([text_cell], widths=[styles.CONTENT_WIDTH], background=None)
-    qr_width = QR_CODE_SIZE + 2 * blocks.PANEL_PADDING
-    return blocks.build_panel(
-        [[QrCode(url, size=QR_CODE_SIZE)], text_cell],
-        widths=[qr_width, styles.CONTENT_WIDTH - qr_width],
-        background=None,
-    )
+    text = join_details(*details, separator="\n")
+    return [blocks.build_gap(), blocks.build_text(text, styles.CAPTION)] if text else []

@@ -1,7 +1,8 @@
 from dataclasses import dataclass
+from typing import cast
 
 from tefteri.core.formatting import join_details
-from tefteri.documents.models import Document, DocumentLine, DocumentPayment, DocumentTax, Shipment
+from tefteri.documents.models import Document, DocumentLine, DocumentPayment, DocumentTax, PartySnapshot, Shipment
 from tefteri.documents.pdf.wording import Wording, get_wording
 from tefteri.tax.codes import PAYMENT_METHOD_LABELS, PaymentMethod
 from tefteri.tax.document_type import DocumentType
@@ -19,6 +20,10 @@ class PdfSource:
     other_taxes: list[DocumentTax]
     payments: list[DocumentPayment]
     shipment: Shipment | None
+
+    @property
+    def issuer(self) -> PartySnapshot:
+        return cast(PartySnapshot, self.document.issuer)
 
     @property
     def doubles_as_delivery_note(self) -> bool:

@@ -91,4 +91,4 @@ class Wording:
 
 
 def get_wording(document: Document) -> Wording:
-    return Wording(is_bilingual=bool(document.counterparty) and document.counterparty["country"] != GREECE)
+    return Wording(is_bilingual=document.counterparty is not None and document.counterparty["country"] != GREECE)
