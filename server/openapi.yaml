@@ -3224,6 +3224,774 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /pos/card-sales:
+    post:
+      operationId: pos_card_sales_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CardSaleRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentOperation'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/cash-sales:
+    post:
+      operationId: pos_cash_sales_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CashSaleRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceiptNumber'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/operations/{id}/resolve:
+    post:
+      operationId: pos_operations_resolve_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pos
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentOperation'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/products:
+    get:
+      operationId: pos_products_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: after_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: updated_since
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - pos
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductChanges'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/receipts:
+    get:
+      operationId: pos_receipts_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: register_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      tags:
+      - pos
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReceiptRowList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/receipts/{id}:
+    get:
+      operationId: pos_receipts_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pos
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Receipt'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/registers:
+    get:
+      operationId: pos_registers_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - pos
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRegisterList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: pos_registers_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegisterSetupRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegisterProfile'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/registers/{id}:
+    put:
+      operationId: pos_registers_update
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegisterSettingsRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Register'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/registers/{id}/stock:
+    get:
+      operationId: pos_registers_stock_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: updated_since
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - pos
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockChanges'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/returns:
+    post:
+      operationId: pos_returns_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReturnRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentOperation'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/review-items:
+    get:
+      operationId: pos_review_items_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - pos
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReviewItemList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/review-items/{id}/resolve:
+    post:
+      operationId: pos_review_items_resolve_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pos
+      security:
+      - memberBearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/shifts:
+    get:
+      operationId: pos_shifts_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: is_open
+        schema:
+          type: boolean
+          default: false
+        description: Lists only open shifts.
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: register_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - pos
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedShiftRowList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: pos_shifts_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShiftOpeningRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShiftReport'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/shifts/{id}:
+    get:
+      operationId: pos_shifts_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pos
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShiftReport'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/shifts/{id}/cash-movements:
+    post:
+      operationId: pos_shifts_cash_movements_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCashMovementRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShiftReport'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /pos/shifts/{id}/close:
+    post:
+      operationId: pos_shifts_close_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShiftClosingRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShiftReport'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /price-lists:
     get:
       operationId: price_lists_list
@@ -4889,12 +5657,158 @@ components:
       - matched
       - ignored
       type: string
+    BasketLineRequest:
+      type: object
+      description: The price and the discount include VAT, and are those that the
+        customer was charged.
+      properties:
+        product_id:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          minLength: 1
+          maxLength: 300
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,3})?$
+        unit:
+          $ref: '#/components/schemas/ProductUnit'
+        unit_price_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+        discount_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+          default: 0
+        vat_category:
+          type: integer
+          maximum: 10
+          minimum: 1
+        exemption_code:
+          type: integer
+          maximum: 31
+          minimum: 1
+          nullable: true
+      required:
+      - description
+      - quantity
+      - unit_price_cents
+      - vat_category
     CancellationMethod:
       enum:
       - void
       - credit
       - provider
       type: string
+    CardSaleRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        register_id:
+          type: string
+          format: uuid
+        document_type:
+          $ref: '#/components/schemas/ReceiptType'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/BasketLineRequest'
+          maxItems: 1000
+          minItems: 1
+        tendered_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+          nullable: true
+        method:
+          $ref: '#/components/schemas/ElectronicMethod'
+        amount_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 1
+          format: int64
+          description: The rest of the total is paid in cash.
+        approval_code:
+          type: string
+          default: ''
+          description: Records a payment that was already taken.
+          maxLength: 100
+      required:
+      - amount_cents
+      - document_type
+      - id
+      - lines
+      - method
+      - register_id
+    CashMovement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        created_at:
+          type: string
+          format: date-time
+        amount_cents:
+          type: integer
+        note:
+          type: string
+      required:
+      - amount_cents
+      - created_at
+      - id
+      - note
+    CashSaleRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        register_id:
+          type: string
+          format: uuid
+        document_type:
+          $ref: '#/components/schemas/ReceiptType'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/BasketLineRequest'
+          maxItems: 1000
+          minItems: 1
+        tendered_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+          nullable: true
+        number:
+          type: integer
+          maximum: 999999999
+          minimum: 1
+        sold_at:
+          type: string
+          format: date-time
+        is_offline:
+          type: boolean
+          default: false
+          description: The customer has left, so stock cannot refuse it.
+      required:
+      - document_type
+      - id
+      - lines
+      - number
+      - register_id
+      - sold_at
     CellError:
       type: object
       properties:
@@ -5918,6 +6832,11 @@ components:
       - next_attempt_at
       - operation
       - status
+    ElectronicMethod:
+      enum:
+      - card
+      - iris
+      type: string
     EmailRequestRequest:
       type: object
       properties:
@@ -6365,6 +7284,24 @@ components:
       - shortfall
       - reversal
       type: string
+    NewCashMovementRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        amount_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: -99999999999
+          format: int64
+          description: Negative when cash leaves the drawer.
+        note:
+          type: string
+          default: ''
+          maxLength: 200
+      required:
+      - amount_cents
     NewCompanyRequest:
       type: object
       properties:
@@ -6458,6 +7395,13 @@ components:
       - overdue_cents
       - overdue_count
       - total_cents
+    OperationStatus:
+      enum:
+      - pending
+      - succeeded
+      - declined
+      - not_processed
+      type: string
     OtherTaxInputRequest:
       type: object
       properties:
@@ -6688,6 +7632,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedReceiptRowList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceiptRow'
+        next:
+          type: string
+          nullable: true
     PaginatedReceivedInvitationList:
       type: object
       required:
@@ -6698,6 +7655,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ReceivedInvitation'
+        next:
+          type: string
+          nullable: true
+    PaginatedRegisterList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Register'
+        next:
+          type: string
+          nullable: true
+    PaginatedReviewItemList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewItem'
         next:
           type: string
           nullable: true
@@ -6724,6 +7707,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Session'
+        next:
+          type: string
+          nullable: true
+    PaginatedShiftRowList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShiftRow'
         next:
           type: string
           nullable: true
@@ -7213,6 +8209,18 @@ components:
       - cheque
       - iris
       type: string
+    PaymentOperation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Also the receipt's ID once the status is succeeded.
+        status:
+          $ref: '#/components/schemas/OperationStatus'
+      required:
+      - id
+      - status
     PaymentRow:
       type: object
       properties:
@@ -7264,6 +8272,54 @@ components:
       - basic
       - enterprise
       type: string
+    PosProduct:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/ProductKind'
+        unit:
+          $ref: '#/components/schemas/ProductUnit'
+        unit_name:
+          type: string
+        vat_category:
+          type: integer
+        exemption_code:
+          type: integer
+          nullable: true
+        retail_price_cents:
+          type: integer
+        barcode:
+          type: string
+        category:
+          type: string
+        track_stock:
+          type: boolean
+        is_archived:
+          type: boolean
+        search_text:
+          type: string
+      required:
+      - barcode
+      - category
+      - code
+      - exemption_code
+      - id
+      - is_archived
+      - kind
+      - name
+      - retail_price_cents
+      - search_text
+      - track_stock
+      - unit
+      - unit_name
+      - vat_category
     PreviousDocumentRequest:
       type: object
       properties:
@@ -7472,6 +8528,27 @@ components:
             type: string
       required:
       - categories
+    ProductChanges:
+      type: object
+      properties:
+        products:
+          type: array
+          items:
+            $ref: '#/components/schemas/PosProduct'
+        next_after_id:
+          type: string
+          format: uuid
+          nullable: true
+        product_count:
+          type: integer
+        next_updated_since:
+          type: string
+          format: date-time
+      required:
+      - next_after_id
+      - next_updated_since
+      - product_count
+      - products
     ProductCreateRequest:
       type: object
       properties:
@@ -7641,6 +8718,272 @@ components:
       - active
       - error
       type: string
+    Receipt:
+      type: object
+      properties:
+        document:
+          $ref: '#/components/schemas/ReceiptDocument'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceiptLine'
+        sold_at:
+          type: string
+          format: date-time
+        change_cents:
+          type: integer
+        is_returnable:
+          type: boolean
+        card_refundable_cents:
+          type: integer
+        refund_needs_approval_code:
+          type: boolean
+      required:
+      - card_refundable_cents
+      - change_cents
+      - document
+      - is_returnable
+      - lines
+      - refund_needs_approval_code
+      - sold_at
+    ReceiptDocument:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        document_type:
+          type: string
+        series_code:
+          type: string
+        number:
+          type: integer
+        external_number:
+          type: string
+          description: The printed number of a sale in a recovery series.
+        status:
+          $ref: '#/components/schemas/DocumentStatus'
+        gross_cents:
+          type: integer
+        sign:
+          type: integer
+        mark:
+          type: string
+        uid:
+          type: string
+        authentication_code:
+          type: string
+        qr_url:
+          type: string
+        download_url:
+          type: string
+        transmission_failure:
+          type: integer
+          nullable: true
+        error_message:
+          type: string
+        original_label:
+          type: string
+          nullable: true
+        issuer:
+          $ref: '#/components/schemas/ReceiptIssuer'
+        provider:
+          allOf:
+          - $ref: '#/components/schemas/ReceiptProvider'
+          nullable: true
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceiptPayment'
+      required:
+      - authentication_code
+      - document_type
+      - download_url
+      - error_message
+      - external_number
+      - gross_cents
+      - id
+      - issuer
+      - mark
+      - number
+      - original_label
+      - payments
+      - provider
+      - qr_url
+      - series_code
+      - sign
+      - status
+      - transmission_failure
+      - uid
+    ReceiptIssuer:
+      type: object
+      properties:
+        name:
+          type: string
+        tax_id:
+          type: string
+        tax_office:
+          type: string
+        activity:
+          type: string
+        phone:
+          type: string
+        address:
+          $ref: '#/components/schemas/Address'
+      required:
+      - activity
+      - address
+      - name
+      - phone
+      - tax_id
+      - tax_office
+    ReceiptLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        description:
+          type: string
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,3})?$
+        unit:
+          $ref: '#/components/schemas/ProductUnit'
+        unit_price_cents:
+          type: integer
+        discount_cents:
+          type: integer
+        vat_category:
+          type: integer
+        exemption_code:
+          type: integer
+          nullable: true
+        net_cents:
+          type: integer
+        vat_cents:
+          type: integer
+        returnable_quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,3})?$
+        returnable_cents:
+          type: integer
+      required:
+      - description
+      - discount_cents
+      - exemption_code
+      - id
+      - net_cents
+      - quantity
+      - returnable_cents
+      - returnable_quantity
+      - unit
+      - unit_price_cents
+      - vat_category
+      - vat_cents
+    ReceiptNumber:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        document_type:
+          type: string
+        series_code:
+          type: string
+        number:
+          type: integer
+        external_number:
+          type: string
+          description: The printed number of a sale in a recovery series.
+        status:
+          $ref: '#/components/schemas/DocumentStatus'
+        gross_cents:
+          type: integer
+        sign:
+          type: integer
+      required:
+      - document_type
+      - external_number
+      - gross_cents
+      - id
+      - number
+      - series_code
+      - sign
+      - status
+    ReceiptPayment:
+      type: object
+      properties:
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        amount_cents:
+          type: integer
+        terminal_id:
+          type: string
+        transaction_id:
+          type: string
+      required:
+      - amount_cents
+      - method
+      - terminal_id
+      - transaction_id
+    ReceiptProvider:
+      type: object
+      properties:
+        name:
+          type: string
+        website:
+          type: string
+        license:
+          type: string
+      required:
+      - license
+      - name
+      - website
+    ReceiptRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        document_type:
+          type: string
+        series_code:
+          type: string
+        number:
+          type: integer
+        external_number:
+          type: string
+          description: The printed number of a sale in a recovery series.
+        status:
+          $ref: '#/components/schemas/DocumentStatus'
+        gross_cents:
+          type: integer
+        sign:
+          type: integer
+        sold_at:
+          type: string
+          format: date-time
+        payment_method:
+          $ref: '#/components/schemas/PaymentMethod'
+      required:
+      - document_type
+      - external_number
+      - gross_cents
+      - id
+      - number
+      - payment_method
+      - series_code
+      - sign
+      - sold_at
+      - status
+    ReceiptType:
+      enum:
+      - '11.1'
+      - '11.2'
+      type: string
     ReceivedInvitation:
       type: object
       properties:
@@ -7661,6 +9004,121 @@ components:
       - id
       - inviter_email
       - role
+    RefundMethod:
+      enum:
+      - cash
+      - card
+      type: string
+    Register:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        device_name:
+          type: string
+        terminal_id:
+          type: string
+        warehouse_id:
+          type: string
+          format: uuid
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - code
+      - created_at
+      - device_name
+      - id
+      - terminal_id
+      - warehouse_id
+    RegisterIssuer:
+      type: object
+      properties:
+        name:
+          type: string
+        tax_id:
+          type: string
+        tax_office:
+          type: string
+        activity:
+          type: string
+        phone:
+          type: string
+        address:
+          $ref: '#/components/schemas/Address'
+      required:
+      - activity
+      - address
+      - name
+      - phone
+      - tax_id
+      - tax_office
+    RegisterProfile:
+      type: object
+      description: What a register needs, apart from products and stock, to sell with
+        no connection.
+      properties:
+        register:
+          $ref: '#/components/schemas/Register'
+        issuer:
+          $ref: '#/components/schemas/RegisterIssuer'
+        vat_regime:
+          $ref: '#/components/schemas/VatRegime'
+        allow_negative_stock:
+          type: boolean
+        has_card_gateway:
+          type: boolean
+        next_numbers:
+          type: object
+          additionalProperties:
+            type: integer
+          description: By document type.
+        best_seller_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        server_time:
+          type: string
+          format: date-time
+      required:
+      - allow_negative_stock
+      - best_seller_ids
+      - has_card_gateway
+      - issuer
+      - next_numbers
+      - register
+      - server_time
+      - vat_regime
+    RegisterSettingsRequest:
+      type: object
+      properties:
+        terminal_id:
+          type: string
+          maxLength: 100
+        warehouse_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - terminal_id
+    RegisterSetupRequest:
+      type: object
+      properties:
+        secret:
+          type: string
+          minLength: 32
+          maxLength: 200
+        device_name:
+          type: string
+          default: ''
+          maxLength: 100
+      required:
+      - secret
     RemainingDocument:
       type: object
       properties:
@@ -7716,6 +9174,105 @@ components:
       - amount_cents
       - code
       - kind
+    ReturnLineRequest:
+      type: object
+      properties:
+        line_id:
+          type: string
+          format: uuid
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,3})?$
+      required:
+      - line_id
+      - quantity
+    ReturnRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        register_id:
+          type: string
+          format: uuid
+        receipt_id:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReturnLineRequest'
+          maxItems: 1000
+          minItems: 1
+        goods_returned:
+          type: boolean
+          default: true
+        refund_method:
+          $ref: '#/components/schemas/RefundMethod'
+        approval_code:
+          type: string
+          default: ''
+          maxLength: 100
+      required:
+      - id
+      - lines
+      - receipt_id
+      - refund_method
+      - register_id
+    ReviewItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        created_at:
+          type: string
+          format: date-time
+        kind:
+          $ref: '#/components/schemas/ReviewKind'
+        subject_id:
+          type: string
+          format: uuid
+        label:
+          type: string
+        product_name:
+          type: string
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,3})?$
+          nullable: true
+        amount_cents:
+          type: integer
+          nullable: true
+        first_number:
+          type: integer
+          nullable: true
+        last_number:
+          type: integer
+          nullable: true
+      required:
+      - amount_cents
+      - created_at
+      - first_number
+      - id
+      - kind
+      - label
+      - last_number
+      - product_name
+      - quantity
+      - subject_id
+    ReviewKind:
+      enum:
+      - stock_shortfall
+      - price_changed
+      - product_unavailable
+      - locked_period
+      - duplicate_number
+      - number_gap
+      - unposted_payment
+      type: string
     Role:
       enum:
       - admin
@@ -7822,6 +9379,136 @@ components:
       - open
       - overdue
       type: string
+    ShiftClosingRequest:
+      type: object
+      properties:
+        counted_cash_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+      required:
+      - counted_cash_cents
+    ShiftOpeningRequest:
+      type: object
+      properties:
+        register_id:
+          type: string
+          format: uuid
+        opening_float_cents:
+          type: integer
+          maximum: 99999999999
+          minimum: 0
+          format: int64
+      required:
+      - opening_float_cents
+      - register_id
+    ShiftPaymentTotal:
+      type: object
+      properties:
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        amount_cents:
+          type: integer
+      required:
+      - amount_cents
+      - method
+    ShiftReport:
+      type: object
+      properties:
+        shift:
+          $ref: '#/components/schemas/ShiftRow'
+        summary:
+          $ref: '#/components/schemas/ShiftSummary'
+        cash_movements:
+          type: array
+          items:
+            $ref: '#/components/schemas/CashMovement'
+      required:
+      - cash_movements
+      - shift
+      - summary
+    ShiftRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        register_id:
+          type: string
+          format: uuid
+        register_code:
+          type: string
+        opened_by_name:
+          type: string
+        opened_at:
+          type: string
+          format: date-time
+        closed_at:
+          type: string
+          format: date-time
+          nullable: true
+        opening_float_cents:
+          type: integer
+        expected_cash_cents:
+          type: integer
+          nullable: true
+          description: As it was at closing.
+        counted_cash_cents:
+          type: integer
+          nullable: true
+      required:
+      - closed_at
+      - counted_cash_cents
+      - expected_cash_cents
+      - id
+      - opened_at
+      - opened_by_name
+      - opening_float_cents
+      - register_code
+      - register_id
+    ShiftSummary:
+      type: object
+      properties:
+        sale_count:
+          type: integer
+        sales_cents:
+          type: integer
+        return_count:
+          type: integer
+        returns_cents:
+          type: integer
+        payment_totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShiftPaymentTotal'
+        vat_totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShiftVatTotal'
+        expected_cash_cents:
+          type: integer
+      required:
+      - expected_cash_cents
+      - payment_totals
+      - return_count
+      - returns_cents
+      - sale_count
+      - sales_cents
+      - vat_totals
+    ShiftVatTotal:
+      type: object
+      properties:
+        vat_category:
+          type: integer
+        net_cents:
+          type: integer
+        vat_cents:
+          type: integer
+      required:
+      - net_cents
+      - vat_category
+      - vat_cents
     Shipment:
       type: object
       properties:
@@ -8118,6 +9805,20 @@ components:
           description: The table options, as JSON text.
       required:
       - file
+    StockChanges:
+      type: object
+      properties:
+        quantities:
+          type: object
+          additionalProperties:
+            type: string
+          description: Decimal strings by product ID.
+        next_updated_since:
+          type: string
+          format: date-time
+      required:
+      - next_updated_since
+      - quantities
     StockLevel:
       type: object
       properties:

@@ -147,6 +147,7 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE = {
+    "enqueue-abandoned-operations": {"task": "tefteri.pos.tasks.enqueue_abandoned_operations", "schedule": 30},
     "delete-sign-in-records": {"task": "tefteri.accounts.tasks.delete_expired_sign_in_records", "schedule": 3600},
     "enqueue-due-transmissions": {"task": "tefteri.documents.tasks.enqueue_due_transmissions", "schedule": 15},
 }

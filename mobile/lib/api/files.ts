@@ -12,6 +12,7 @@ export interface DownloadRequest {
   url: ApiPath<"get">;
   path?: PathParams;
   query?: object;
+  headers?: Record<string, string>;
   /** The file name that the user sees, with its extension. */
   name: string;
 }
@@ -28,11 +29,12 @@ function decodeErrorReply(error: unknown): never {
 
 export async function downloadFile(
   files: FileStorage,
-  { url, path, query, name }: DownloadRequest,
+  { url, path, query, headers, name }: DownloadRequest,
 ): Promise<LocalFile> {
   const response = await apiClient
     .get<ArrayBuffer>(buildUrl(url, path), {
       params: query,
+      headers,
       responseType: "arraybuffer",
       timeout: FILE_TRANSFER_TIMEOUT_MS,
     })

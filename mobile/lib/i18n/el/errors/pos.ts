@@ -1,1 +1,12 @@
-export const posErrors = {} as const;
+export const posErrors = {
+  approval_code_required: "Συμπληρώστε τον κωδικό έγκρισης της συναλλαγής.",
+  card_refund_unavailable: "Η απόδειξη δεν έχει ποσό που μπορεί να επιστραφεί σε κάρτα.",
+  payment_exceeds_total: "Το ποσό ξεπερνά το σύνολο του καλαθιού.",
+  product_unavailable: "Το είδος «{{product_name}}» δεν πωλείται πια. Αφαιρέστε το από το καλάθι.",
+  receipt_id_in_use: "Η συναλλαγή έχει ήδη καταχωριστεί με άλλα στοιχεία.",
+  refund_pending: "Εκκρεμεί ήδη επιστροφή σε κάρτα για αυτή την απόδειξη. Δοκιμάστε ξανά σε λίγο.",
+  shift_closed: "Η βάρδια έχει κλείσει.",
+  shift_has_pending_payment: "Εκκρεμεί μια πληρωμή με κάρτα και μετρητά. Κλείστε τη βάρδια μόλις ολοκληρωθεί.",
+  tendered_too_small: "Τα μετρητά δεν καλύπτουν το ποσό.",
+  terminal_in_use: "Το τερματικό αυτό χρησιμοποιείται από άλλη εταιρεία.",
+} as const;

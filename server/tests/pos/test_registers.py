@@ -1,0 +1,101 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+from django.utils import timezone
+
+from tefteri.documents.models import Series
+from tefteri.pos.models import Register
+from tefteri.pos.selectors import catalog
+from tests.catalog.factories import ProductFactory
+from tests.clients import get_errors
+from tests.inventory.factories import create_stocked_product
+from tests.pos.factories import build_sale_line, create_register, post_cash_sale
+
+
+def set_up_register(client, secret="a" * 32):
+    return client.post("/api/v1/pos/registers", {"secret": secret}, "json").json()
+
+
+def test_each_secret_has_one_register(api_client):
+    codes = [set_up_register(api_client, secret * 32)["register"]["code"] for secret in "aba"]
+
+    assert codes == ["Τ1", "Τ2", "Τ1"]
+
+
+def test_set_up_creates_no_series(api_client):
+    set_up_register(api_client)
+
+    assert not Series.objects.exists()
+
+
+def test_register_code_avoids_an_existing_series(api_client, company):
+    Series.objects.create(company=company, document_type="11.1", code="Τ1")
+
+    assert set_up_register(api_client)["register"]["code"] == "Τ2"
+
+
+def test_reinstalled_device_continues_its_numbers(api_client):
+    set_up_register(api_client)
+    post_cash_sale(api_client, Register.objects.get(), number=7)
+
+    assert set_up_register(api_client)["next_numbers"] == {"11.1": 8, "11.2": 1}
+
+
+def test_best_sellers_are_ordered_by_how_often_they_sell(api_client, register, company):
+    rare_product, common_product = ProductFactory.create_batch(2, company=company)
+    post_cash_sale(api_client, register, [build_sale_line(rare_product), build_sale_line(common_product)], number=1)
+    post_cash_sale(api_client, register, [build_sale_line(common_product)], number=2)
+
+    assert set_up_register(api_client)["best_seller_ids"] == [str(common_product.id), str(rare_product.id)]
+
+
+def test_terminal_of_another_company_is_refused(api_client, company, other_company):
+    create_register(other_company, terminal_id="TID-9")
+
+    response = api_client.put(f"/api/v1/pos/registers/{create_register(company).id}", {"terminal_id": "TID-9"}, "json")
+
+    assert get_errors(response) == [("terminal_in_use", "terminal_id")]
+
+
+def test_product_changes_hold_only_what_changed(api_client, company):
+    with time_machine.travel(timezone.now() - timedelta(hours=1)):
+        _, changed_product = ProductFactory.create_batch(2, company=company)
+    updated_since = api_client.get("/api/v1/pos/products").json()["next_updated_since"]
+    changed_product.save()
+
+    changes = api_client.get("/api/v1/pos/products", {"updated_since": updated_since}).json()
+
+    assert ([row["id"] for row in changes["products"]], changes["product_count"]) == ([str(changed_product.id)], 2)
+
+
+def test_product_pages_cover_the_catalog(api_client, company, monkeypatch):
+    monkeypatch.setattr(catalog, "PRODUCT_PAGE_SIZE", 2)
+    ProductFactory.create_batch(3, company=company)
+
+    first_page = api_client.get("/api/v1/pos/products").json()
+    last_page = api_client.get("/api/v1/pos/products", {"after_id": first_page["next_after_id"]}).json()
+
+    assert len({row["id"] for row in first_page["products"] + last_page["products"]}) == 3
+    assert last_page["next_after_id"] is None
+
+
+def test_stock_changes_include_a_sale(api_client, register, company):
+    with time_machine.travel(timezone.now() - timedelta(hours=1)):
+        create_stocked_product(company, "9")
+        sold_product = create_stocked_product(company, "5")
+    url = f"/api/v1/pos/registers/{register.id}/stock"
+    updated_since = api_client.get(url).json()["next_updated_since"]
+    post_cash_sale(api_client, register, [build_sale_line(sold_product)])
+
+    assert api_client.get(url, {"updated_since": updated_since}).json()["quantities"] == {str(sold_product.id): "4.000"}
+
+
+@pytest.mark.parametrize(("search", "expected_numbers"), [("", [2, 1]), ("2", [2]), ("Τ1 1", [1]), ("φέτα", [])])
+def test_receipts_are_found_by_number(api_client, register, search, expected_numbers):
+    for number in (1, 2):
+        post_cash_sale(api_client, register, number=number)
+
+    rows = api_client.get("/api/v1/pos/receipts", {"search": search}).json()["results"]
+
+    assert [row["number"] for row in rows] == expected_numbers
