@@ -14,6 +14,13 @@ export default function TabsLayout() {
           {children}
         </RouteGuard>
       )}
-    />
+    >
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="documents" />
+      <Tabs.Screen name="pos" />
+      <Tabs.Screen name="deliveries" />
+      <Tabs.Screen name="assistant" />
+      <Tabs.Screen name="menu" />
+    </Tabs>
   );
 }
