@@ -275,3 +275,5 @@ def _save_movements(company: Company, movements: list[StockMovement], levels: di
     )
     StockMovement.objects.bulk_create(movements, batch_size=BATCH_SIZE)
     publish_event(company_id=company.id, resource="stock")
+    # A product's representation includes its stock.
+    publish_event(company_id=company.id, resource="products")

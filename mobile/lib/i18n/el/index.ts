@@ -17,6 +17,7 @@ import { priceLists } from "./priceLists";
 import { privacy } from "./privacy";
 import { products } from "./products";
 import { providerErrors } from "./providerErrors";
+import { records } from "./records";
 import { reports } from "./reports";
 import { scanner } from "./scanner";
 import { search } from "./search";
@@ -47,6 +48,7 @@ export const el = {
   privacy,
   products,
   providerErrors,
+  records,
   reports,
   scanner,
   search,

@@ -1,0 +1,173 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { useRecordActions } from "@/components/records/use-record-actions";
+import {
+  ActionMenu,
+  ActionTiles,
+  HeroFigure,
+  IconButton,
+  KeyValueRow,
+  Notice,
+  QueryView,
+  Row,
+  RowBlock,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+} from "@/components/ui";
+import { useContactQuery, useDeleteContact, useUpdateContact, type Contact } from "@/lib/api/contacts";
+import { usePriceListsQuery } from "@/lib/api/price-lists";
+import { formatPostalAddress, getBalanceLabel } from "@/lib/contacts/contact-labels";
+import { useDevices } from "@/lib/devices";
+import { formatMoney } from "@/lib/format";
+import { useCanWrite } from "@/lib/navigation/access";
+
+interface ContactDetailScreenProps {
+  contactId: string;
+  onDeleted: () => void;
+}
+
+function HeaderActions({ contact, onDeleted }: { contact: Contact; onDeleted: () => void }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const updateContact = useUpdateContact();
+  const deleteContact = useDeleteContact();
+  const actions = useRecordActions({
+    name: contact.name,
+    isArchived: contact.is_archived,
+    setArchived: (isArchived) => updateContact.mutateAsync({ id: contact.id, is_archived: isArchived }),
+    deleteRecord: () => deleteContact.mutateAsync(contact.id),
+    onDeleted,
+  });
+  return (
+    <>
+      <IconButton
+        icon="create-outline"
+        label={t("common.edit")}
+        onPress={() => router.push(`/contacts/${contact.id}/edit`)}
+      />
+      <ActionMenu title={contact.name} actions={actions} />
+    </>
+  );
+}
+
+function ContactActionTiles({ contact: { id, kind, is_archived } }: { contact: Contact }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const canWrite = useCanWrite();
+  const isSupplier = kind === "supplier";
+  return (
+    <ActionTiles
+      actions={[
+        canWrite &&
+          !is_archived && {
+            label: t(isSupplier ? "contacts.actions.newPurchase" : "contacts.actions.newDocument"),
+            icon: "document-text-outline",
+            onPress: () => router.push(`/documents/new?contactId=${id}${isSupplier ? "&type=purchase" : ""}`),
+          },
+        canWrite && {
+          label: t(isSupplier ? "contacts.actions.pay" : "contacts.actions.collect"),
+          icon: "cash-outline",
+          onPress: () => router.push(`/payments/new?contactId=${id}`),
+        },
+        {
+          label: t("contacts.actions.statement"),
+          icon: "reader-outline",
+          onPress: () => router.push(`/contacts/${id}/statement`),
+        },
+      ]}
+    />
+  );
+}
+
+function ContactDetails({ contact }: { contact: Contact }) {
+  const { t } = useTranslation();
+  const { links } = useDevices();
+  const priceList = usePriceListsQuery().data?.find(({ id }) => id === contact.price_list_id);
+  const { phone, email } = contact;
+  const address = formatPostalAddress(contact.address, contact.country);
+
+  return (
+    <Section title={t("records.details")}>
+      <RowGroup>
+        {phone !== "" && (
+          <Row
+            icon="call-outline"
+            title={phone}
+            subtitle={t("contacts.actions.call")}
+            onPress={() => links.openUrl(`tel:${phone.replace(/[^\d+,]/g, "")}`)}
+          />
+        )}
+        {email !== "" && (
+          <Row
+            icon="mail-outline"
+            title={email}
+            subtitle={t("contacts.actions.email")}
+            onPress={() => links.openUrl(`mailto:${email.split("@").map(encodeURIComponent).join("@")}`)}
+          />
+        )}
+        {address !== "" && (
+          <Row
+            icon="location-outline"
+            title={address}
+            subtitle={t("contacts.actions.map")}
+            onPress={() => links.openMaps(address)}
+          />
+        )}
+        <RowBlock>
+          <KeyValueRow label={t("contacts.fields.name")} value={contact.name} />
+          <KeyValueRow label={t("contacts.fields.taxId")} value={contact.tax_id} />
+          <KeyValueRow label={t("contacts.fields.taxOffice")} value={contact.tax_office} />
+          <KeyValueRow label={t("contacts.fields.activity")} value={contact.activity} />
+          <KeyValueRow label={t("contacts.fields.branchNumber")} value={String(contact.branch_number || "")} />
+          <KeyValueRow
+            label={t("contacts.fields.paymentTerms")}
+            value={t("contacts.paymentTerms", { count: contact.payment_terms_days })}
+          />
+          <KeyValueRow label={t("contacts.fields.priceList")} value={priceList?.name} />
+        </RowBlock>
+        {contact.notes !== "" && (
+          <RowBlock>
+            <Text>{contact.notes}</Text>
+          </RowBlock>
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function ContactDetailScreen({ contactId, onDeleted }: ContactDetailScreenProps) {
+  const { t } = useTranslation();
+  const canWrite = useCanWrite();
+  const contactQuery = useContactQuery(contactId);
+  const contact = contactQuery.data;
+
+  return (
+    <Screen
+      title={contact?.name ?? t("contacts.detailTitle")}
+      actions={contact && canWrite && <HeaderActions contact={contact} onDeleted={onDeleted} />}
+      header={
+        contact && (
+          <HeroFigure
+            label={getBalanceLabel(contact.balance_cents)}
+            value={formatMoney(Math.abs(contact.balance_cents))}
+            caption={t(`contacts.kinds.${contact.kind}`)}
+          />
+        )
+      }
+      onRefresh={contactQuery.refetch}
+    >
+      <QueryView query={contactQuery}>
+        {(contact) => (
+          <>
+            {contact.is_archived && <Notice icon="archive-outline" message={t("records.archivedNotice")} />}
+            <ContactActionTiles contact={contact} />
+            <ContactDetails contact={contact} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
