@@ -4,6 +4,7 @@ from tefteri.companies.models import CompanyModel
 from tefteri.core.models import AddressFields, CentsField
 from tefteri.core.search import build_search_field, build_search_index
 
+MAX_BRANCH_NUMBER = 9999
 MAX_PAYMENT_TERMS_DAYS = 730
 
 

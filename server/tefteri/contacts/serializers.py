@@ -4,12 +4,10 @@ from rest_framework import serializers
 
 from tefteri.catalog.models import PriceList
 from tefteri.companies.api import CompanyRelatedField
-from tefteri.contacts.models import MAX_PAYMENT_TERMS_DAYS, ContactKind
+from tefteri.contacts.models import MAX_BRANCH_NUMBER, MAX_PAYMENT_TERMS_DAYS, ContactKind
 from tefteri.core.limits import MAX_AMOUNT_CENTS
 from tefteri.core.serializers import AddressSerializer, CentsField
 from tefteri.tax.tax_ids import MAX_TAX_ID_LENGTH
-
-MAX_BRANCH_NUMBER = 9999
 
 
 class ContactSerializer(serializers.Serializer[Any]):

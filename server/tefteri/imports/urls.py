@@ -1,3 +1,14 @@
-from django.urls import URLPattern, URLResolver
+from django.urls import path
 
-urlpatterns: list[URLPattern | URLResolver] = []
+from tefteri.core.routers import create_router
+from tefteri.imports.views import ContactExportView, ImportUploadView, ImportViewSet, ProductExportView
+
+router = create_router()
+router.register("imports", ImportViewSet)
+
+urlpatterns = [
+    path("imports", ImportUploadView.as_view()),
+    path("contacts/export", ContactExportView.as_view()),
+    path("products/export", ProductExportView.as_view()),
+    *router.urls,
+]

@@ -191,7 +191,7 @@ def test_refusal_returns_goods_from_transit(company):
 def test_movements_cannot_be_updated(company):
     create_stocked_product(company, "10")
 
-    with pytest.raises(DatabaseError, match="Cannot delete or update"), transaction.atomic():
+    with pytest.raises(DatabaseError, match="Cannot update or delete"), transaction.atomic():
         StockMovement.objects.update(quantity=11)
 
 

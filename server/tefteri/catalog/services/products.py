@@ -59,11 +59,11 @@ def lock_catalog(*, company: Company) -> None:
     acquire_advisory_lock(f"catalog:{company.id}")
 
 
-def generate_product_codes(*, company: Company, minimum: int = 1) -> Iterator[str]:
-    """Yield consecutive numeric codes, from `minimum` or after the company's highest numeric code."""
+def generate_product_codes(*, company: Company) -> Iterator[str]:
+    """Yield the numeric codes that follow the company's highest numeric code."""
     numeric_products = Product.objects.filter(company=company, code__regex=r"^[0-9]{1,7}$")
     highest = numeric_products.aggregate(highest=Max(Cast("code", BigIntegerField()), default=0))["highest"]
-    for number in count(max(highest + 1, minimum)):
+    for number in count(highest + 1):
         yield f"{number:0{GENERATED_CODE_WIDTH}}"
 
 

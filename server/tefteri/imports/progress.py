@@ -1,0 +1,25 @@
+"""A running job's progress. It lives in the cache because the job's transaction is invisible until it commits."""
+
+from contextlib import suppress
+from uuid import UUID
+
+from django.core.cache import cache
+from redis import RedisError
+
+PROGRESS_TIMEOUT_SECONDS = 600
+
+
+def set_progress(job_id: UUID, percent: int) -> None:
+    with suppress(RedisError):
+        cache.set(_get_cache_key(job_id), percent, PROGRESS_TIMEOUT_SECONDS)
+
+
+def get_progress(job_id: UUID) -> int:
+    try:
+        return int(cache.get(_get_cache_key(job_id), 0))
+    except RedisError:
+        return 0
+
+
+def _get_cache_key(job_id: UUID) -> str:
+    return f"import-progress:{job_id}"
