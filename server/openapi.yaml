@@ -1637,6 +1637,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /contacts/export:
+    get:
+      operationId: contacts_export_retrieve
+      description: Every record, in the columns that the import reads.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /documents:
     get:
       operationId: documents_list
@@ -2496,6 +2531,215 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /imports:
+    post:
+      operationId: imports_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /imports/{id}:
+    get:
+      operationId: imports_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /imports/{id}/confirm:
+    post:
+      operationId: imports_confirm_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportOptionsRequest'
+      security:
+      - memberBearer: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /imports/{id}/preview:
+    post:
+      operationId: imports_preview_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportOptionsRequest'
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /imports/template:
+    get:
+      operationId: imports_template_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - contacts
+          - products
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - imports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           description: Error
@@ -4650,6 +4894,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ProductCategories'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /products/export:
+    get:
+      operationId: products_export_retrieve
+      description: Every record, in the columns that the import reads.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           description: Error
@@ -6904,6 +7183,159 @@ components:
           format: date-time
       required:
       - server_time
+    ImportAction:
+      enum:
+      - create
+      - update
+      - unchanged
+      type: string
+    ImportJob:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        created_count:
+          type: integer
+        updated_count:
+          type: integer
+        unchanged_count:
+          type: integer
+        status:
+          $ref: '#/components/schemas/ImportStatus'
+        progress_percent:
+          type: integer
+          readOnly: true
+        error_code:
+          type: string
+        error_params:
+          type: object
+          additionalProperties: {}
+      required:
+      - created_count
+      - error_code
+      - error_params
+      - id
+      - progress_percent
+      - status
+      - unchanged_count
+      - updated_count
+    ImportKind:
+      enum:
+      - contacts
+      - products
+      type: string
+    ImportOptionsRequest:
+      type: object
+      properties:
+        mapping:
+          type: object
+          additionalProperties:
+            type: integer
+            maximum: 99
+            minimum: 0
+          nullable: true
+          description: The source column index of each column key. Detected when absent.
+        header_row_number:
+          type: integer
+          maximum: 1048576
+          minimum: 0
+          nullable: true
+          description: 0 for a file with no header. Detected when absent.
+        decimal_mark:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/DecimalMark'
+          - $ref: '#/components/schemas/NullEnum'
+        contact_kind:
+          allOf:
+          - $ref: '#/components/schemas/ContactKind'
+          description: For a row that names no kind; customer by default.
+        warehouse_id:
+          type: string
+          format: uuid
+          nullable: true
+    ImportPreview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        created_count:
+          type: integer
+        updated_count:
+          type: integer
+        unchanged_count:
+          type: integer
+        table:
+          $ref: '#/components/schemas/TablePreview'
+        ignored_opening_value_count:
+          type: integer
+          description: Rows whose balance or stock is ignored because their record
+            already has entries or movements.
+        samples:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportSample'
+      required:
+      - created_count
+      - id
+      - ignored_opening_value_count
+      - samples
+      - table
+      - unchanged_count
+      - updated_count
+    ImportSample:
+      type: object
+      properties:
+        row_number:
+          type: integer
+        action:
+          $ref: '#/components/schemas/ImportAction'
+        name:
+          type: string
+        code:
+          type: string
+          description: A contact's tax ID or a product's code.
+        amount_cents:
+          type: integer
+          nullable: true
+          description: The opening balance or the retail price.
+        vat_category:
+          type: integer
+          nullable: true
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,3})?$
+          nullable: true
+          description: The opening stock.
+      required:
+      - action
+      - amount_cents
+      - code
+      - name
+      - quantity
+      - row_number
+      - vat_category
+    ImportStatus:
+      enum:
+      - uploaded
+      - queued
+      - succeeded
+      - failed
+      type: string
+    ImportUploadRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ImportKind'
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - kind
     Invitation:
       type: object
       properties:

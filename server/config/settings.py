@@ -128,9 +128,16 @@ if S3_BUCKET_NAME:
         },
     }
 
-CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache", "OPTIONS": {"MAX_ENTRIES": 10_000}}}
+CACHES: dict[str, dict[str, Any]] = {
+    "default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache", "OPTIONS": {"MAX_ENTRIES": 10_000}},
+}
 
 REDIS_TIMEOUT_SECONDS = 1
+CACHES["import_progress"] = {
+    "BACKEND": "django.core.cache.backends.redis.RedisCache",
+    "LOCATION": REDIS_URL,
+    "OPTIONS": {"socket_connect_timeout": REDIS_TIMEOUT_SECONDS, "socket_timeout": REDIS_TIMEOUT_SECONDS},
+}
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
@@ -150,6 +157,7 @@ CELERY_BEAT_SCHEDULE = {
     "enqueue-abandoned-operations": {"task": "tefteri.pos.tasks.enqueue_abandoned_operations", "schedule": 30},
     "delete-sign-in-records": {"task": "tefteri.accounts.tasks.delete_expired_sign_in_records", "schedule": 3600},
     "enqueue-due-transmissions": {"task": "tefteri.documents.tasks.enqueue_due_transmissions", "schedule": 15},
+    "maintain-import-jobs": {"task": "tefteri.imports.tasks.maintain_import_jobs", "schedule": 60},
 }
 
 REST_FRAMEWORK = {

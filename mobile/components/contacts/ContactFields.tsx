@@ -4,11 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AddressFields, MoneyField, Notice, Section, SegmentedField, SelectField, TextField } from "@/components/ui";
 import { useContactsQuery, type ContactKind } from "@/lib/api/contacts";
 import { usePriceListsQuery } from "@/lib/api/price-lists";
-import {
-  getUsualBalanceDirection,
-  type ContactFormOutput,
-  type ContactFormValues,
-} from "@/lib/contacts/contact-form";
+import { getUsualBalanceDirection, type ContactFormOutput, type ContactFormValues } from "@/lib/contacts/contact-form";
 import { COUNTRY_NAMES, GREECE, isValidTaxId, normalizeTaxId, TAX_OFFICES } from "@/lib/tax";
 
 interface ContactFieldsProps {

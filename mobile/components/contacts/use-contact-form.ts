@@ -12,7 +12,10 @@ import {
 import { useDevices } from "@/lib/devices";
 
 function useContactForm(defaultValues: ContactFormValues) {
-  return useForm<ContactFormValues, unknown, ContactFormOutput>({ resolver: zodResolver(contactSchema), defaultValues });
+  return useForm<ContactFormValues, unknown, ContactFormOutput>({
+    resolver: zodResolver(contactSchema),
+    defaultValues,
+  });
 }
 
 export function useNewContactForm(defaultValues: ContactFormValues) {

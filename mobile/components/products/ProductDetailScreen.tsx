@@ -59,7 +59,7 @@ function ProductFigure({ product }: { product: Product }) {
       label={t("products.fields.retailPrice")}
       value={formatMoney(product.retail_price_cents)}
       caption={joinDetails(
-        t("products.netPriceCaption", { cents: product.wholesale_price_cents }),
+        t("products.netPriceCaption", { price: formatMoney(product.wholesale_price_cents) }),
         t("products.vatValue", { label: getVatCategory(product.vat_category).label }),
       )}
       accessory={
@@ -92,7 +92,10 @@ function ProductDetails({ product }: { product: Product }) {
           value={product.unit_name || MEASUREMENT_UNITS[product.unit]?.label}
         />
         <KeyValueRow label={t("products.fields.cost")} value={costCents ? formatMoney(costCents) : null} />
-        <KeyValueRow label={t("products.margin")} value={marginPercent === null ? null : formatPercent(marginPercent)} />
+        <KeyValueRow
+          label={t("products.margin")}
+          value={marginPercent === null ? null : formatPercent(marginPercent)}
+        />
         <KeyValueRow
           label={t("products.fields.lowStockLevel")}
           value={product.track_stock && lowStockLevel ? formatQuantityWithUnit(lowStockLevel, product) : null}

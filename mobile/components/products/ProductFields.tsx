@@ -6,7 +6,6 @@ import {
   ChipRow,
   Columns,
   QuantityField,
-  RowGroup,
   Section,
   SegmentedField,
   SelectField,
@@ -21,6 +20,7 @@ import { getUnitSymbol } from "@/lib/products/product-labels";
 import { CATEGORY_LABELS, E3_LABELS, MEASUREMENT_UNITS, OTHER_UNIT } from "@/lib/tax";
 
 import { ProductPriceFields } from "./ProductPriceFields";
+import { ScanButton } from "./ScanButton";
 import type { ProductForm } from "./use-product-form";
 
 interface ProductFieldsProps {
@@ -38,9 +38,7 @@ function StockFields({ form: { control }, productId }: ProductFieldsProps) {
   const suffix = getUnitSymbol({ unit, unit_name: unit === OTHER_UNIT ? unitName : "" });
   return (
     <Section title={t("products.sections.stock")}>
-      <RowGroup>
-        <SwitchField control={control} name="track_stock" label={t("products.fields.trackStock")} />
-      </RowGroup>
+      <SwitchField control={control} name="track_stock" label={t("products.fields.trackStock")} />
       {tracksStock && (
         <Columns>
           {!productId && (
@@ -156,6 +154,7 @@ export function ProductFields({ form, productId }: ProductFieldsProps) {
           label={t("products.fields.barcode")}
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}
+          trailing={<ScanButton onScan={(barcode) => form.setValue("barcode", barcode, { shouldDirty: true })} />}
           isOptional
         />
         <CategoryField form={form} />

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AddRow } from "@/components/records/AddRow";
 import { RecordFormSheet } from "@/components/records/RecordForm";
-import { EmptyState, QueryList, Row, RowGroup, SearchField, Sheet } from "@/components/ui";
+import { EmptyState, QueryList, Row, RowGroup, Sheet } from "@/components/ui";
 import { useProductsQuery, type Product } from "@/lib/api/products";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
 import { useDisclosure } from "@/lib/hooks/use-disclosure";
@@ -11,6 +11,7 @@ import { useCanWrite } from "@/lib/navigation/access";
 
 import { ProductFields } from "./ProductFields";
 import { ProductRow } from "./ProductRow";
+import { ProductSearchField } from "./ProductSearchField";
 import { useNewProductForm } from "./use-product-form";
 
 interface ProductPickerProps {
@@ -30,7 +31,9 @@ interface ProductPickerProps {
   isStockTracked?: boolean;
 }
 
-type NewProductSheetProps = Pick<ProductPickerProps, "isStockTracked" | "onClose" | "onSelect"> & { searchText: string };
+type NewProductSheetProps = Pick<ProductPickerProps, "isStockTracked" | "onClose" | "onSelect"> & {
+  searchText: string;
+};
 
 function NewProductSheet({ searchText, isStockTracked, onClose, onSelect }: NewProductSheetProps) {
   const { t } = useTranslation();
@@ -91,7 +94,7 @@ function OpenProductPicker(props: ProductPickerProps) {
       onClose={onClose}
       title={t("products.pickerTitle")}
       isScrollable={false}
-      header={<SearchField value={searchText} onChange={setSearchText} placeholder={t("products.searchPlaceholder")} />}
+      header={<ProductSearchField value={searchText} onChange={setSearchText} />}
     >
       <QueryList
         query={productsQuery}

@@ -35,7 +35,10 @@ export function ProductRow({ product, onPress, isVatIncluded = true, isHighlight
   return (
     <Row
       title={product.name}
-      subtitle={joinDetails(product.code, product.list_price_cents === null ? product.category : t("products.listPrice"))}
+      subtitle={joinDetails(
+        product.code,
+        product.list_price_cents === null ? product.category : t("products.listPrice"),
+      )}
       value={formatMoney(getPriceCents(product, isVatIncluded))}
       detail={renderStock()}
       isHighlighted={isHighlighted}

@@ -31,7 +31,9 @@ export function ProductStockLevels({ product }: { product: Product }) {
   const { t } = useTranslation();
   const levelsQuery = useProductStockQuery(product.id);
   const formatTransit = (quantity: string) =>
-    isZeroQuantity(quantity) ? undefined : t("warehouse.inTransit", { quantity: formatQuantityWithUnit(quantity, product) });
+    isZeroQuantity(quantity)
+      ? undefined
+      : t("warehouse.inTransit", { quantity: formatQuantityWithUnit(quantity, product) });
 
   return (
     <Section title={t("products.sections.stock")}>

@@ -33,5 +33,7 @@ export function WarehouseField<Values extends FieldValues, Output>({
   label,
 }: BoundFieldProps<Values, Output> & { label?: string }) {
   const { field, fieldState } = useController({ control, name });
-  return <WarehouseInput label={label} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
+  return (
+    <WarehouseInput label={label} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+  );
 }

@@ -96,6 +96,7 @@ export function getContactValues({ id: _id, is_archived: _isArchived, ...contact
   const direction = contact.balance_cents > 0 ? "receivable" : "payable";
   return {
     ...contact,
+    address: { ...EMPTY_ADDRESS, ...contact.address },
     branch_number: String(contact.branch_number || ""),
     payment_terms_days: String(contact.payment_terms_days || ""),
     balance_cents: Math.abs(contact.balance_cents) || null,

@@ -3,20 +3,21 @@
 from contextlib import suppress
 from uuid import UUID
 
-from django.core.cache import cache
+from django.core.cache import caches
 from redis import RedisError
 
+CACHE_ALIAS = "import_progress"
 PROGRESS_TIMEOUT_SECONDS = 600
 
 
 def set_progress(job_id: UUID, percent: int) -> None:
     with suppress(RedisError):
-        cache.set(_get_cache_key(job_id), percent, PROGRESS_TIMEOUT_SECONDS)
+        caches[CACHE_ALIAS].set(_get_cache_key(job_id), percent, PROGRESS_TIMEOUT_SECONDS)
 
 
 def get_progress(job_id: UUID) -> int:
     try:
-        return int(cache.get(_get_cache_key(job_id), 0))
+        return int(caches[CACHE_ALIAS].get(_get_cache_key(job_id), 0))
     except RedisError:
         return 0
 

@@ -40,7 +40,11 @@ class ImportUploadView(CompanyAPIView):
         fields = self.validate_body(ImportUploadSerializer)
         file = fields["file"]
         preview = create_import(
-            company=self.company, user=self.user, kind=fields["kind"], file_name=file.name, content=read_uploaded_file(file)
+            company=self.company,
+            user=self.user,
+            kind=fields["kind"],
+            file_name=file.name,
+            content=read_uploaded_file(file),
         )
         return Response(ImportPreviewSerializer(preview).data, status=status.HTTP_201_CREATED)
 

@@ -42,7 +42,9 @@ export default function ContactListScreen() {
         title={t("contacts.title")}
         isScrollable={false}
         actions={<RecordListActions kind="contacts" />}
-        header={<SearchField value={searchText} onChange={setSearchText} placeholder={t("contacts.searchPlaceholder")} />}
+        header={
+          <SearchField value={searchText} onChange={setSearchText} placeholder={t("contacts.searchPlaceholder")} />
+        }
         toolbar={
           <ChipRow>
             {(Object.keys(FILTERS) as FilterName[]).map((name) => (

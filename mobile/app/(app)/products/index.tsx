@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { ProductDetailScreen } from "@/components/products/ProductDetailScreen";
 import { ProductRow } from "@/components/products/ProductRow";
+import { ProductSearchField } from "@/components/products/ProductSearchField";
 import { RecordListActions } from "@/components/records/RecordListActions";
 import { RecordListEmptyState } from "@/components/records/RecordListEmptyState";
 import { useRecordSelection } from "@/components/records/use-record-selection";
-import { Chip, ChipRow, QueryList, Screen, SearchField, SelectChip, SplitView } from "@/components/ui";
+import { Chip, ChipRow, QueryList, Screen, SelectChip, SplitView } from "@/components/ui";
 import { useProductCategoriesQuery, useProductsQuery, type ProductFilters } from "@/lib/api/products";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
 
@@ -70,7 +71,7 @@ export default function ProductListScreen() {
         title={t("products.title")}
         isScrollable={false}
         actions={<RecordListActions kind="products" />}
-        header={<SearchField value={searchText} onChange={setSearchText} placeholder={t("products.searchPlaceholder")} />}
+        header={<ProductSearchField value={searchText} onChange={setSearchText} />}
         toolbar={<FilterChips filters={filters} onChange={setFilters} />}
       >
         <QueryList

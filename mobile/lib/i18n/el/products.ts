@@ -19,7 +19,7 @@ export const products = {
   kinds: { goods: "Προϊόν", service: "Υπηρεσία" },
   filters: { lowStock: "Χαμηλό απόθεμα", services: "Υπηρεσίες" },
   vatValue: "ΦΠΑ {{label}}",
-  netPriceCaption: "{{cents, money}} χωρίς ΦΠΑ",
+  netPriceCaption: "{{price}} χωρίς ΦΠΑ",
   listPrice: "Τιμή τιμοκαταλόγου",
   outOfStock: "Εξαντλήθηκε",
   margin: "Μικτό περιθώριο",

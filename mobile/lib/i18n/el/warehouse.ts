@@ -62,7 +62,5 @@ export const warehouse = {
     default: "Προεπιλογή",
     isDefault: "Προεπιλεγμένη αποθήκη",
     isDefaultHint: "Από αυτήν αφαιρούνται οι πωλήσεις, αν δεν επιλέξετε άλλη.",
-    negativeStock: "Πώληση χωρίς απόθεμα",
-    negativeStockHint: "Όταν είναι ανενεργή, μια πώληση που ξεπερνά το απόθεμα δεν εκδίδεται.",
   },
 } as const;

@@ -90,6 +90,9 @@ def save_planned_records(
     records = sorted((item.record for item in plan if item.action != ImportAction.UNCHANGED), key=lambda item: item.id)
     for start in range(0, len(records), BATCH_SIZE):
         model._default_manager.bulk_create(
-            records[start : start + BATCH_SIZE], update_conflicts=True, unique_fields=["id"], update_fields=update_fields
+            records[start : start + BATCH_SIZE],
+            update_conflicts=True,
+            unique_fields=["id"],
+            update_fields=update_fields,
         )
         report_progress(min(1, (start + BATCH_SIZE) / len(records)))

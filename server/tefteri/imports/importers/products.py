@@ -100,7 +100,9 @@ def save_products(
     if quantities := {item.record.id: Decimal(item.opening_value) for item in plan if item.opening_value}:
         warehouse = None
         if options.warehouse_id is not None:
-            warehouse = get_company_record(Warehouse.objects.all(), company=company, record_id=UUID(options.warehouse_id))
+            warehouse = get_company_record(
+                Warehouse.objects.all(), company=company, record_id=UUID(options.warehouse_id)
+            )
         post_opening_stock(company=company, warehouse=warehouse, quantities=quantities, created_by_id=user_id)
     publish_event(company_id=company.id, resource="products")
 

@@ -1,4 +1,5 @@
 export const contactsErrors = {
   invalid_country: "Η χώρα δεν αναγνωρίζεται.",
+  invalid_postal_code: "Ο ταχυδρομικός κώδικας έχει 5 ψηφία.",
   record_in_use: "Η εγγραφή χρησιμοποιείται σε παραστατικά ή κινήσεις. Μπορείτε να την αρχειοθετήσετε.",
 } as const;

@@ -1,1 +1,12 @@
-export const importsErrors = {} as const;
+export const importsErrors = {
+  file_empty: "Το αρχείο δεν έχει γραμμές με δεδομένα.",
+  file_legacy_excel: "Το αρχείο είναι παλιού τύπου (.xls) ή έχει κωδικό. Αποθηκεύστε το ως .xlsx, χωρίς κωδικό.",
+  file_malformed_row: 'Η γραμμή {{row_number}} δεν διαβάζεται. Ελέγξτε αν έχει εισαγωγικά (") που δεν κλείνουν.',
+  file_too_large: "Το αρχείο ξεπερνά τα {{max_megabytes}} MB. Χωρίστε το σε μικρότερα.",
+  file_too_many_rows: "Το αρχείο έχει περισσότερες από 50.000 γραμμές. Χωρίστε το σε μικρότερα.",
+  file_unreadable: "Το αρχείο δεν διαβάζεται. Επιλέξτε αρχείο Excel (.xlsx) ή CSV.",
+  import_failed: "Η εισαγωγή δεν ολοκληρώθηκε. Δοκιμάστε ξανά.",
+  import_finished: "Η εισαγωγή αυτού του αρχείου έχει ήδη ολοκληρωθεί.",
+  table_has_errors: "Το αρχείο έχει σφάλματα, με πρώτο στη γραμμή {{row_number}}.",
+  table_missing_columns: "Αντιστοιχίστε πρώτα τις υποχρεωτικές στήλες.",
+} as const;
