@@ -1,19 +1,22 @@
 import { Children, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { HStack } from "./Stacks";
+import { VStack } from "./Stacks";
 
 interface ColumnsProps {
   children: ReactNode;
   /** Relative widths by child index. The default is equal widths. */
   weights?: number[];
+  /** Puts the children one under another. They keep their state when this changes, as on rotation. */
+  isStacked?: boolean;
 }
 
 /** Lays out fields, buttons or figure cards side by side. */
-export function Columns({ children, weights }: ColumnsProps) {
+export function Columns({ children, weights, isStacked }: ColumnsProps) {
+  const getChildStyle = (index: number) => (isStacked ? undefined : { flex: weights?.[index] ?? 1 });
   return (
-    <HStack align="stretch">
-      {Children.map(children, (child, index) => child && <View style={{ flex: weights?.[index] ?? 1 }}>{child}</View>)}
-    </HStack>
+    <VStack gap={isStacked ? "md" : "sm"} style={{ flexDirection: isStacked ? "column" : "row" }}>
+      {Children.map(children, (child, index) => child && <View style={getChildStyle(index)}>{child}</View>)}
+    </VStack>
   );
 }

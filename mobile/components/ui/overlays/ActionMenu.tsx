@@ -6,11 +6,8 @@ import { RowGroup } from "../content/Card";
 import { Row } from "../content/Row";
 import { getPresentActions, type Action, type ActionList } from "../controls/ActionTiles";
 import { IconButton } from "../controls/IconButton";
-import { Sheet } from "./Sheet";
+import { runAfterDismissal, Sheet } from "./Sheet";
 import { showErrorToast } from "./toast-store";
-
-/** Gives the native modal time to disappear: iOS drops a modal or share sheet that is presented during a dismissal. */
-const DISMISSAL_DELAY_MS = 50;
 
 interface ActionSheetProps {
   isOpen: boolean;
@@ -23,7 +20,7 @@ interface ActionSheetProps {
 export function ActionSheet({ isOpen, onClose, title, actions }: ActionSheetProps) {
   function runAction(action: Action) {
     onClose();
-    setTimeout(() => void Promise.resolve(action.onPress()).catch(showErrorToast), DISMISSAL_DELAY_MS);
+    runAfterDismissal(() => void Promise.resolve(action.onPress()).catch(showErrorToast));
   }
 
   return (
@@ -45,11 +42,18 @@ export function ActionSheet({ isOpen, onClose, title, actions }: ActionSheetProp
   );
 }
 
+interface ActionMenuProps {
+  actions: ActionList;
+  /** The button's accessibility label, needed when a screen has more than one menu. */
+  label?: string;
+  title?: string;
+}
+
 /** The "…" button of a header, with its sheet. It renders nothing without actions. */
-export function ActionMenu({ title, actions }: { title?: string; actions: ActionList }) {
+export function ActionMenu({ title, actions, ...props }: ActionMenuProps) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const label = t("common.moreActions");
+  const label = props.label ?? t("common.moreActions");
   if (getPresentActions(actions).length === 0) return null;
   return (
     <>

@@ -28,6 +28,12 @@ export interface SheetProps {
 }
 
 const SLIDE_DISTANCE = 80;
+const DISMISSAL_DELAY_MS = 50;
+
+/** Use it to open something as a sheet closes: iOS drops a modal or share sheet that is presented during a dismissal. */
+export function runAfterDismissal(callback: () => void): void {
+  setTimeout(callback, DISMISSAL_DELAY_MS);
+}
 
 function SheetPanel({ onClose, title, subtitle, header, footer, isScrollable = true, children }: SheetProps) {
   const { t } = useTranslation();

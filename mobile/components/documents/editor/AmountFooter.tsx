@@ -1,0 +1,26 @@
+import { Button, HStack, Text, VStack, type ButtonProps } from "@/components/ui";
+
+interface AmountFooterProps {
+  label: string;
+  amountText: string;
+  action: ButtonProps;
+}
+
+/** A running amount beside the primary action. */
+export function AmountFooter({ label, amountText, action }: AmountFooterProps) {
+  return (
+    <HStack gap="md">
+      <VStack accessible role="group" aria-label={`${label}: ${amountText}`} flex={1} gap="xxs">
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
+        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+          {amountText}
+        </Text>
+      </VStack>
+      <VStack flex={1}>
+        <Button {...action} />
+      </VStack>
+    </HStack>
+  );
+}

@@ -1,0 +1,118 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ProductPicker } from "@/components/products/ProductPicker";
+import { BarcodeScannerSheet } from "@/components/scanner/BarcodeScannerSheet";
+import { IconButton, Row, RowGroup, runAfterDismissal, Section, showErrorToast, showToast } from "@/components/ui";
+import { fetchProductByBarcode, type Product } from "@/lib/api/products";
+import { useDevices } from "@/lib/devices";
+import { MAX_LINE_COUNT, type DraftLine } from "@/lib/documents/draft";
+import { getFieldError } from "@/lib/documents/field-errors";
+import { addOrMergeLine, createLine, isLineIncomplete } from "@/lib/documents/lines";
+import type { DraftEditor } from "@/lib/documents/use-draft-editor";
+import { useDisclosure } from "@/lib/hooks/use-disclosure";
+
+import { LineRow } from "../LineRow";
+import { LineSheet } from "./LineSheet";
+
+export function LinesSection({ editor }: { editor: DraftEditor }) {
+  const { draft, rules, lineContext, contact, errors, updateLines } = editor;
+  const { t } = useTranslation();
+  const { createUuid } = useDevices();
+  const productPicker = useDisclosure();
+  const scanner = useDisclosure();
+  const [openLine, setOpenLine] = useState<DraftLine | null>(null);
+  const isOpenLineNew = !draft.lines.some((line) => line.id === openLine?.id);
+  const priceListId = contact?.price_list_id ?? undefined;
+  const isFull = draft.lines.length >= MAX_LINE_COUNT;
+
+  /** A complete line is added at once. Any other opens for the missing value. */
+  function addLine(line: DraftLine) {
+    if (isLineIncomplete(line, rules)) {
+      scanner.close();
+      runAfterDismissal(() => setOpenLine(line));
+    } else {
+      updateLines((lines) => addOrMergeLine(lines, line, rules));
+    }
+  }
+
+  function addProduct(product: Product) {
+    addLine(createLine(createUuid(), lineContext, product));
+  }
+
+  async function addScannedProduct(barcode: string) {
+    const product = await fetchProductByBarcode(barcode, { price_list_id: priceListId });
+    if (!product) return showToast(t("documents.editor.unknownBarcode", { barcode }), "warning");
+    addProduct(product);
+    showToast(product.name);
+  }
+
+  function saveOpenLine(savedLine: DraftLine) {
+    updateLines((lines) =>
+      isOpenLineNew ? [...lines, savedLine] : lines.map((line) => (line.id === savedLine.id ? savedLine : line)),
+    );
+    setOpenLine(null);
+  }
+
+  function removeOpenLine() {
+    updateLines((lines) => lines.filter((line) => line.id !== openLine?.id));
+    setOpenLine(null);
+  }
+
+  return (
+    <Section title={t("documents.editor.lines")}>
+      <RowGroup>
+        {draft.lines.map((line, index) => (
+          <LineRow
+            key={line.id}
+            line={line}
+            pricesIncludeVat={rules.pricesIncludeVat}
+            error={getFieldError(errors, `lines.${index}`)}
+            onPress={setOpenLine}
+          />
+        ))}
+        <Row
+          icon="add-circle-outline"
+          title={t("documents.editor.addLine")}
+          titleColor="accentText"
+          subtitle={isFull ? t("documents.editor.lineLimit", { limit: MAX_LINE_COUNT }) : undefined}
+          error={errors.lines}
+          disabled={isFull}
+          onPress={productPicker.open}
+          trailing={
+            <IconButton
+              icon="barcode-outline"
+              color="accentText"
+              label={t("documents.editor.scanBarcode")}
+              disabled={isFull}
+              onPress={scanner.open}
+            />
+          }
+        />
+      </RowGroup>
+      <ProductPicker
+        isOpen={productPicker.isOpen}
+        onClose={productPicker.close}
+        onSelect={addProduct}
+        onFreeText={(description) => addLine({ ...createLine(createUuid(), lineContext), description })}
+        priceListId={priceListId}
+        warehouseId={draft.warehouse_id}
+        isVatIncluded={rules.pricesIncludeVat}
+      />
+      <BarcodeScannerSheet
+        isOpen={scanner.isOpen}
+        onClose={scanner.close}
+        onScan={(barcode) => void addScannedProduct(barcode).catch(showErrorToast)}
+      />
+      {openLine && (
+        <LineSheet
+          line={openLine}
+          rules={rules}
+          onSave={saveOpenLine}
+          onRemove={isOpenLineNew ? undefined : removeOpenLine}
+          onClose={() => setOpenLine(null)}
+        />
+      )}
+    </Section>
+  );
+}

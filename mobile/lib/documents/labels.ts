@@ -1,0 +1,68 @@
+import type { DocumentSummary } from "@/lib/api/documents";
+import { formatMoney, formatPercent, formatQuantity, joinDetails } from "@/lib/format";
+import { t } from "@/lib/i18n";
+import {
+  DEFAULT_UNIT,
+  getDocumentType,
+  getVatCategory,
+  MEASUREMENT_UNITS,
+  OTHER_TAX_CODES,
+  OTHER_UNIT,
+  type TaxKind,
+} from "@/lib/tax";
+
+import type { DraftLine } from "./draft";
+
+/** "ΤΠ 144", or "Πρόχειρο" for a document with no number yet. */
+export function getDocumentLabel({ series_code, number }: Pick<DocumentSummary, "series_code" | "number">): string {
+  return number === null ? t("documents.draft") : `${series_code} ${number}`.trim();
+}
+
+export function getTypeName(document: Pick<DocumentSummary, "document_type" | "is_self_billing">): string {
+  const { name } = getDocumentType(document.document_type);
+  return document.is_self_billing ? t("documents.selfBilledType", { name }) : name;
+}
+
+export function getCounterpartyName(document: Pick<DocumentSummary, "counterparty_name" | "document_type">): string {
+  const isRetail = getDocumentType(document.document_type).pricesIncludeVat;
+  return document.counterparty_name || t(isRetail ? "documents.retailCustomer" : "documents.noContact");
+}
+
+/** Delivery and receiving notes have no amounts, and screens of their own. */
+export function isNoteType(typeCode: string): boolean {
+  return !getDocumentType(typeCode).hasValues;
+}
+
+export function getDocumentPath(document: Pick<DocumentSummary, "id" | "document_type">): string {
+  return `/${isNoteType(document.document_type) ? "notes" : "documents"}/${document.id}`;
+}
+
+export function getVatLabel(vatCategory: number): string {
+  const { ratePercent } = getVatCategory(vatCategory);
+  if (ratePercent === 0) return t("documents.totals.noVat");
+  return t("documents.totals.vatAtRate", { rate: formatPercent(ratePercent) });
+}
+
+/** "Παρακράτηση 20%". */
+export function getTaxLabel({ kind, code }: { kind: TaxKind; code: number | null }): string {
+  const ratePercent = code === null ? null : OTHER_TAX_CODES[kind][code]?.ratePercent;
+  const kindLabel = t(`documents.taxKinds.${kind}`);
+  return ratePercent ? `${kindLabel} ${formatPercent(ratePercent)}` : kindLabel;
+}
+
+type DescribedLine = Pick<
+  DraftLine,
+  "quantity" | "unit" | "unit_name" | "unit_price_cents" | "discount_cents" | "discount_percent" | "vat_category"
+>;
+
+/** "5 ώρες × 40,00 € · έκπτωση 10% · ΦΠΑ 24%". */
+export function describeLine(line: DescribedLine): string {
+  const unitSymbol = (line.unit === OTHER_UNIT && line.unit_name) || MEASUREMENT_UNITS[line.unit]?.symbol;
+  const quantity = formatQuantity(line.quantity) + (line.unit === DEFAULT_UNIT ? "" : ` ${unitSymbol}`);
+  const discount = line.discount_percent ? formatPercent(line.discount_percent) : formatMoney(line.discount_cents);
+  return joinDetails(
+    `${quantity} × ${formatMoney(line.unit_price_cents)}`,
+    line.discount_cents > 0 && t("documents.totals.discount", { discount }),
+    getVatLabel(line.vat_category),
+  );
+}

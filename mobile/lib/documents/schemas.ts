@@ -1,0 +1,15 @@
+import { z } from "zod";
+
+import { t } from "@/lib/i18n";
+
+export const markSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{1,19}$/, t("documents.transmission.markInvalid"));
+
+export const resolutionSchema = z.object({ mark: markSchema });
+
+export const emailSchema = z.object({
+  email: z.string().trim().pipe(z.email()),
+  message: z.string().trim().max(2000),
+});
