@@ -2,7 +2,13 @@ import { useRouter } from "expo-router";
 
 import { Row } from "@/components/ui";
 import type { DocumentSummary } from "@/lib/api/documents";
-import { getCounterpartyName, getDocumentLabel, getDocumentPath, getTypeName, isNoteType } from "@/lib/documents/labels";
+import {
+  getCounterpartyName,
+  getDocumentLabel,
+  getDocumentPath,
+  getTypeName,
+  isNoteType,
+} from "@/lib/documents/labels";
 import { formatDate, formatMoney, joinDetails } from "@/lib/format";
 
 import { DocumentStatusBadge } from "./DocumentStatusBadge";

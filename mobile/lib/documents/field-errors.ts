@@ -27,7 +27,16 @@ export function omitFieldErrors(errors: FieldErrors, paths: readonly string[]): 
 export type EditorSection = "header" | "lines" | "options";
 
 const HEADER_FIELDS = ["document_type", "contact_id", "related_document_id", "external_number", "table_number"];
-const OPTION_FIELDS = ["other_taxes", "payment_method", "due_date", "goods_returned", "shipment", "notes", "series_id", "warehouse_id"];
+const OPTION_FIELDS = [
+  "other_taxes",
+  "payment_method",
+  "due_date",
+  "goods_returned",
+  "shipment",
+  "notes",
+  "series_id",
+  "warehouse_id",
+];
 
 /** Joins the messages that no row of the editor shows. */
 export function getGeneralError(errors: FieldErrors): string | undefined {

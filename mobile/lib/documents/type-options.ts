@@ -38,7 +38,10 @@ export function formatTypeChoice({ document_type, is_self_billing }: TypeChoice)
 }
 
 export function parseTypeChoice(value: string): TypeChoice {
-  return { document_type: value.replace(SELF_BILLING_SUFFIX, ""), is_self_billing: value.endsWith(SELF_BILLING_SUFFIX) };
+  return {
+    document_type: value.replace(SELF_BILLING_SUFFIX, ""),
+    is_self_billing: value.endsWith(SELF_BILLING_SUFFIX),
+  };
 }
 
 /** The myDATA code, or the series letters of a type that has none. */
@@ -52,7 +55,9 @@ function createTypeOption(documentType: DocumentType, group: string, isSelfBilli
 }
 
 export function getTypeOptions(): Option<string>[] {
-  return ORDERED_TYPES.map((documentType) => createTypeOption(documentType, t(`documents.groups.${documentType.group}`)));
+  return ORDERED_TYPES.map((documentType) =>
+    createTypeOption(documentType, t(`documents.groups.${documentType.group}`)),
+  );
 }
 
 /** The usual types, every type by group, then the self-billed variants. */
@@ -80,7 +85,9 @@ export function getUsualTypeCodes(seriesList: readonly Schemas["Series"][]): str
 export function getDefaultTypeCode(usualTypeCodes: string[]): string {
   const invoiceType = usualTypeCodes
     .map(getDocumentType)
-    .find(({ group, requiresOriginal }) => (group === "sales_invoice" || group === "service_invoice") && !requiresOriginal);
+    .find(
+      ({ group, requiresOriginal }) => (group === "sales_invoice" || group === "service_invoice") && !requiresOriginal,
+    );
   return invoiceType?.code ?? DEFAULT_TYPE_CODE;
 }
 

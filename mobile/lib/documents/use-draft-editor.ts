@@ -16,7 +16,10 @@ export interface HeaderChanges extends Partial<TypeChoice>, Partial<Pick<Draft, 
   contact?: Contact | null;
 }
 
-async function fetchLineProducts(draft: Draft, contact: Contact | null | undefined): Promise<Map<string | null, Product>> {
+async function fetchLineProducts(
+  draft: Draft,
+  contact: Contact | null | undefined,
+): Promise<Map<string | null, Product>> {
   const ids = new Set(draft.lines.flatMap((line) => line.product_id ?? []));
   const products = await fetchProductsByIds([...ids], { price_list_id: contact?.price_list_id ?? undefined });
   return new Map(products.map((product) => [product.id, product]));

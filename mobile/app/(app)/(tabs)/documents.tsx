@@ -61,7 +61,11 @@ export default function DocumentListScreen() {
           )
         }
         header={
-          <SearchField value={searchText} onChange={setSearchText} placeholder={t("documents.list.searchPlaceholder")} />
+          <SearchField
+            value={searchText}
+            onChange={setSearchText}
+            placeholder={t("documents.list.searchPlaceholder")}
+          />
         }
         toolbar={!hasNoDocuments && <DocumentFilterBar {...listFilters} />}
       >

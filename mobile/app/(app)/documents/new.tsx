@@ -58,6 +58,7 @@ export default function NewDocumentScreen() {
 
   if (requestedType && !requestedType.hasValues) return <Redirect href={`/notes/new?type=${requestedType.code}`} />;
   if (requestedType && isProratedCreditType(requestedType)) return <CreditOriginalScreen creditType={requestedType} />;
-  if (requestedType && originalId) return <LinkedDocumentEditor typeCode={requestedType.code} originalId={originalId} />;
+  if (requestedType && originalId)
+    return <LinkedDocumentEditor typeCode={requestedType.code} originalId={originalId} />;
   return <BlankDocumentEditor requestedType={requestedType} contactId={contactId} />;
 }

@@ -46,7 +46,10 @@ export function DocumentEditor({ initialDraft, storedDocument }: DocumentEditorP
   const editor = useDraftEditor(initialDraft);
   const { draft, rules } = editor;
   const saver = useDraftSaver(draft, storedDocument);
-  const allowLeaving = useUnsavedChangesGuard(saver.hasUnsavedChanges, saver.isAutosaved ? saver.trySaveDraft : undefined);
+  const allowLeaving = useUnsavedChangesGuard(
+    saver.hasUnsavedChanges,
+    saver.isAutosaved ? saver.trySaveDraft : undefined,
+  );
   const issueDocument = useIssueDocument();
   const retryDocument = useRetryDocument();
   // A new object for each refusal, so that a repeated one scrolls again.
@@ -101,7 +104,11 @@ export function DocumentEditor({ initialDraft, storedDocument }: DocumentEditorP
   const summary = (
     <VStack gap="sm">
       <RowGroup>
-        <TotalsBlock lines={draft.lines} taxes={totals.taxes} grossCents={hasTwoPanes ? totals.grossCents : undefined} />
+        <TotalsBlock
+          lines={draft.lines}
+          taxes={totals.taxes}
+          grossCents={hasTwoPanes ? totals.grossCents : undefined}
+        />
       </RowGroup>
       {saver.isAutosaved && hasContent(draft) && (
         <Button variant="link" icon="document-outline" label={t("documents.editor.preview")} onPress={openPreview} />

@@ -52,7 +52,9 @@ export function TaxSheet({ tax, rules, netCents, onSave, onRemove, onClose }: Ta
         options={getTaxKindOptions(rules, tax.kind)}
         onValueChange={(newKind) => reset(createTaxFormValues(createTax(newKind)))}
       />
-      {hasCodes && <SelectField control={control} name="code" label={t("documents.tax.code")} options={getTaxCodeOptions(kind)} />}
+      {hasCodes && (
+        <SelectField control={control} name="code" label={t("documents.tax.code")} options={getTaxCodeOptions(kind)} />
+      )}
       {basis === "rate" && (
         <MoneyField
           control={control}

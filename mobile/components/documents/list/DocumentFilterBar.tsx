@@ -56,7 +56,10 @@ export function DocumentFilterBar({ params, hasFilters, setParams, clearFilters 
         value={params.status}
         onChange={(status) => setParams({ status })}
       />
-      <PeriodChip value={period} onChange={(value) => setParams({ dateFrom: value?.dateFrom, dateTo: value?.dateTo })} />
+      <PeriodChip
+        value={period}
+        onChange={(value) => setParams({ dateFrom: value?.dateFrom, dateTo: value?.dateTo })}
+      />
       <SelectChip
         label={t("documents.list.payment")}
         options={[

@@ -36,8 +36,14 @@ export function DocumentDetails({ document }: { document: Document }) {
           <KeyValueRow label={t("documents.view.externalNumber")} value={document.external_number} />
           <KeyValueRow label={t("documents.editor.tableNumber")} value={document.table_number} />
           <KeyValueRow label={t("documents.editor.payment")} value={methodLabels.join(", ")} />
-          <KeyValueRow label={t("documents.editor.dueDate")} value={document.due_date && formatDate(document.due_date)} />
-          <KeyValueRow label={t("documents.editor.goodsReturned")} value={document.goods_returned ? t("common.yes") : null} />
+          <KeyValueRow
+            label={t("documents.editor.dueDate")}
+            value={document.due_date && formatDate(document.due_date)}
+          />
+          <KeyValueRow
+            label={t("documents.editor.goodsReturned")}
+            value={document.goods_returned ? t("common.yes") : null}
+          />
           <KeyValueRow label={t("documents.view.cancellationMark")} value={document.cancellation_mark} />
         </RowBlock>
         {document.notes ? (

@@ -36,7 +36,10 @@ export function ResolveSheet({ documentId, onClose }: { documentId: string; onCl
     <Sheet isOpen onClose={onClose} title={t("documents.transmission.resolveTitle")}>
       <FormError control={form.control} />
       <TextField control={form.control} name="mark" label={t("documents.view.mark")} keyboardType="number-pad" />
-      <Button label={t("documents.transmission.saveMark")} onPress={form.handleSubmit(({ mark }) => saveOutcome(mark))} />
+      <Button
+        label={t("documents.transmission.saveMark")}
+        onPress={form.handleSubmit(({ mark }) => saveOutcome(mark))}
+      />
       <Button variant="secondary" label={t("documents.transmission.noMark")} onPress={confirmNoMark} />
     </Sheet>
   );

@@ -53,7 +53,9 @@ export function useDocumentActions(document: Document, { onEmail, onDeleted }: C
 
   const shareAction: Action = { label: t("common.share"), icon: "share-outline", onPress: sharePdf };
   const editLabel = t(status === "failed" ? "documents.actions.fix" : "documents.actions.continueEditing");
-  const primaryAction = isAllowed("edit") ? createLink(editLabel, "create-outline", `/documents/${id}/edit`) : shareAction;
+  const primaryAction = isAllowed("edit")
+    ? createLink(editLabel, "create-outline", `/documents/${id}/edit`)
+    : shareAction;
 
   const paymentLabel = t(rules.balanceSign > 0 ? "documents.actions.collect" : "documents.actions.pay");
   const shortcuts = [
@@ -62,7 +64,8 @@ export function useDocumentActions(document: Document, { onEmail, onDeleted }: C
       createLink(paymentLabel, "cash-outline", `/payments/new?contactId=${contactId}&documentId=${id}`),
     isAllowed("credit") && createLink(t("documents.actions.credit"), "return-up-back", `/documents/${id}/credit`),
     isAllowed("duplicate") && { label: t("documents.actions.duplicate"), icon: "copy-outline", onPress: openDuplicate },
-    isAllowed("convert") && createLink(t("documents.actions.convert"), "git-branch-outline", `/documents/${id}/convert`),
+    isAllowed("convert") &&
+      createLink(t("documents.actions.convert"), "git-branch-outline", `/documents/${id}/convert`),
     { label: t("common.print"), icon: "print-outline", onPress: printPdf },
   ].filter((action): action is Action => action !== false);
   // A draft or a rejected document is not ready to hand over, so its screen leads only to the editor.
@@ -71,7 +74,8 @@ export function useDocumentActions(document: Document, { onEmail, onDeleted }: C
   const supplementPath = `/documents/new?type=${document.supplementary_type}&originalId=${id}`;
   const menuActions: (Action | false)[] = [
     isAllowed("retry") && { label: t("documents.actions.resubmit"), icon: "refresh", onPress: resubmit },
-    isAllowed("email") && status !== "failed" && { label: t("documents.actions.email"), icon: "mail-outline", onPress: onEmail },
+    isAllowed("email") &&
+      status !== "failed" && { label: t("documents.actions.email"), icon: "mail-outline", onPress: onEmail },
     ...shortcuts.slice(tileCount),
     primaryAction !== shareAction && shareAction,
     isAllowed("supplement") && createLink(t("documents.actions.supplement"), "add-circle-outline", supplementPath),

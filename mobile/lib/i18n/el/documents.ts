@@ -118,7 +118,11 @@ export const documents = {
     issue: "Έκδοση",
     record: "Καταχώριση",
     resubmit: "Επανυποβολή",
-    submitted: { issue: "Εκδόθηκε το {{label}}", record: "Καταχωρίστηκε το {{label}}", resubmit: "Το {{label}} στάλθηκε ξανά" },
+    submitted: {
+      issue: "Εκδόθηκε το {{label}}",
+      record: "Καταχωρίστηκε το {{label}}",
+      resubmit: "Το {{label}} στάλθηκε ξανά",
+    },
     preview: "Προεπισκόπηση PDF",
   },
   line: {

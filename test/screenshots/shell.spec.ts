@@ -1,0 +1,19 @@
+import { captureScreen, expect, openApp, signInToDemo, test } from "../support";
+
+test("menu", async ({ page }) => {
+  await openApp(page, await signInToDemo(), "/menu");
+  await expect(page.getByRole("button", { name: "Επαφές" })).toBeVisible();
+  await captureScreen(page, "shell-menu");
+});
+
+test("route outside the role", async ({ page }) => {
+  await openApp(page, await signInToDemo("driver"), "/documents/new");
+  await expect(page.getByRole("heading", { name: "Δεν έχετε πρόσβαση" })).toBeVisible();
+  await captureScreen(page, "shell-not-allowed");
+});
+
+test("unknown address", async ({ page, account }) => {
+  await openApp(page, account, "/unknown");
+  await expect(page.getByRole("heading", { name: "Η σελίδα δεν βρέθηκε" })).toBeVisible();
+  await captureScreen(page, "shell-not-found");
+});

@@ -1,0 +1,8 @@
+import jsQR from "jsqr";
+import sharp from "sharp";
+
+/** Returns the text of the QR code in `image`, or undefined when it holds none. */
+export async function decodeQrCode(image: Buffer) {
+  const { data, info } = await sharp(image).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
+}
