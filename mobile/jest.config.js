@@ -7,7 +7,9 @@ function createProject(platform, testDirectory) {
     resolver: "react-native-reanimated/jest/resolver",
     testMatch: [`<rootDir>/${testDirectory}/**/*.test.ts?(x)`],
     setupFilesAfterEnv: ["<rootDir>/__tests__/support/setup.ts"],
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace("(?!(", "(?!(@shopify|")),
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", "(?!(@shopify|fast-check|pure-rand|"),
+    ),
   };
 }
 

@@ -1,6 +1,6 @@
 import "@/lib/i18n";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { formatDayHeading, formatPeriod, getPeriod, toAthensDate, toAthensDateTime } from "@/lib/format";
 

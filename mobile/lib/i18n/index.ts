@@ -10,6 +10,7 @@ import { getValidationMessage } from "./validation-messages";
 declare module "i18next" {
   interface CustomTypeOptions {
     resources: { translation: typeof el };
+    interpolationFormatTypeMap: { money: number; integer: number; quantity: string; date: string };
   }
 }
 
