@@ -93,10 +93,10 @@ def get_document_detail(aggregate: DocumentAggregate, *, role: str) -> DocumentD
     document = aggregate.document
     is_draft = document.status == DocumentStatus.DRAFT
     is_final = document.status in FINAL_STATUSES
-    posted_ids = [] if is_draft else [document.id]
-    settlement = get_document_settlements(company_id=document.company_id, document_ids=posted_ids).get(document.id)
+    settlement = None if is_draft else _get_settlement(document)
     transmission = None if is_draft else _get_current_transmission(document)
-    remainders = get_line_remainders([line for line in aggregate.lines if is_final and line.link != LineLink.RETURN])
+    own_lines = [line for line in aggregate.lines if line.link != LineLink.RETURN]
+    remainders = get_line_remainders(own_lines) if is_final else {}
 
     facts = DocumentFacts(
         transmission_status=transmission.status if transmission else None,
@@ -121,6 +121,10 @@ def get_document_detail(aggregate: DocumentAggregate, *, role: str) -> DocumentD
     )
 
 
+def _get_settlement(document: Document) -> Settlement | None:
+    return get_document_settlements(company_id=document.company_id, document_ids=[document.id]).get(document.id)
+
+
 def _get_current_transmission(document: Document) -> Transmission | None:
     """Return the oldest operation that is still open, if any."""
     open_statuses = [TransmissionStatus.PENDING, TransmissionStatus.NEEDS_REVIEW]
@@ -130,9 +134,10 @@ def _get_current_transmission(document: Document) -> Transmission | None:
 
 def _get_linked_documents(aggregate: DocumentAggregate) -> list[LinkedDocument]:
     document = aggregate.document
-    source_line_ids = [line.source_line_id for line in aggregate.lines if line.source_line_id]
-    source_ids = DocumentLine.objects.filter(id__in=source_line_ids).values("document_id")
-    sources = {source.id: source for source in Document.objects.filter(id__in=source_ids).order_by("issued_at")}
+    sources = {}
+    if source_line_ids := [line.source_line_id for line in aggregate.lines if line.source_line_id]:
+        source_ids = DocumentLine.objects.filter(id__in=source_line_ids).values("document_id")
+        sources = Document.objects.filter(id__in=source_ids).order_by("issued_at").in_bulk()
     if document.related_document:
         sources[document.related_document.id] = document.related_document
     links = [LinkedDocument(DocumentRelation.SOURCE, source) for source in sources.values()]

@@ -41,7 +41,8 @@ def build_aggregate(document: Document, content: DocumentContent) -> tuple[Docum
     aggregate = DocumentAggregate(document, lines, other_taxes, build_shipment(document, content.shipment))
     document.has_shipment = aggregate.shipment is not None
     errors += apply_goods_movements(aggregate)
-    errors += find_conversion_errors(document, lines)
+    if any(sources):
+        errors += find_conversion_errors(document, lines)
     apply_totals(aggregate)
     return aggregate, errors
 

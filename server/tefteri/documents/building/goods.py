@@ -46,7 +46,10 @@ def apply_goods_movements(aggregate: DocumentAggregate) -> list[DomainError]:
             line.goods_quantity = Decimal(0) if is_credit_of_unmoved_goods else direction * line.quantity
         elif direction * line.goods_line.goods_quantity < 0 and line.link != LineLink.REBATE:
             returning_lines.append(line)
+    return _apply_returns(document, returning_lines, direction) if returning_lines else []
 
+
+def _apply_returns(document: Document, returning_lines: Sequence[DocumentLine], direction: int) -> list[DomainError]:
     goods_lines = [line.goods_line for line in returning_lines if line.goods_line]
     returnable_quantities = get_returnable_quantities(goods_lines, excluded_document_id=document.id)
     errors = []
