@@ -2,11 +2,19 @@
 
 from decimal import Decimal
 from itertools import count
+from uuid import uuid4
+
+from django.db import transaction
+from django.utils import timezone
 
 from tefteri.documents.content import DocumentContent, LineContent, ShipmentContent
+from tefteri.documents.models import Series, SeriesKind
 from tefteri.documents.services.drafts import create_draft
 from tefteri.documents.services.issue import issue_document
+from tefteri.documents.services.sales import post_sale
+from tefteri.documents.transmission.queue import retry_document_transmissions
 from tefteri.documents.transmission.worker import transmit_due
+from tefteri.provider.errors import ProviderUnavailableError, RejectedError, RejectionReason
 from tefteri.provider.interface import Acceptance
 from tefteri.provider.uid import calculate_uid
 from tests.contacts.factories import ContactFactory
@@ -92,3 +100,37 @@ def create_transmitted_document(membership, document_type="1.1", **fields):
     document = create_issued_document(membership, document_type, **fields)
     transmit(document)
     return document
+
+
+def build_rejection(code="102", message="The tax ID is not an active business"):
+    return RejectedError([RejectionReason(code, message)])
+
+
+def build_timeout():
+    return ProviderUnavailableError("read timeout", may_have_arrived=True)
+
+
+def create_failed_document(membership, document_type="1.1", *, error_code="102", **fields):
+    document = create_issued_document(membership, document_type, **fields)
+    transmit(document, build_rejection(error_code))
+    return document
+
+
+def create_document_to_review(membership):
+    """Return a queued invoice that was refused after an attempt that may have arrived."""
+    document = create_issued_document(membership)
+    transmit(document, build_timeout())
+    retry_document_transmissions(document)
+    transmit(document, build_rejection("238", "issueDate is not today"))
+    return document
+
+
+def create_register_sale(membership, *, lines=None, **arguments):
+    """Return a queued cash receipt of 10.00 in a device's series."""
+    series, _ = Series.objects.get_or_create(
+        company=membership.company, document_type="11.1", code="Τ1", kind=SeriesKind.DEVICE
+    )
+    defaults = {"document_id": uuid4(), "payments": [], "series": series, "issued_at": timezone.now()}
+    content = DocumentContent(document_type="11.1", lines=lines or [build_line()])
+    with transaction.atomic():
+        return post_sale(company=membership.company, user=membership.user, content=content, **defaults | arguments)[0]

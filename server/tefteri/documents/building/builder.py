@@ -44,7 +44,14 @@ def build_aggregate(document: Document, content: DocumentContent) -> tuple[Docum
     if any(sources):
         errors += find_conversion_errors(document, lines)
     apply_totals(aggregate)
-    return aggregate, errors
+    return aggregate, _keep_first_error_per_field(errors)
+
+
+def _keep_first_error_per_field(errors: list[DomainError]) -> list[DomainError]:
+    first_errors: dict[str | None, DomainError] = {}
+    for error in errors:
+        first_errors.setdefault(error.field, error)
+    return list(first_errors.values())
 
 
 def _get_credit_link(content: LineContent) -> LineLink:

@@ -1,0 +1,136 @@
+from tefteri.documents.models import Document
+from tests.documents.factories import (
+    build_line,
+    build_rejection,
+    build_shipment,
+    create_failed_document,
+    create_issued_document,
+    create_transmitted_document,
+    transmit,
+)
+from tests.documents.helpers import (
+    catch_errors,
+    create_converted_document,
+    credit_document,
+    get_balance_cents,
+    get_reported_net_cents,
+    get_url,
+    request_cancellation,
+)
+from tests.inventory.factories import create_stocked_product, get_stock_quantity, get_transit_quantity
+
+
+def test_failed_document_is_voided_with_its_number(membership, company):
+    product = create_stocked_product(company, 10)
+    invoice = create_failed_document(membership, lines=[build_line(product, 3)])
+
+    request_cancellation(membership, invoice)
+
+    assert (invoice.status, invoice.is_void, invoice.number) == ("cancelled", True, 1)
+    assert (get_stock_quantity(product), get_balance_cents(invoice), get_reported_net_cents(company)) == (10, 0, 0)
+
+
+def test_queued_document_cannot_be_cancelled(membership):
+    errors = catch_errors(request_cancellation, membership, create_issued_document(membership))
+
+    assert errors == [("document_state_invalid", None)]
+
+
+def test_document_in_a_locked_period_cannot_be_voided(membership, company):
+    order = create_issued_document(membership, "order")
+    company.lock_date = order.issue_date
+
+    assert catch_errors(request_cancellation, membership, order) == [("period_locked", None)]
+
+
+def test_invoice_stays_transmitted_until_its_credit_is(api_client, membership):
+    document = api_client.post(get_url(create_transmitted_document(membership), "cancel"), {}).data
+
+    assert (document["status"], document["is_cancellation_pending"]) == ("transmitted", True)
+    assert not {"cancel", "credit"} & set(document["actions"])
+
+
+def test_invoice_is_cancelled_by_a_credit_of_what_remains(membership, company):
+    product = create_stocked_product(company, 10)
+    invoice = create_transmitted_document(membership, lines=[build_line(product, 3)])
+    credit_document(membership, invoice, 1)
+
+    request_cancellation(membership, invoice)
+    transmit(invoice)
+
+    assert (invoice.status, invoice.is_void) == ("cancelled", False)
+    assert Document.objects.get(cancels_original=True).gross_cents == 2480
+    assert (get_stock_quantity(product), get_balance_cents(invoice), get_reported_net_cents(company)) == (10, 0, 0)
+
+
+def test_repeated_cancellation_issues_one_credit(membership):
+    invoice = create_transmitted_document(membership)
+
+    request_cancellation(membership, invoice)
+    request_cancellation(membership, invoice)
+
+    assert invoice.dependent_documents.count() == 1
+
+
+def test_cancelled_invoice_of_a_note_leaves_the_goods_out(membership, company):
+    product = create_stocked_product(company, 10)
+    note = create_transmitted_document(membership, "9.3", lines=[build_line(product, 3)])
+
+    request_cancellation(membership, create_converted_document(membership, note, "1.1"))
+
+    assert get_stock_quantity(product) == 7
+
+
+def test_cancelled_invoice_that_is_a_note_returns_its_goods_once(membership, company):
+    product = create_stocked_product(company, 10)
+    invoice = create_transmitted_document(membership, lines=[build_line(product, 3)], shipment=build_shipment())
+
+    request_cancellation(membership, invoice)
+    transmit(invoice)
+
+    assert (get_stock_quantity(product), get_transit_quantity(product)) == (10, 0)
+
+
+def test_note_is_voided_when_the_provider_accepts(membership, company):
+    product = create_stocked_product(company, 10)
+    note = create_transmitted_document(membership, "9.3", lines=[build_line(product, 3)])
+
+    request_cancellation(membership, note)
+    transmit(note)
+
+    assert (note.status, note.is_void, len(note.cancellation_mark)) == ("cancelled", True, 15)
+    assert (get_stock_quantity(product), get_transit_quantity(product)) == (10, 0)
+
+
+def test_refused_cancellation_leaves_the_document_transmitted(membership):
+    rent_receipt = create_transmitted_document(membership, "8.1")
+
+    request_cancellation(membership, rent_receipt)
+    transmit(rent_receipt, build_rejection("249", "Refused"))
+
+    assert (rent_receipt.status, rent_receipt.error_message) == ("transmitted", "Refused")
+
+
+def test_cancellation_that_the_provider_already_has_succeeds(membership):
+    note = create_transmitted_document(membership, "9.3")
+
+    request_cancellation(membership, note)
+    transmit(note, build_rejection("251"))
+
+    assert note.status == "cancelled"
+
+
+def test_invoiced_note_cannot_be_cancelled(membership, company):
+    note = create_transmitted_document(membership, "9.3", lines=[build_line(create_stocked_product(company, 1))])
+    create_converted_document(membership, note, "1.1")
+
+    assert catch_errors(request_cancellation, membership, note) == [("document_has_followers", None)]
+
+
+def test_note_that_is_being_cancelled_cannot_be_invoiced(membership, company):
+    note = create_transmitted_document(membership, "9.3", lines=[build_line(create_stocked_product(company, 1))])
+    request_cancellation(membership, note)
+
+    errors = catch_errors(create_converted_document, membership, note, "1.1")
+
+    assert errors == [("original_cancelled", "related_document_id")]
