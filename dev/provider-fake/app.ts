@@ -85,9 +85,12 @@ function createMethodRouter(registry: Registry, getMode: () => Mode): Router {
   for (const [name, types] of Object.entries({ CancelDeliveryNote: ["9.3"], CancelReceivingNote: ["10.1", "10.2"] })) {
     addMethod(name, ({ query }) => {
       const document = registry.findByMark(String(query.mark));
-      enforce(document, 252, "The MARK does not identify a document");
-      enforce(document.issuer_tax_id === query.entityVatNumber, 248, "Another tax ID submitted the document");
-      cancelNote(document, types);
+      if (document) {
+        enforce(document.issuer_tax_id === query.entityVatNumber, 248, "Another tax ID submitted the document");
+        cancelNote(document, types);
+      } else {
+        enforce(registry.isFromBeforeRestart(String(query.mark)), 252, "The MARK does not identify a document");
+      }
       return buildSuccessReply({ cancellationMark: registry.createMark() });
     });
   }

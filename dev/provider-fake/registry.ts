@@ -42,10 +42,15 @@ export class Registry {
   private readonly restoredDocuments = new Map<string, TrackedDocument>();
   private readonly groups = new Map<string, { documents: TrackedDocument[]; expiresAt: Date }>();
   // Starting from the clock keeps MARKs distinct from those that a database kept from before a restart.
-  private lastMark = 400_000_000_000_000 + Date.now() * 10;
+  private readonly firstMark = 400_000_000_000_000 + Date.now() * 10;
+  private lastMark = this.firstMark;
 
   createMark(): string {
     return String(++this.lastMark);
+  }
+
+  isFromBeforeRestart(mark: string): boolean {
+    return Number(mark) < this.firstMark;
   }
 
   listDocuments(): AcceptedDocument[] {
@@ -73,7 +78,8 @@ export class Registry {
       number,
       is_cancelled: false,
       is_recipient_non_obligated: false,
-      delivery_status: type.startsWith("9.") ? "Registered" : null,
+      // This status accepts both a start and an outcome.
+      delivery_status: "InTransit",
     };
     this.restoredDocuments.set(mark, restoredDocument);
     return restoredDocument;

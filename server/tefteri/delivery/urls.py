@@ -1,3 +1,8 @@
-from django.urls import URLPattern, URLResolver
+from tefteri.core.routers import create_router
+from tefteri.delivery.views import NoteViewSet, ProofViewSet
 
-urlpatterns: list[URLPattern | URLResolver] = []
+router = create_router()
+router.register("notes", NoteViewSet, basename="note")
+router.register("proofs", ProofViewSet, basename="proof")
+
+urlpatterns = router.urls

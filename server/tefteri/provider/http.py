@@ -23,8 +23,9 @@ from tefteri.provider.replies import Reply
 from tefteri.provider.uid import calculate_uid
 from tefteri.tax.document_types import DOCUMENT_TYPES, DocumentGroup
 
-DEFAULT_TIMEOUT_SECONDS = 20.0
-CONNECT_TIMEOUT_SECONDS = 5.0
+DEFAULT_TIMEOUT = httpx.Timeout(20.0, connect=5.0)
+# A driver waits for the group QR, often at a roadside check.
+GROUP_QR_TIMEOUT = httpx.Timeout(5.0, connect=3.0)
 
 _DUPLICATE_ERROR_CODE = "228"
 _EXISTING_MARK_PATTERN = re.compile(r"MARK\s*:\s*([0-9]{1,19})")
@@ -45,12 +46,10 @@ class HttpProvider:
         *,
         base_url: str,
         credentials: Credentials,
-        timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS,
         transport: httpx.BaseTransport | None = None,
     ) -> None:
         self._base_url = base_url.rstrip("/")
         self._credentials = credentials
-        self._timeout = httpx.Timeout(timeout_seconds, connect=min(timeout_seconds, CONNECT_TIMEOUT_SECONDS))
         self._transport = transport
 
     def submit_document(self, document: ProviderDocument) -> Acceptance:
@@ -88,15 +87,24 @@ class HttpProvider:
         return self._post("ConfirmDeliveryReturn", body=body).get_mark("deliveryReturnMark")
 
     def generate_group_qr(self, qr_urls: Sequence[str]) -> GroupQr:
-        reply = self._post("GenerateGroupQRCode", body=delivery_xml.build_group_qr_xml(qr_urls))
+        reply = self._post(
+            "GenerateGroupQRCode", body=delivery_xml.build_group_qr_xml(qr_urls), timeout=GROUP_QR_TIMEOUT
+        )
         url = reply.get_text("groupQrUrl")
         if not url:
             raise ProviderUnavailableError("The reply has no groupQrUrl", may_have_arrived=True)
         return GroupQr(url=url, expires_at=_parse_timestamp(reply.get_text("expiresAt")))
 
-    def _post(self, method_name: str, *, body: bytes = b"", query: Mapping[str, str] | None = None) -> Reply:
+    def _post(
+        self,
+        method_name: str,
+        *,
+        body: bytes = b"",
+        query: Mapping[str, str] | None = None,
+        timeout: httpx.Timeout = DEFAULT_TIMEOUT,
+    ) -> Reply:
         try:
-            with httpx.Client(timeout=self._timeout, verify=_get_ssl_context(), transport=self._transport) as client:
+            with httpx.Client(timeout=timeout, verify=_get_ssl_context(), transport=self._transport) as client:
                 response = client.post(
                     f"{self._base_url}/{method_name}", content=body, params=query, headers=self._build_headers()
                 )
