@@ -3120,6 +3120,473 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /notes:
+    get:
+      operationId: notes_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: delivery_status
+        schema:
+          enum:
+          - draft
+          - pending
+          - in_transit
+          - delivered
+          - refused
+          - cancelled
+          - received
+          type: string
+          minLength: 1
+      - in: query
+        name: driver_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: needs_review
+        schema:
+          type: boolean
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - notes
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNoteSummaryList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notes/{id}:
+    get:
+      operationId: notes_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notes/{id}/pdf:
+    get:
+      operationId: notes_pdf_retrieve
+      description: The note without prices, also when it is an invoice.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notes/{id}/proof:
+    post:
+      operationId: notes_proof_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/NoteProofRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notes/{id}/refusal:
+    post:
+      operationId: notes_refusal_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteRefusalRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notes/{id}/review:
+    post:
+      operationId: notes_review_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - memberBearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notes/{id}/start:
+    post:
+      operationId: notes_start_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteStartRequest'
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notes/assign:
+    post:
+      operationId: notes_assign_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteAssignmentRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notes/assigned:
+    get:
+      operationId: notes_assigned_list
+      description: The caller's open notes and those finished today, in full, so that
+        a device can show them offline.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Note'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notes/carriers:
+    get:
+      operationId: notes_carriers_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Carrier'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notes/group-qr:
+    post:
+      operationId: notes_group_qr_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteSelectionRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupQr'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /open-entries:
     get:
       operationId: open_entries_list
@@ -5000,6 +5467,126 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /proofs/{id}/pdf:
+    get:
+      operationId: proofs_pdf_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proofs
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /proofs/{id}/photo:
+    get:
+      operationId: proofs_photo_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proofs
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /proofs/{id}/signature:
+    get:
+      operationId: proofs_signature_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proofs
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /provider-credentials:
     get:
       operationId: provider_credentials_retrieve
@@ -6029,6 +6616,21 @@ components:
       - lines
       - method
       - register_id
+    Carrier:
+      type: object
+      description: A member that notes can be assigned to. `id` is the membership's.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+      required:
+      - id
+      - name
+      - role
     CashMovement:
       type: object
       properties:
@@ -6370,6 +6972,16 @@ components:
       enum:
       - comma
       - dot
+      type: string
+    DeliveryStatus:
+      enum:
+      - draft
+      - pending
+      - in_transit
+      - delivered
+      - refused
+      - cancelled
+      - received
       type: string
     Document:
       type: object
@@ -7175,6 +7787,30 @@ components:
       - client_error
       - server_error
       type: string
+    GroupQr:
+      type: object
+      properties:
+        url:
+          type: string
+          nullable: true
+        expires_at:
+          type: string
+          format: date-time
+          nullable: true
+        obstacle:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/GroupQrObstacle'
+          - $ref: '#/components/schemas/NullEnum'
+      required:
+      - expires_at
+      - obstacle
+      - url
+    GroupQrObstacle:
+      enum:
+      - mark_pending
+      - provider_unavailable
+      type: string
     Health:
       type: object
       properties:
@@ -7811,6 +8447,362 @@ components:
       required:
       - code
       - document_type
+    Note:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        document_type:
+          type: string
+        label:
+          type: string
+        status:
+          $ref: '#/components/schemas/DocumentStatus'
+        delivery_status:
+          allOf:
+          - $ref: '#/components/schemas/DeliveryStatus'
+          readOnly: true
+        issue_date:
+          type: string
+          format: date
+        contact_id:
+          type: string
+          format: uuid
+          nullable: true
+        recipient_name:
+          type: string
+          readOnly: true
+        delivery_address:
+          $ref: '#/components/schemas/NoteAddress'
+        dispatch_date:
+          type: string
+          format: date
+          nullable: true
+        vehicle_number:
+          type: string
+        driver:
+          allOf:
+          - $ref: '#/components/schemas/Carrier'
+          nullable: true
+        mark:
+          type: string
+        qr_url:
+          type: string
+        recipient_phone:
+          type: string
+          default: ''
+        movement_purpose:
+          type: integer
+          nullable: true
+        receiving_purpose:
+          type: integer
+          nullable: true
+        purpose_title:
+          type: string
+        transport_type:
+          type: integer
+          nullable: true
+        carrier_tax_id:
+          type: string
+        dispatch_time:
+          type: string
+          format: time
+          nullable: true
+        loading_address:
+          $ref: '#/components/schemas/NoteAddress'
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        instructions:
+          type: string
+          readOnly: true
+        needs_review:
+          type: boolean
+          readOnly: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/NoteLine'
+        outcomes:
+          type: array
+          items:
+            $ref: '#/components/schemas/NoteOutcome'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/NoteEvent'
+      required:
+      - carrier_tax_id
+      - contact_id
+      - delivery_address
+      - delivery_status
+      - dispatch_date
+      - dispatch_time
+      - document_type
+      - driver
+      - events
+      - id
+      - instructions
+      - issue_date
+      - label
+      - lines
+      - loading_address
+      - mark
+      - movement_purpose
+      - needs_review
+      - outcomes
+      - purpose_title
+      - qr_url
+      - receiving_purpose
+      - recipient_name
+      - started_at
+      - status
+      - transport_type
+      - vehicle_number
+    NoteAddress:
+      type: object
+      properties:
+        street:
+          type: string
+        number:
+          type: string
+        postal_code:
+          type: string
+        city:
+          type: string
+      required:
+      - city
+      - number
+      - postal_code
+      - street
+    NoteAssignmentRequest:
+      type: object
+      properties:
+        note_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+        driver_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - driver_id
+      - note_ids
+    NoteEvent:
+      type: object
+      description: A start, outcome or return, as reported to AADE.
+      properties:
+        id:
+          type: string
+          format: uuid
+        operation:
+          $ref: '#/components/schemas/TransmissionOperation'
+        status:
+          $ref: '#/components/schemas/TransmissionStatus'
+        mark:
+          type: string
+        error_code:
+          type: string
+        error_message:
+          type: string
+      required:
+      - error_code
+      - error_message
+      - id
+      - mark
+      - operation
+      - status
+    NoteLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        product_code:
+          type: string
+        description:
+          type: string
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,3})?$
+        unit:
+          $ref: '#/components/schemas/ProductUnit'
+        unit_name:
+          type: string
+      required:
+      - description
+      - id
+      - product_code
+      - quantity
+      - unit
+      - unit_name
+    NoteOutcome:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/OutcomeKind'
+        is_applied:
+          type: boolean
+        occurred_at:
+          type: string
+          format: date-time
+        recorded_by_name:
+          type: string
+        receiver_name:
+          type: string
+        latitude:
+          type: number
+          format: double
+          nullable: true
+        longitude:
+          type: number
+          format: double
+          nullable: true
+        reason:
+          type: string
+      required:
+      - id
+      - is_applied
+      - kind
+      - latitude
+      - longitude
+      - occurred_at
+      - reason
+      - receiver_name
+      - recorded_by_name
+    NoteProofRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurred_at:
+          type: string
+          format: date-time
+        photo:
+          type: string
+          format: binary
+        signature:
+          type: string
+          format: binary
+        receiver_name:
+          type: string
+          minLength: 1
+          maxLength: 150
+        latitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        longitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - photo
+      - receiver_name
+      - signature
+    NoteRefusalRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurred_at:
+          type: string
+          format: date-time
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
+    NoteSelectionRequest:
+      type: object
+      properties:
+        note_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+          minItems: 1
+      required:
+      - note_ids
+    NoteStartRequest:
+      type: object
+      properties:
+        started_at:
+          type: string
+          format: date-time
+    NoteSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        document_type:
+          type: string
+        label:
+          type: string
+        status:
+          $ref: '#/components/schemas/DocumentStatus'
+        delivery_status:
+          allOf:
+          - $ref: '#/components/schemas/DeliveryStatus'
+          readOnly: true
+        issue_date:
+          type: string
+          format: date
+        contact_id:
+          type: string
+          format: uuid
+          nullable: true
+        recipient_name:
+          type: string
+          readOnly: true
+        delivery_address:
+          $ref: '#/components/schemas/NoteAddress'
+        dispatch_date:
+          type: string
+          format: date
+          nullable: true
+        vehicle_number:
+          type: string
+        driver:
+          allOf:
+          - $ref: '#/components/schemas/Carrier'
+          nullable: true
+        mark:
+          type: string
+        qr_url:
+          type: string
+      required:
+      - contact_id
+      - delivery_address
+      - delivery_status
+      - dispatch_date
+      - document_type
+      - driver
+      - id
+      - issue_date
+      - label
+      - mark
+      - qr_url
+      - recipient_name
+      - status
+      - vehicle_number
     NullEnum:
       enum:
       - null
@@ -7872,6 +8864,11 @@ components:
       - digital_fee
       - other
       - deduction
+      type: string
+    OutcomeKind:
+      enum:
+      - proof
+      - refusal
       type: string
     OwnerPlan:
       type: object
@@ -7996,6 +8993,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Member'
+        next:
+          type: string
+          nullable: true
+    PaginatedNoteSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NoteSummary'
         next:
           type: string
           nullable: true

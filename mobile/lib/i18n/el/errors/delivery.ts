@@ -1,1 +1,3 @@
-export const deliveryErrors = {} as const;
+export const deliveryErrors = {
+  note_not_open: "Το δελτίο {{label}} δεν είναι πια προς παράδοση.",
+} as const;
