@@ -12,12 +12,14 @@ from tefteri.core.errors import NotFoundError
 from tefteri.documents.content import DocumentContent, LineContent, ShipmentContent, TaxContent
 from tefteri.documents.models import (
     Document,
+    DocumentEvent,
     DocumentLine,
     DocumentPayment,
     DocumentStatus,
     DocumentTax,
     LineLink,
     Shipment,
+    Transmission,
 )
 
 ContentT = TypeVar("ContentT", DocumentContent, LineContent, TaxContent, ShipmentContent)
@@ -30,6 +32,9 @@ class DocumentAggregate:
     other_taxes: list[DocumentTax]
     shipment: Shipment | None
     payments: list[DocumentPayment] = field(default_factory=list)
+    # Set by the issue that has just written them, so that its reply need not read them. None means not loaded.
+    history: list[DocumentEvent] | None = None
+    open_transmissions: list[Transmission] | None = None
 
     @property
     def has_links(self) -> bool:
@@ -61,7 +66,7 @@ def load_aggregate(document: Document) -> DocumentAggregate:
     return DocumentAggregate(
         document=document,
         lines=list(document.lines.all()),
-        other_taxes=list(document.other_taxes.all()),
+        other_taxes=list(document.other_taxes.all()) if document.has_other_taxes else [],
         shipment=get_shipment(document),
         payments=list(document.payments.all()) if has_payments else [],
     )

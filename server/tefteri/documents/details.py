@@ -23,8 +23,8 @@ from tefteri.documents.models import (
     LineLink,
     Transmission,
     TransmissionOperation,
-    TransmissionStatus,
 )
+from tefteri.documents.models.transmission import OPEN_TRANSMISSION_STATUSES
 from tefteri.documents.remainders import (
     LineRemainder,
     TaxRemainder,
@@ -94,7 +94,7 @@ def get_document_detail(aggregate: DocumentAggregate, *, role: str) -> DocumentD
     is_draft = document.status == DocumentStatus.DRAFT
     is_final = document.status in FINAL_STATUSES
     settlement = None if is_draft else _get_settlement(document)
-    transmission = None if is_draft else _get_current_transmission(document)
+    transmission = None if is_draft else _get_current_transmission(aggregate)
     own_lines = [line for line in aggregate.lines if line.link != LineLink.RETURN]
     remainders = get_line_remainders(own_lines) if is_final else {}
 
@@ -117,7 +117,7 @@ def get_document_detail(aggregate: DocumentAggregate, *, role: str) -> DocumentD
         settlement=settlement,
         transmission=transmission,
         linked_documents=_get_linked_documents(aggregate),
-        history=[] if is_draft else list(document.events.select_related("user").order_by("created_at")),
+        history=[] if is_draft else _get_history(aggregate),
     )
 
 
@@ -125,11 +125,18 @@ def _get_settlement(document: Document) -> Settlement | None:
     return get_document_settlements(company_id=document.company_id, document_ids=[document.id]).get(document.id)
 
 
-def _get_current_transmission(document: Document) -> Transmission | None:
-    """Return the oldest operation that is still open, if any."""
-    open_statuses = [TransmissionStatus.PENDING, TransmissionStatus.NEEDS_REVIEW]
-    transmissions = document.transmissions.filter(status__in=open_statuses).order_by("created_at")
-    return min(transmissions, key=lambda item: item.operation != TransmissionOperation.SUBMISSION, default=None)
+def _get_current_transmission(aggregate: DocumentAggregate) -> Transmission | None:
+    """Return the open operation that goes first: the submission, or else the oldest."""
+    transmissions = aggregate.open_transmissions
+    if transmissions is None:
+        transmissions = list(aggregate.document.transmissions.filter(status__in=OPEN_TRANSMISSION_STATUSES))
+    return min(
+        transmissions, key=lambda row: (row.operation != TransmissionOperation.SUBMISSION, row.created_at), default=None
+    )
+
+
+def _get_history(aggregate: DocumentAggregate) -> list[DocumentEvent]:
+    return aggregate.history or list(aggregate.document.events.select_related("user").order_by("created_at"))
 
 
 def _get_linked_documents(aggregate: DocumentAggregate) -> list[LinkedDocument]:

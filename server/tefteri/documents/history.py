@@ -7,9 +7,9 @@ from tefteri.documents.models import Document, DocumentEvent, DocumentEventKind,
 
 def record_document_event(
     document: Document, kind: DocumentEventKind, *, user: User | None = None, message: str = ""
-) -> None:
+) -> DocumentEvent:
     """Add to the document's history, audit a user's action, and tell the connected apps."""
-    DocumentEvent.objects.create(document=document, kind=kind, user=user, message=message)
+    event = DocumentEvent.objects.create(document=document, kind=kind, user=user, message=message)
     if user is not None:
         record_audit_entry(
             company=document.company,
@@ -19,6 +19,7 @@ def record_document_event(
             label=document.label,
         )
     publish_document_change(document)
+    return event
 
 
 def publish_document_change(document: Document) -> None:

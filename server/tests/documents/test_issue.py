@@ -193,4 +193,4 @@ def test_query_counts_do_not_grow_with_lines(api_client, membership, company, li
     with CaptureQueriesContext(connection) as issue_queries:
         api_client.post(f"{get_url()}/{draft['id']}/issue")
 
-    assert (len(create_queries), len(issue_queries)) == (7, 25)
+    assert (len(create_queries), len(issue_queries)) == (7, 22)

@@ -107,8 +107,10 @@ class DocumentChangesSerializer(serializers.Serializer[Any]):
     table_number = OptionalTextField(max_length=50)
     is_self_billing = serializers.BooleanField(required=False)
     goods_returned = serializers.BooleanField(allow_null=True, required=False)
-    lines = LineInputSerializer(many=True, max_length=MAX_DOCUMENT_LINES, required=False)
-    other_taxes = OtherTaxInputSerializer(many=True, max_length=MAX_OTHER_TAXES, required=False)
+    lines = serializers.ListSerializer[Any](child=LineInputSerializer(), max_length=MAX_DOCUMENT_LINES, required=False)
+    other_taxes = serializers.ListSerializer[Any](
+        child=OtherTaxInputSerializer(), max_length=MAX_OTHER_TAXES, required=False
+    )
     shipment = ShipmentInputSerializer(allow_null=True, required=False)
 
 
@@ -127,8 +129,10 @@ class PreviousDocumentSerializer(serializers.Serializer[Any]):
     number = DocumentNumberField()
     issue_date = serializers.DateField()
     mark = MarkField()
-    lines = LineInputSerializer(many=True, max_length=MAX_DOCUMENT_LINES)
-    other_taxes = OtherTaxInputSerializer(many=True, max_length=MAX_OTHER_TAXES, required=False)
+    lines = serializers.ListSerializer[Any](child=LineInputSerializer(), max_length=MAX_DOCUMENT_LINES)
+    other_taxes = serializers.ListSerializer[Any](
+        child=OtherTaxInputSerializer(), max_length=MAX_OTHER_TAXES, required=False
+    )
 
 
 class LineQuantitySerializer(serializers.Serializer[Any]):
@@ -145,8 +149,12 @@ class DocumentCreditSerializer(serializers.Serializer[Any]):
     """With neither `lines` nor `rebates`, all that remains is credited."""
 
     id = OptionalIdField()
-    lines = LineQuantitySerializer(many=True, max_length=MAX_DOCUMENT_LINES, required=False)
-    rebates = LineRebateSerializer(many=True, max_length=MAX_DOCUMENT_LINES, required=False)
+    lines = serializers.ListSerializer[Any](
+        child=LineQuantitySerializer(), max_length=MAX_DOCUMENT_LINES, required=False
+    )
+    rebates = serializers.ListSerializer[Any](
+        child=LineRebateSerializer(), max_length=MAX_DOCUMENT_LINES, required=False
+    )
     goods_returned = serializers.BooleanField(allow_null=True, required=False)
     payment_method = serializers.ChoiceField(PaymentMethod.choices, allow_null=True, required=False)
     external_number = OptionalTextField(max_length=50)
@@ -158,7 +166,9 @@ class DocumentConversionSerializer(serializers.Serializer[Any]):
 
     id = OptionalIdField()
     document_type = DocumentTypeField()
-    lines = LineQuantitySerializer(many=True, max_length=MAX_DOCUMENT_LINES, allow_empty=False, required=False)
+    lines = serializers.ListSerializer[Any](
+        child=LineQuantitySerializer(), max_length=MAX_DOCUMENT_LINES, allow_empty=False, required=False
+    )
 
 
 class DocumentDuplicationSerializer(serializers.Serializer[Any]):

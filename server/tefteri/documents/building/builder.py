@@ -39,7 +39,7 @@ def build_aggregate(document: Document, content: DocumentContent) -> tuple[Docum
 
     document.goods_returned = document.type_rules.is_credit and _are_goods_returned(content, lines)
     aggregate = DocumentAggregate(document, lines, other_taxes, build_shipment(document, content.shipment))
-    document.has_shipment = aggregate.shipment is not None
+    document.has_shipment, document.has_other_taxes = aggregate.shipment is not None, bool(other_taxes)
     errors += apply_goods_movements(aggregate)
     if any(sources):
         errors += find_conversion_errors(document, lines)

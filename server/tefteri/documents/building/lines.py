@@ -20,8 +20,7 @@ def build_lines(document: Document, contents: Sequence[LineContent]) -> list[Doc
     rules = document.type_rules
     products = _load_products(document, contents)
     unpriced_ids = [line.product_id for line in contents if line.product_id and line.unit_price_cents is None]
-    uses_price_list = document.contact is not None and bool(unpriced_ids) and rules.side == Side.INCOME
-    price_list_id = document.contact.price_list_id if document.contact and uses_price_list else None
+    price_list_id = document.contact.price_list_id if document.contact and unpriced_ids else None
     price_overrides = get_price_overrides(price_list_id=price_list_id, product_ids=unpriced_ids)
     is_company_exempt = document.company.vat_regime == VatRegime.EXEMPT
 

@@ -48,7 +48,7 @@ class Document(CompanyModel):
     )
     counterparty_name = models.CharField(max_length=255, blank=True)
     # `PartySnapshot`s of the company and the contact, and a `ProviderSnapshot`. Final once the document is issued.
-    issuer = models.JSONField(null=True)
+    issuer = models.JSONField(default=dict)
     counterparty = models.JSONField(null=True)
     provider = models.JSONField(null=True)
 
@@ -72,6 +72,7 @@ class Document(CompanyModel):
     # -1 on a credit, otherwise 1.
     sign = models.SmallIntegerField(default=1)
     has_shipment = models.BooleanField(default=False)
+    has_other_taxes = models.BooleanField(default=False)
     prices_include_vat = models.BooleanField(default=False)
     net_cents = CentsField(default=0)
     vat_cents = CentsField(default=0)

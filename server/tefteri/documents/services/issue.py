@@ -100,15 +100,16 @@ def post_prepared_document(
     if shipment and shipment.movement_purpose:
         shipment.transit_state = TransitState.IN_TRANSIT
         shipment.save()
-    if is_transmitted:
-        enqueue_transmission(document, TransmissionOperation.SUBMISSION)
+    aggregate.open_transmissions = (
+        [enqueue_transmission(document, TransmissionOperation.SUBMISSION)] if is_transmitted else []
+    )
     shortfalls = post_stock(aggregate, user=user, cover_shortfall=cover_shortfall)
 
     # Every concurrent issue in this series waits from here until the commit.
     assign_number(document, number=number)
     document.status = DocumentStatus.QUEUED if is_transmitted else DocumentStatus.ISSUED
     document.save(force_update=True)
-    record_document_event(document, DocumentEventKind.ISSUED, user=user)
+    aggregate.history = [record_document_event(document, DocumentEventKind.ISSUED, user=user)]
     if posting := build_ledger_posting(aggregate, user=user):
         post_document(posting)
     add_document_to_summaries(document=document, lines=aggregate.lines)

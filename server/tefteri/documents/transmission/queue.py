@@ -17,11 +17,12 @@ TRANSMIT_TASK_NAME = "tefteri.documents.tasks.transmit_company_documents"
 
 def enqueue_transmission(
     document: Document, operation: TransmissionOperation, payload: Mapping[str, str] | None = None
-) -> None:
-    Transmission.objects.create(
+) -> Transmission:
+    transmission = Transmission.objects.create(
         company_id=document.company_id, document=document, operation=operation, payload=dict(payload or {})
     )
     wake_worker(document.company_id)
+    return transmission
 
 
 def wake_worker(company_id: UUID) -> None:

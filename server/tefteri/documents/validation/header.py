@@ -89,8 +89,10 @@ def find_original_errors(aggregate: DocumentAggregate) -> Iterator[DomainError]:
 
 def _is_any_source_being_cancelled(aggregate: DocumentAggregate) -> bool:
     source_ids = {line.source_line.document_id for line in aggregate.lines if line.source_line}
+    if aggregate.document.related_document_id:
+        source_ids.add(aggregate.document.related_document_id)
     return Transmission.objects.filter(
-        document_id__in=source_ids | {aggregate.document.related_document_id},
+        document_id__in=source_ids,
         operation=TransmissionOperation.CANCELLATION,
         status=TransmissionStatus.PENDING,
     ).exists()
