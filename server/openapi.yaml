@@ -8020,7 +8020,7 @@ components:
           nullable: true
         contact_name:
           type: string
-          default: ''
+          nullable: true
         kind:
           $ref: '#/components/schemas/EntryKind'
         side:
@@ -8066,6 +8066,7 @@ components:
       required:
       - amount_cents
       - contact_id
+      - contact_name
       - date
       - description
       - document_id
@@ -8093,7 +8094,7 @@ components:
           nullable: true
         contact_name:
           type: string
-          default: ''
+          nullable: true
         kind:
           $ref: '#/components/schemas/EntryKind'
         side:
@@ -8145,6 +8146,7 @@ components:
       - allocations
       - amount_cents
       - contact_id
+      - contact_name
       - date
       - description
       - document_id
@@ -9516,7 +9518,7 @@ components:
           nullable: true
         contact_name:
           type: string
-          default: ''
+          nullable: true
         kind:
           $ref: '#/components/schemas/PaymentKind'
         method:
@@ -9540,6 +9542,7 @@ components:
       required:
       - amount_cents
       - contact_id
+      - contact_name
       - date
       - document_id
       - id
@@ -9559,7 +9562,7 @@ components:
           nullable: true
         contact_name:
           type: string
-          default: ''
+          nullable: true
         kind:
           $ref: '#/components/schemas/PaymentKind'
         method:
@@ -9590,6 +9593,7 @@ components:
       - amount_cents
       - bank_movement_id
       - contact_id
+      - contact_name
       - date
       - document_id
       - entry
@@ -9675,7 +9679,7 @@ components:
           nullable: true
         contact_name:
           type: string
-          default: ''
+          nullable: true
         kind:
           $ref: '#/components/schemas/PaymentKind'
         method:
@@ -9701,6 +9705,7 @@ components:
       required:
       - amount_cents
       - contact_id
+      - contact_name
       - date
       - document_id
       - id

@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.db import models
 from django.db.models import Case, F, OuterRef, Prefetch, QuerySet, Subquery, Sum, Value, When
 from django.db.models.functions import Abs, Coalesce
@@ -35,7 +37,7 @@ def get_remaining_cents(movement: BankMovement) -> int:
     return abs(movement.amount_cents) - matched_cents
 
 
-def annotate_match_status(movements: QuerySet[BankMovement]) -> QuerySet[BankMovement]:
+def annotate_match_status(movements: QuerySet[BankMovement]) -> QuerySet[Any]:
     """Add `remaining_cents` and `status`."""
     matches = get_active_matches().filter(movement=OuterRef("id")).values("movement")
     matched_cents = Subquery(matches.annotate(total=Sum("payment__amount_cents")).values("total"))

@@ -18,7 +18,7 @@ class LedgerEntrySerializer(serializers.Serializer[Any]):
 
     id = serializers.UUIDField()
     contact_id = serializers.UUIDField(allow_null=True)
-    contact_name = serializers.CharField(source="contact.name", default="")
+    contact_name = serializers.CharField(source="contact.name", allow_null=True)
     kind = serializers.ChoiceField(EntryKind.choices)
     side = serializers.ChoiceField(Side.choices)
     date = serializers.DateField()
@@ -60,7 +60,7 @@ class LedgerEntryDetailSerializer(LedgerEntrySerializer):
 class PaymentSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     contact_id = serializers.UUIDField(allow_null=True)
-    contact_name = serializers.CharField(source="contact.name", default="")
+    contact_name = serializers.CharField(source="contact.name", allow_null=True)
     kind = serializers.ChoiceField(PaymentKind.choices)
     method = serializers.ChoiceField(PaymentMethod.choices)
     amount_cents = serializers.IntegerField()

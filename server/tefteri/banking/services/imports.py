@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from django.db import transaction
-from django.db.models import Q, Sum
+from django.db.models import Sum
 from django.utils import timezone
 
 from tefteri.banking.models import BankAccount, BankMovement
@@ -40,7 +40,7 @@ def plan_import(*, company: Company, account: BankAccount, statement: BankStatem
     if not rows:
         return ImportPlan(new_movements=[], duplicate_count=0, locked_count=0, balance_difference_cents=None)
     stored_rows = account.movements.filter(date__range=(rows[0].date, rows[-1].date)).order_by("created_at")
-    stored_values = stored_rows.values_list("date", "amount_cents", "description", "reference", Q(import_id=None))
+    stored_values = stored_rows.values_list("date", "amount_cents", "description", "reference", "import_id")
     absent_rows = find_new_movements(rows, map(StoredMovement._make, stored_values))
     new_rows = [row for row in absent_rows if not is_period_locked(company=company, date=row.date)]
 

@@ -7,6 +7,7 @@ import datetime
 from collections import defaultdict
 from collections.abc import Callable, Iterable, Sequence
 from typing import NamedTuple
+from uuid import UUID
 
 from tefteri.banking.statements.reader import StatementMovement
 from tefteri.core.tables.columns import normalize_label
@@ -25,7 +26,7 @@ class StoredMovement(NamedTuple):
     amount_cents: int
     description: str
     reference: str
-    is_manual: bool
+    import_id: UUID | None
 
 
 def find_new_movements(
@@ -33,7 +34,9 @@ def find_new_movements(
 ) -> list[StatementMovement]:
     stored_by_key: defaultdict[tuple[datetime.date, int], list[Identity]] = defaultdict(list)
     for stored in stored_movements:
-        identity = Identity(normalize_label(stored.description), normalize_label(stored.reference), stored.is_manual)
+        identity = Identity(
+            normalize_label(stored.description), normalize_label(stored.reference), not stored.import_id
+        )
         stored_by_key[stored.date, stored.amount_cents].append(identity)
 
     rows = [(row, Identity(normalize_label(row.description), normalize_label(row.reference))) for row in movements]

@@ -4,6 +4,7 @@ import io
 import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any
 
 from reportlab.lib.colors import Color
 from reportlab.lib.styles import ParagraphStyle
@@ -52,7 +53,7 @@ def build_gap(height: float = styles.SECTION_GAP) -> Spacer:
 
 def build_columns(cells: Sequence[Sequence[Flowable]], *, widths: Sequence[float], gap: float = 20) -> Table:
     """Lay out `cells` side by side. `widths` include the gap that follows each column but the last."""
-    commands = [*NO_PADDING, CELL_FONT, ("VALIGN", (0, 0), (-1, -1), "TOP")]
+    commands: list[Any] = [*NO_PADDING, CELL_FONT, ("VALIGN", (0, 0), (-1, -1), "TOP")]
     if len(cells) > 1:
         commands.append(("RIGHTPADDING", (0, 0), (-2, -1), gap))
     return Table([[list(cell) for cell in cells]], colWidths=list(widths), style=commands, hAlign="LEFT")
@@ -62,7 +63,7 @@ def build_panel(
     cells: Sequence[Sequence[Flowable]], *, widths: Sequence[float], background: Color | None = styles.PANEL
 ) -> Table:
     """Lay out `cells` side by side on a tinted box, or in an outlined one when `background` is None."""
-    commands = [
+    commands: list[Any] = [
         *((name, start, end, PANEL_PADDING) for name, start, end, _ in NO_PADDING),
         CELL_FONT,
         ("VALIGN", (0, 0), (-1, -1), "TOP"),

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any
 
 from reportlab.lib.colors import white
 from reportlab.pdfbase.pdfmetrics import stringWidth
@@ -53,7 +54,7 @@ def build_data_table(
         ]
         for row in rows
     ]
-    commands = [
+    commands: list[Any] = [
         ("FONT", (0, 0), (-1, 0), styles.BOLD_FONT, styles.LABEL.fontSize * scale, 9),
         ("FONT", (0, 1), (-1, -1), styles.REGULAR_FONT, font_size, styles.BODY.leading),
         ("BACKGROUND", (0, 0), (-1, 0), styles.BRAND if is_primary else styles.PANEL),
@@ -76,7 +77,7 @@ def build_totals(rows: Sequence[Field], *, total: Field, width: float) -> Table:
     amount_width = stringWidth(total.value, styles.BOLD_FONT, total_font_size) + 2 * CELL_PADDING + 4
     cells = [[build_text(row.label, styles.DETAIL), row.value] for row in rows]
     cells.append([build_text(total.label, styles.TOTAL_LABEL), total.value])
-    commands = [
+    commands: list[Any] = [
         CELL_FONT,
         ("ALIGN", (1, 0), (1, -1), "RIGHT"),
         ("VALIGN", (0, 0), (-1, -1), "TOP"),

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+
+import { QueryList } from "@/components/ui";
+import { type Side, useOpenEntriesQuery, usePaymentsQuery } from "@/lib/api/payments";
+import { formatDayHeading } from "@/lib/format";
+
+import { OpenEntryRow } from "./EntryRows";
+import { PaymentRow } from "./PaymentRow";
+
+interface ListProps {
+  side: Side;
+  search: string;
+  emptyState: ReactElement;
+  onClearFilters: () => void;
+}
+
+export function OpenEntryList({ side, search, isOverdue, ...listProps }: ListProps & { isOverdue: boolean }) {
+  const entriesQuery = useOpenEntriesQuery({ side, search, is_overdue: isOverdue });
+  return (
+    <QueryList
+      {...listProps}
+      query={entriesQuery}
+      renderItem={(entry) => <OpenEntryRow entry={entry} />}
+      isFiltered={search !== ""}
+    />
+  );
+}
+
+export function PaymentList({ side, search, ...listProps }: ListProps) {
+  const paymentsQuery = usePaymentsQuery({ side, search });
+  return (
+    <QueryList
+      {...listProps}
+      query={paymentsQuery}
+      renderItem={(payment) => <PaymentRow payment={payment} unallocatedCents={payment.unallocated_cents} />}
+      getSectionTitle={(payment) => formatDayHeading(payment.date)}
+      isFiltered={search !== ""}
+    />
+  );
+}
