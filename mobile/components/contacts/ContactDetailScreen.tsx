@@ -24,6 +24,8 @@ import { useDevices } from "@/lib/devices";
 import { formatMoney } from "@/lib/format";
 import { useCanWrite } from "@/lib/navigation/access";
 
+import { ContactDocuments } from "./ContactDocuments";
+
 interface ContactDetailScreenProps {
   contactId: string;
   onDeleted: () => void;
@@ -165,6 +167,7 @@ export function ContactDetailScreen({ contactId, onDeleted }: ContactDetailScree
             {contact.is_archived && <Notice icon="archive-outline" message={t("records.archivedNotice")} />}
             <ContactActionTiles contact={contact} />
             <ContactDetails contact={contact} />
+            <ContactDocuments contactId={contact.id} />
           </>
         )}
       </QueryView>

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { useRecordActions } from "@/components/records/use-record-actions";
 import {
   ActionMenu,
-  Badge,
   Card,
   HeroFigure,
   IconButton,
@@ -14,10 +13,11 @@ import {
   Screen,
   Section,
 } from "@/components/ui";
+import { StockStatusBadge } from "@/components/warehouse/StockRow";
 import { useDeleteProduct, useProductQuery, useUpdateProduct, type Product } from "@/lib/api/products";
 import { formatMoney, formatPercent, joinDetails } from "@/lib/format";
 import { useCanWrite } from "@/lib/navigation/access";
-import { formatQuantityWithUnit, getStockStatus } from "@/lib/products/product-labels";
+import { formatQuantityWithUnit } from "@/lib/products/product-labels";
 import { CATEGORY_LABELS, E3_LABELS, getVatCategory, MEASUREMENT_UNITS, VAT_EXEMPTION_REASONS } from "@/lib/tax";
 
 import { ProductMovements, ProductStockActions, ProductStockLevels } from "./ProductStockSections";
@@ -53,7 +53,6 @@ function HeaderActions({ product, onDeleted }: { product: Product; onDeleted: ()
 
 function ProductFigure({ product }: { product: Product }) {
   const { t } = useTranslation();
-  const status = product.track_stock ? getStockStatus(product) : "available";
   return (
     <HeroFigure
       label={t("products.fields.retailPrice")}
@@ -62,15 +61,7 @@ function ProductFigure({ product }: { product: Product }) {
         t("products.netPriceCaption", { price: formatMoney(product.wholesale_price_cents) }),
         t("products.vatValue", { label: getVatCategory(product.vat_category).label }),
       )}
-      accessory={
-        status !== "available" && (
-          <Badge
-            icon="alert-circle"
-            tone={status === "low" ? "warning" : "danger"}
-            label={t(status === "low" ? "products.filters.lowStock" : "products.outOfStock")}
-          />
-        )
-      }
+      accessory={<StockStatusBadge product={product} />}
     />
   );
 }

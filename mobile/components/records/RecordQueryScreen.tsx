@@ -1,18 +1,20 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { QueryFallback, Screen, type QueryState } from "@/components/ui";
 
 interface RecordQueryScreenProps<Data> {
   title: string;
-  query: QueryState<Data> & { isFetchedAfterMount: boolean };
+  query: QueryState<Data>;
   /** Returns a whole screen. */
   children: (data: Data) => ReactNode;
 }
 
-/** Shows a loading or error screen until `query` has been fetched, so that a form never starts from stale data. */
+/** Waits for a running fetch, so that a form never starts from stale data. Later fetches leave the form mounted. */
 export function RecordQueryScreen<Data>({ title, query, children }: RecordQueryScreenProps<Data>) {
-  const isRefreshing = !query.isFetchedAfterMount && query.fetchStatus === "fetching";
-  if (query.data !== undefined && !isRefreshing) return children(query.data);
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (!hasLoaded && query.data !== undefined && query.fetchStatus !== "fetching") setHasLoaded(true);
+
+  if (hasLoaded && query.data !== undefined) return children(query.data);
   return (
     <Screen title={title} leading="close">
       <QueryFallback query={query} />

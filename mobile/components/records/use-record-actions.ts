@@ -8,7 +8,7 @@ interface RecordActionOptions {
   isArchived: boolean;
   setArchived: (isArchived: boolean) => Promise<unknown>;
   deleteRecord: () => Promise<unknown>;
-  onDeleted: () => void;
+  onDeleted?: () => void;
 }
 
 /** The archive, restore and delete actions of a record. A record in use is offered archiving in place of deletion. */
@@ -43,7 +43,7 @@ export function useRecordActions(options: RecordActionOptions): Action[] {
       return offerArchiving();
     }
     showToast(t("records.deleted"));
-    onDeleted();
+    onDeleted?.();
   }
 
   return [

@@ -36,7 +36,7 @@ export const contacts = {
     showAll: "Όλα τα παραστατικά της επαφής",
     empty: "Δεν υπάρχουν ακόμη παραστατικά για αυτή την επαφή.",
   },
-  sections: { address: "Διεύθυνση", communication: "Επικοινωνία", terms: "Εμπορικοί όροι", balance: "Υπόλοιπο" },
+  sections: { address: "Διεύθυνση", communication: "Επικοινωνία", terms: "Εμπορικοί όροι" },
   fields: {
     kind: "Τύπος επαφής",
     name: "Επωνυμία",

@@ -1,1 +1,8 @@
-export const search = {} as const;
+export const search = {
+  title: "Αναζήτηση",
+  placeholder: "Επαφή, είδος ή παραστατικό",
+  promptTitle: "Βρείτε οτιδήποτε",
+  promptMessage: "Γράψτε επωνυμία, ΑΦΜ, όνομα ή κωδικό είδους, αριθμό παραστατικού ή ΜΑΡΚ. Οι τόνοι δεν παίζουν ρόλο.",
+  scopes: { all: "Όλα", contacts: "Επαφές", products: "Είδη", documents: "Παραστατικά" },
+  showAll: "Όλα τα αποτελέσματα",
+} as const;

@@ -6,7 +6,6 @@ export const warehouse = {
   newMovementShort: "Κίνηση",
   inTransit: "{{quantity}} σε διακίνηση",
   inTransitFilter: "Σε διακίνηση",
-  minimum: "Ελάχιστο {{quantity, quantity}}",
   emptyTitle: "Κανένα είδος με απόθεμα",
   emptyMessage: "Ενεργοποιήστε την παρακολούθηση αποθέματος στα είδη σας και θα εμφανίζονται εδώ.",
   openProducts: "Μετάβαση στα είδη",
@@ -56,7 +55,6 @@ export const warehouse = {
   locations: {
     title: "Αποθήκες",
     new: "Νέα αποθήκη",
-    newShort: "Νέα",
     edit: "Επεξεργασία αποθήκης",
     name: "Όνομα αποθήκης",
     default: "Προεπιλογή",

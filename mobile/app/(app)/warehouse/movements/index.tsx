@@ -1,0 +1,49 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ChipRow, EmptyState, QueryList, Screen } from "@/components/ui";
+import { StockMovementRow } from "@/components/warehouse/StockMovementRow";
+import { WarehouseChip } from "@/components/warehouse/WarehouseChip";
+import { useProductQuery } from "@/lib/api/products";
+import { useStockMovementsQuery } from "@/lib/api/stock";
+import { useActiveWarehouses } from "@/lib/api/warehouses";
+import { formatDayHeading, toAthensDate } from "@/lib/format";
+
+export default function StockMovementsScreen() {
+  const { t } = useTranslation();
+  const { productId } = useLocalSearchParams<{ productId?: string }>();
+  const [warehouseId, setWarehouseId] = useState<string>();
+  const hasSeveralWarehouses = useActiveWarehouses().length > 1;
+  const product = useProductQuery(productId).data;
+  const movementsQuery = useStockMovementsQuery({ product_id: productId, warehouse_id: warehouseId });
+
+  return (
+    <Screen
+      title={product?.name ?? t("warehouse.movementHistory")}
+      isScrollable={false}
+      toolbar={
+        hasSeveralWarehouses && (
+          <ChipRow>
+            <WarehouseChip value={warehouseId} onChange={setWarehouseId} />
+          </ChipRow>
+        )
+      }
+    >
+      <QueryList
+        query={movementsQuery}
+        getSectionTitle={(movement) => formatDayHeading(toAthensDate(movement.created_at))}
+        renderItem={(movement) => <StockMovementRow movement={movement} />}
+        isFiltered={warehouseId !== undefined}
+        onClearFilters={() => setWarehouseId(undefined)}
+        emptyState={
+          <EmptyState
+            icon="swap-vertical-outline"
+            title={t("warehouse.noMovementsTitle")}
+            message={t("warehouse.noMovementsMessage")}
+          />
+        }
+      />
+    </Screen>
+  );
+}
