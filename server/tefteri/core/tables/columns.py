@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from enum import Enum, auto
+from functools import cached_property
 
 from tefteri.core.search import normalize_search_text
 
@@ -36,6 +37,10 @@ class Column:
     is_required: bool = False
     max_length: int = 200
 
+    @cached_property
+    def normalized_names(self) -> list[str]:
+        return [normalize_label(name) for name in (self.label, *self.aliases, self.key)]
+
 
 @dataclass(frozen=True)
 class TableRow:
@@ -63,7 +68,7 @@ def match_columns(cells: Sequence[Cell], columns: Sequence[Column]) -> dict[str,
     mapping: dict[str, int] = {}
     for labels in (exact_labels, labels_without_units):
         for column in columns:
-            for name in map(normalize_label, (column.label, *column.aliases, column.key)):
+            for name in column.normalized_names:
                 if column.key not in mapping and name in labels and labels.index(name) not in mapping.values():
                     mapping[column.key] = labels.index(name)
     return mapping

@@ -17,7 +17,7 @@ import openpyxl
 from openpyxl.utils.exceptions import InvalidFileException
 
 from tefteri.core.errors import DomainError
-from tefteri.core.limits import MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, MAX_IMPORT_UNPACKED_BYTES
+from tefteri.core.limits import MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, MAX_IMPORT_UNPACKED_BYTES, MEGABYTE
 from tefteri.core.tables.columns import Cell, Column, TableRow, match_columns
 
 # The header is one of the first rows; titles may precede it.
@@ -28,11 +28,11 @@ MAX_SHEET_COUNT = 20
 EXCEL_ROW_COUNT = 1_048_576
 EXCEL_SIGNIFICANT_DIGITS = 15
 DELIMITERS = ";\t|,"
+DELIMITER_SAMPLE_LENGTH = 50_000
 ENCODINGS = ["utf_8", "utf_16", "cp1253"]
 ZIP_SIGNATURE = b"PK\x03\x04"
 # Excel 97-2003 workbooks, and password-protected workbooks of any version.
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
-MEGABYTE = 1024 * 1024
 
 # openpyxl has no base exception: a damaged workbook raises whatever its ZIP, XML or attribute parsers raise.
 WORKBOOK_ERRORS = (
@@ -62,7 +62,7 @@ def read_rows(content: bytes, columns: Sequence[Column]) -> list[TableRow]:
         raise DomainError(
             code="file_legacy_excel", message="The file is an XLS or an encrypted workbook.", field="file"
         )
-    rows = _read_xlsx(content, columns) if content.startswith(ZIP_SIGNATURE) else _read_csv(content)
+    rows = _read_xlsx(content, columns) if content.startswith(ZIP_SIGNATURE) else _read_csv(content, columns)
     if not rows:
         raise DomainError(code="file_empty", message="The file has no rows.", field="file")
     return rows
@@ -90,7 +90,7 @@ def _build_unreadable_error() -> DomainError:
     return DomainError(code="file_unreadable", message="The file is not a valid CSV or XLSX file.", field="file")
 
 
-def _read_csv(content: bytes) -> list[TableRow]:
+def _read_csv(content: bytes, columns: Sequence[Column]) -> list[TableRow]:
     match = charset_normalizer.from_bytes(
         content, cp_isolation=ENCODINGS, threshold=1, preemptive_behaviour=False
     ).best()
@@ -100,7 +100,7 @@ def _read_csv(content: bytes) -> list[TableRow]:
     records: list[list[str]] = []
     try:
         # Strict mode reports an unclosed quote, which would otherwise swallow the rows after it.
-        reader = _create_csv_reader(text, _detect_delimiter(text), is_strict=True)
+        reader = _create_csv_reader(text, _detect_delimiter(text, columns), is_strict=True)
         for record in reader:
             records.append(record if any(record) else [])
             if len(records) > EXCEL_ROW_COUNT:
@@ -123,15 +123,24 @@ def _create_csv_reader(text: str, delimiter: str, *, is_strict: bool) -> Iterato
     return csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=is_strict)
 
 
-def _detect_delimiter(text: str) -> str:
-    """Return the delimiter that gives the most rows one common width. `csv.Sniffer` fails on title rows."""
+def _detect_delimiter(text: str, columns: Sequence[Column]) -> str:
+    """Return the delimiter that reveals the best header or, with no header, gives the most rows one common width.
 
-    def count_aligned_rows(delimiter: str) -> int:
-        widths = Counter(map(len, _create_csv_reader(text[:50_000], delimiter, is_strict=False)))
-        return max((row_count for width, row_count in widths.items() if width > 1), default=0)
+    `csv.Sniffer` is misled by title rows and decimal commas. The earliest of `DELIMITERS` wins a tie.
+    """
 
-    # Decimal commas can align rows too, so the comma must align clearly more rows than any other delimiter.
-    return max(DELIMITERS, key=lambda delimiter: count_aligned_rows(delimiter) * (1 if delimiter == "," else 4))
+    def rank_delimiter(delimiter: str) -> tuple[int, int]:
+        reader = _create_csv_reader(text[:DELIMITER_SAMPLE_LENGTH], delimiter, is_strict=False)
+        records = [record[:MAX_COLUMN_COUNT] for record in islice(filter(any, reader), HEADER_SEARCH_ROW_COUNT)]
+        header_ranks = [
+            (len(match_columns(list(map(_clean_text, record)), columns)), len(record)) for record in records
+        ]
+        best_header_rank = max(header_ranks, default=(0, 0))
+        if best_header_rank[0] > 0:
+            return best_header_rank
+        return 0, max(Counter(len(record) for record in records if len(record) > 1).values(), default=0)
+
+    return max(DELIMITERS, key=rank_delimiter)
 
 
 def _read_xlsx(content: bytes, columns: Sequence[Column]) -> list[TableRow]:
