@@ -77,7 +77,7 @@ export function OriginalField({ rules }: { rules: DocumentType }) {
       <DocumentPicker
         isOpen={picker.isOpen}
         onClose={picker.close}
-        documentTypes={rules.originalTypes}
+        typeCodes={rules.originalTypes}
         onSelect={(original) => void selectOriginal(original).catch(showErrorToast)}
       />
     </>
