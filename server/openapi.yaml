@@ -8493,7 +8493,7 @@ components:
           type: string
         recipient_phone:
           type: string
-          default: ''
+          readOnly: true
         movement_purpose:
           type: integer
           nullable: true
@@ -8559,6 +8559,7 @@ components:
       - qr_url
       - receiving_purpose
       - recipient_name
+      - recipient_phone
       - started_at
       - status
       - transport_type

@@ -4,7 +4,12 @@ import { getDocumentType } from "@/lib/tax";
 
 export type Address = NoteSummary["delivery_address"];
 
-export function formatAddress({ street, number, postal_code: postalCode, city }: Address): string {
+export function formatAddress({
+  street = "",
+  number = "",
+  postal_code: postalCode = "",
+  city = "",
+}: Partial<Address>): string {
   return [`${street} ${number}`.trim(), `${postalCode} ${city}`.trim()].filter(Boolean).join(", ");
 }
 

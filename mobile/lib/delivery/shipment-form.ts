@@ -16,7 +16,7 @@ import {
 
 import type { Address } from "./labels";
 
-export type ShipmentValues = Omit<Schemas["Shipment"], "transit_state" | "started_at">;
+export type ShipmentValues = Omit<Schemas["Shipment"], "transit_state">;
 export type ShipmentInput = Schemas["ShipmentInputRequest"];
 
 export const EMPTY_ADDRESS: Address = { street: "", number: "", postal_code: "", city: "" };
@@ -44,8 +44,8 @@ export function buildShipmentInput(values: ShipmentValues): ShipmentInput {
   return { ...values, carrier_tax_id: normalizeTaxId(values.carrier_tax_id) };
 }
 
-export function isAddressComplete(address: Address): boolean {
-  return REQUIRED_ADDRESS_PARTS.every((part) => address[part].trim() !== "");
+export function isAddressComplete(address: Partial<Address>): boolean {
+  return REQUIRED_ADDRESS_PARTS.every((part) => address[part]?.trim());
 }
 
 /** Returns the paths that must be filled in and are not. */

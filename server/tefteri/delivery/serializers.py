@@ -91,7 +91,7 @@ class NoteEventSerializer(serializers.Serializer[Any]):
 
 
 class NoteSerializer(NoteSummarySerializer):
-    recipient_phone = serializers.CharField(source="counterparty.phone", default="")
+    recipient_phone = serializers.SerializerMethodField()
     movement_purpose = serializers.IntegerField(source="shipment.movement_purpose", allow_null=True)
     receiving_purpose = serializers.IntegerField(source="shipment.receiving_purpose", allow_null=True)
     purpose_title = serializers.CharField(source="shipment.purpose_title")
@@ -105,6 +105,9 @@ class NoteSerializer(NoteSummarySerializer):
     lines = NoteLineSerializer(many=True)
     outcomes = NoteOutcomeSerializer(source="delivery_outcomes", many=True)
     events = NoteEventSerializer(source="delivery_events", many=True)
+
+    def get_recipient_phone(self, note: Document) -> str:
+        return str(note.counterparty["phone"]) if note.counterparty else ""
 
     def get_needs_review(self, note: Document) -> bool:
         return note.id in self.context.get("review_note_ids", ())

@@ -38,7 +38,7 @@ def build_document_xml(document: ProviderDocument) -> bytes:
     invoice: Elements = {
         "transmissionFailure": document.transmission_failure,
         "issuer": _build_party(document.issuer, moves_goods=moves_goods),
-        "counterpart": counterpart and _build_party(counterpart, moves_goods=moves_goods),
+        "counterpart": _build_party(counterpart, moves_goods=moves_goods) if counterpart else None,
         "invoiceHeader": _build_header(document, document_type, shipment),
         "paymentMethods": _build_payments(document) if document_type.has_payment else None,
         **build_amount_elements(document, document_type, moves_goods=moves_goods),

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Mapping, Sequence
+from typing import cast
 
 from lxml import etree
 
@@ -43,7 +44,8 @@ def write_xml(root_name: str, elements: Elements, namespaces: Mapping[str | None
             for item in content:
                 append_element(parent, name, item)
 
-    root = etree.Element(qualify_name(root_name), nsmap=namespace_by_prefix)
+    # lxml takes None as the default namespace's prefix, which its type stubs omit.
+    root = etree.Element(qualify_name(root_name), nsmap=cast(dict[str, str], namespace_by_prefix))
     for name, content in elements.items():
         append_element(root, name, content)
     return etree.tostring(root, xml_declaration=True, encoding="UTF-8")

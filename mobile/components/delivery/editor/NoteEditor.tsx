@@ -10,7 +10,13 @@ import { WarehouseField } from "@/components/warehouse/WarehouseField";
 import { type Document, useIssueDocument, useRetryDocument } from "@/lib/api/documents";
 import { applyErrorToForm } from "@/lib/api/errors";
 import { useSeriesQuery } from "@/lib/api/series";
-import { applyNoteValues, createNoteSchema, createNoteValues, isContactOptional } from "@/lib/delivery/note-form";
+import {
+  applyNoteValues,
+  createNoteSchema,
+  createNoteValues,
+  getNoteFieldName,
+  isContactOptional,
+} from "@/lib/delivery/note-form";
 import type { Draft } from "@/lib/documents/draft";
 import { getDocumentLabel } from "@/lib/documents/labels";
 import { useDraftSaver } from "@/lib/documents/use-draft-saver";
@@ -65,7 +71,7 @@ export function NoteEditor({ initialDraft, storedDocument }: NoteEditorProps) {
       router.dismissTo(`/notes/${note.id}`);
       showToast(t(isRejected ? "delivery.editor.resent" : "delivery.editor.issued", { label: getDocumentLabel(note) }));
     } catch (error) {
-      applyErrorToForm(error, form);
+      applyErrorToForm(error, form, getNoteFieldName);
     }
   });
 

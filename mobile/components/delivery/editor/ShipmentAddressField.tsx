@@ -9,7 +9,7 @@ import { EMPTY_ADDRESS, isAddressComplete, type ShipmentValues } from "@/lib/del
 interface ShipmentAddressFieldProps {
   name: "loading_address" | "delivery_address";
   /** The address of the warehouse or the contact. The field follows it until the user types another. */
-  defaultAddress: Address | undefined;
+  defaultAddress: Partial<Address> | undefined;
   isForeign?: boolean;
 }
 
@@ -24,7 +24,7 @@ export function ShipmentAddressField({ name, defaultAddress, isForeign }: Shipme
     setIsExpanded(true);
   }
 
-  const previousDefault = useRef(EMPTY_ADDRESS);
+  const previousDefault = useRef<Partial<Address>>(EMPTY_ADDRESS);
   useEffect(() => {
     if (!defaultAddress) {
       return;
@@ -32,7 +32,7 @@ export function ShipmentAddressField({ name, defaultAddress, isForeign }: Shipme
     const currentText = formatAddress(getValues(path));
     const isFollowing = currentText === "" || currentText === formatAddress(previousDefault.current);
     if (isFollowing && currentText !== formatAddress(defaultAddress)) {
-      setValue(path, { ...defaultAddress });
+      setValue(path, { ...EMPTY_ADDRESS, ...defaultAddress });
     }
     previousDefault.current = defaultAddress;
   }, [defaultAddress, getValues, path, setValue]);
