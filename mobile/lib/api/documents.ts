@@ -52,7 +52,7 @@ export function useDocumentSnapshotQuery(id: string) {
 }
 
 /** Stores the returned document, so that its screen opens without loading. */
-function useDocumentMutation<Variables>(
+export function useDocumentMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<Document>,
   invalidates: readonly string[] = DOCUMENT_RESOURCES,
 ) {

@@ -36,6 +36,8 @@ from tefteri.documents.remainders import (
 )
 from tefteri.documents.selectors import NEWEST_FIRST, get_following_documents, is_cancellation_pending
 from tefteri.ledger.selectors import Settlement, get_document_settlements
+from tefteri.tax.countries import GREECE
+from tefteri.tax.document_types import DOCUMENT_TYPES, is_country_allowed
 
 MAX_LINKED_DOCUMENT_COUNT = 200
 MAX_COMBINABLE_DOCUMENT_COUNT = 30
@@ -84,7 +86,7 @@ class RemainingDocument:
 class DocumentRemainder(RemainingDocument):
     other_taxes: list[TaxRemainder]
     credit_type: str | None
-    conversion_types: tuple[str, ...]
+    conversion_types: list[str]
     # The contact's other delivery notes that can go on the same invoice.
     combinable_documents: list[RemainingDocument]
 
@@ -157,6 +159,7 @@ def _get_linked_documents(aggregate: DocumentAggregate) -> list[LinkedDocument]:
 def get_document_remainder(document: Document) -> DocumentRemainder:
     """Return what can still be credited, converted or returned of `document`."""
     conversion_types = get_conversion_types(document)
+    country = document.counterparty["country"] if document.counterparty else GREECE
     others = _get_combinable_documents(document) if conversion_types else []
     remaining_documents = {item.document.id: item for item in _get_remaining_documents([document, *others])}
     own_lines = remaining_documents.pop(document.id).lines if document.id in remaining_documents else []
@@ -165,7 +168,7 @@ def get_document_remainder(document: Document) -> DocumentRemainder:
         lines=own_lines,
         other_taxes=get_tax_remainders(document),
         credit_type=document.type_rules.credit_type if document.status in FINAL_STATUSES else None,
-        conversion_types=conversion_types,
+        conversion_types=[code for code in conversion_types if is_country_allowed(DOCUMENT_TYPES[code], country)],
         combinable_documents=[
             item
             for item in remaining_documents.values()

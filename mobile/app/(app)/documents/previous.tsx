@@ -1,0 +1,5 @@
+import { PreviousDocumentForm } from "@/components/credits/PreviousDocumentForm";
+
+export default function PreviousDocumentScreen() {
+  return <PreviousDocumentForm />;
+}

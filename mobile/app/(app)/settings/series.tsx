@@ -1,0 +1,43 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { SeriesRow } from "@/components/series/SeriesRow";
+import { SeriesSheet } from "@/components/series/SeriesSheet";
+import { Button, EmptyState, QueryList, Screen, Text } from "@/components/ui";
+import { useSeriesQuery, type Series } from "@/lib/api/series";
+import { sortSeries } from "@/lib/series/series-form";
+import { getDocumentType } from "@/lib/tax";
+
+export default function SeriesScreen() {
+  const { t } = useTranslation();
+  const seriesQuery = useSeriesQuery();
+  const [sheet, setSheet] = useState<{ series: Series | null } | null>(null);
+  const seriesList = seriesQuery.data && sortSeries(seriesQuery.data);
+
+  return (
+    <Screen
+      title={t("settings.screens.series")}
+      isScrollable={false}
+      footer={<Button icon="add" label={t("series.add")} onPress={() => setSheet({ series: null })} />}
+    >
+      <QueryList
+        query={{ ...seriesQuery, data: seriesList }}
+        getSectionTitle={(series) =>
+          series.kind === "standard" ? getDocumentType(series.document_type).name : t("series.registerSeries")
+        }
+        renderItem={(series) => <SeriesRow series={series} onPress={() => setSheet({ series })} />}
+        emptyState={
+          <EmptyState icon="list-outline" title={t("series.emptyTitle")} message={t("series.emptyMessage")} />
+        }
+        footer={
+          seriesList?.length ? (
+            <Text variant="caption" color="textSecondary">
+              {t("series.note")}
+            </Text>
+          ) : null
+        }
+      />
+      {sheet && <SeriesSheet series={sheet.series} onClose={() => setSheet(null)} />}
+    </Screen>
+  );
+}
