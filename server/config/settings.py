@@ -155,6 +155,8 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE = {
     "enqueue-abandoned-operations": {"task": "tefteri.pos.tasks.enqueue_abandoned_operations", "schedule": 30},
+    "maintain-exports": {"task": "tefteri.privacy.tasks.maintain_exports", "schedule": 60},
+    "delete-company-files": {"task": "tefteri.privacy.tasks.delete_company_files", "schedule": 300},
     "delete-sign-in-records": {"task": "tefteri.accounts.tasks.delete_expired_sign_in_records", "schedule": 3600},
     "enqueue-due-transmissions": {"task": "tefteri.documents.tasks.enqueue_due_transmissions", "schedule": 15},
     "maintain-import-jobs": {"task": "tefteri.imports.tasks.maintain_import_jobs", "schedule": 60},

@@ -1,3 +1,14 @@
-from django.urls import URLPattern, URLResolver
+from django.urls import path
 
-urlpatterns: list[URLPattern | URLResolver] = []
+from tefteri.core.routers import create_router
+from tefteri.privacy import views
+
+router = create_router()
+router.register("exports", views.ExportViewSet)
+
+urlpatterns = [
+    path("account", views.AccountView.as_view()),
+    path("account/deletion-preview", views.DeletionPreviewView.as_view()),
+    path("tax-records", views.TaxRecordsView.as_view()),
+    *router.urls,
+]
