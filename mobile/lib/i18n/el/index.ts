@@ -1,4 +1,5 @@
 import { assistant } from "./assistant";
+import { audit } from "./audit";
 import { auth } from "./auth";
 import { banks } from "./banks";
 import { common } from "./common";
@@ -30,6 +31,7 @@ import { warehouse } from "./warehouse";
 
 export const el = {
   assistant,
+  audit,
   auth,
   banks,
   common,

@@ -40,6 +40,7 @@ export const privacy = {
     download: "Λήψη αρχείου ZIP",
     failed: "Η εξαγωγή δεν ολοκληρώθηκε",
     failedMessage: "Τα δεδομένα σας δεν επηρεάστηκαν. Δοκιμάστε ξανά.",
+    documentListOnly: "Μόνο ο κατάλογος παραστατικών",
     taxRecords: "Φορολογικά στοιχεία σε CSV",
   },
   deletion: {
