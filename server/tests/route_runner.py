@@ -67,13 +67,17 @@ def has_uuid_key(model):
     return model._meta.pk.get_internal_type() == "UUIDField"
 
 
-def find_ids(value, stored_ids, location=()):
-    """Yield the location, as a tuple of keys and indexes, and the value of each of `stored_ids` inside `value`."""
+def find_leaves(value, location=()):
+    """Yield the location, as a tuple of keys and indexes, and the value of each scalar inside `value`."""
     if isinstance(value, dict | list):
         for key, item in value.items() if isinstance(value, dict) else enumerate(value):
-            yield from find_ids(item, stored_ids, (*location, key))
-    elif str(value) in stored_ids:
+            yield from find_leaves(item, (*location, key))
+    else:
         yield location, value
+
+
+def find_ids(request, stored_ids):
+    return [(location, value) for location, value in find_leaves(vars(request)) if str(value) in stored_ids]
 
 
 def replace_request_value(request, location, value):

@@ -89,7 +89,7 @@ def test_route_hides_the_records_of_another_company(case, membership, request):
     client = create_member_client(caller)
     own_request = case.build_request(caller)
 
-    for location, foreign_id in find_ids(vars(foreign_request), foreign_ids):
+    for location, foreign_id in find_ids(foreign_request, foreign_ids):
         response, body = send_request(client, case, replace_request_value(own_request, location, foreign_id))
         if location[0] == "query":
             # A filter may answer with an empty list instead.
