@@ -54,7 +54,8 @@ def test_keys_to_large_tables_are_indexed(db):
             unindexed_columns += [
                 f"{model._meta.db_table}.{field.column}"
                 for field in model._meta.concrete_fields
-                if field.is_relation and field.db_constraint
+                if field.is_relation
+                and field.db_constraint
                 and field.related_model not in (User, Company, Membership, Warehouse)
                 and not any(columns[:1] == [field.column] for columns in indexes)
             ]

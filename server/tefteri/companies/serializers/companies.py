@@ -50,6 +50,7 @@ class CompanySerializer(serializers.ModelSerializer[Company]):
     """A company, as the member in the request sees it."""
 
     address = AddressSerializer(source="*", read_only=True)
+    email = serializers.CharField(read_only=True)
     logo_version = serializers.SerializerMethodField()
     role = serializers.SerializerMethodField()
     is_owner = serializers.SerializerMethodField()
