@@ -39,7 +39,9 @@ export function ExportStatus({ company }: { company: ExportedCompany }) {
       createdAt: formatDateTime(companyExport.created_at),
       size: formatFileSize(companyExport.size_bytes),
     };
-    return <Notice tone="success" title={t("privacy.export.ready")} message={t("privacy.export.readyMessage", details)} />;
+    return (
+      <Notice tone="success" title={t("privacy.export.ready")} message={t("privacy.export.readyMessage", details)} />
+    );
   }
   return (
     <Notice icon="hourglass" title={`${t("privacy.export.running")} · ${companyExport.progress_percent}%`}>
@@ -82,7 +84,12 @@ export function ExportButtons({ company, variant }: ExportButtonsProps) {
         label={t("privacy.export.download")}
         onPress={() => download.mutateAsync(getArchiveRequest(company, companyExport.id))}
       />
-      <Button variant="link" size="small" label={t("privacy.export.restart")} onPress={() => startExport.mutateAsync()} />
+      <Button
+        variant="link"
+        size="small"
+        label={t("privacy.export.restart")}
+        onPress={() => startExport.mutateAsync()}
+      />
     </>
   );
 }
