@@ -189,7 +189,10 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_REQUEST": True,
     "GET_LIB_DOC_EXCLUDES": "tefteri.companies.api.get_undocumented_classes",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
-    "POSTPROCESSING_HOOKS": ["tefteri.core.openapi.name_enums"],
+    "POSTPROCESSING_HOOKS": [
+        "tefteri.core.openapi.name_enums",
+        "tefteri.core.openapi.require_defaulted_response_fields",
+    ],
 }
 
 LOGGING = {

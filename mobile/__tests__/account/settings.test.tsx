@@ -40,7 +40,7 @@ test("a cashier's settings omit the admin's screens and offer leaving", async ()
 test("sign-out works without a connection", async () => {
   await renderScreen(SettingsScreen, { api: { "POST /auth/sign-out": NETWORK_FAILURE } });
 
-  await pressButton("Αποσύνδεση");
+  await pressButton(/Αποσύνδεση/);
   await confirmDialog("Αποσύνδεση");
 
   await waitFor(() => expect(useSessionStore.getState().token).toBeNull());
@@ -95,7 +95,7 @@ test("a member's role is changed from the row's menu", async () => {
   const { api } = await renderScreen(MembersScreen, { api: { ...MEMBER_ROUTES, "PUT /members/2/role": {} } });
 
   await pressButton(/Νίκος/);
-  await pressButton("Αλλαγή ρόλου");
+  await pressButton(/Αλλαγή ρόλου/);
   await fireEvent.press(await screen.findByRole("radio", { name: /^Λογιστής/ }));
 
   await screen.findByText("Ο ρόλος άλλαξε");
@@ -108,7 +108,7 @@ test.each([
 ])("%s is sent after a confirmation", async (actionLabel, confirmLabel, route) => {
   const { api } = await renderScreen(MembersScreen, { api: { ...MEMBER_ROUTES, [route]: {} } });
   await pressButton(/Νίκος/);
-  await pressButton(actionLabel);
+  await pressButton(new RegExp(actionLabel));
   await screen.findByRole("button", { name: confirmLabel });
   expect(api.getRequests(route)).toHaveLength(0);
 

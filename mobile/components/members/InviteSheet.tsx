@@ -14,7 +14,10 @@ import { ROLE_OPTIONS } from "./role-options";
 export function InviteSheet({ sheet }: { sheet: Disclosure }) {
   const { t } = useTranslation();
   const inviteMember = useInviteMember();
-  const form = useForm({ resolver: zodResolver(invitationSchema), defaultValues: { email: "", role: "backoffice" } });
+  const form = useForm({
+    resolver: zodResolver(invitationSchema),
+    defaultValues: { email: "", role: "backoffice" as const },
+  });
   const roleField = useController({ control: form.control, name: "role" }).field;
 
   const sendInvitation = form.handleSubmit(async (invitation) => {

@@ -71,7 +71,7 @@ export const NEW_COMPANY_VALUES: CompanyFormValues = {
 };
 
 export function getCompanyFormValues(company: Company): CompanyFormValues {
-  return { ...company, address: { ...NEW_COMPANY_VALUES.address, ...company.address }, series: [] };
+  return { ...company, series: [] };
 }
 
 // The provider receives both values as HTTP headers, which hold printable ASCII only.

@@ -45,3 +45,13 @@ def name_enums(result: Any, generator: Any, **kwargs: Any) -> Any:
     overrides = {name: list(choices) for choices, name in names_by_choices.items()}
     with patched_settings({"ENUM_NAME_OVERRIDES": overrides}):
         return postprocess_schema_enums(result, generator, **kwargs)
+
+
+def require_defaulted_response_fields(result: Any, **kwargs: Any) -> Any:
+    """A field with a default is optional in a request, but every reply contains it."""
+    for name, schema in result["components"].get("schemas", {}).items():
+        if not name.endswith("Request") and "properties" in schema:
+            defaulted_fields = {field for field, definition in schema["properties"].items() if "default" in definition}
+            if defaulted_fields:
+                schema["required"] = sorted({*schema.get("required", []), *defaulted_fields})
+    return result

@@ -14,7 +14,7 @@ import { useCompanyId, useSessionStore } from "@/lib/store/session";
 export default function CompanyPickerScreen() {
   const { t } = useTranslation();
   const router = useRouter();
-  const email = useSessionStore((state) => state.user?.email);
+  const email = useSessionStore((state) => state.user?.email ?? "");
   const hasSelectedCompany = useCompanyId() !== null;
   const companiesQuery = useCompaniesQuery();
   const invitationsQuery = useReceivedInvitationsQuery();

@@ -14,7 +14,10 @@ export default function ProfileScreen() {
   const goBack = useGoBack();
   const user = useSessionStore((state) => state.user);
   const updateProfile = useUpdateProfile();
-  const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: { display_name: user?.displayName } });
+  const form = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: { display_name: user?.displayName ?? "" },
+  });
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
 
   const saveProfile = form.handleSubmit(async (profile) => {
