@@ -3,6 +3,62 @@ info:
   title: Tefteri API
   version: '1'
 paths:
+  /account:
+    delete:
+      operationId: account_destroy
+      description: Delete the account and the companies that it owns.
+      tags:
+      - account
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionRequest'
+  /account/deletion-preview:
+    get:
+      operationId: account_deletion_preview_retrieve
+      description: The companies that deleting the account would delete.
+      tags:
+      - account
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionPreview'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /allocations/{id}:
     delete:
       operationId: allocations_destroy
@@ -2505,6 +2561,126 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /exports:
+    get:
+      operationId: exports_list
+      description: Full exports of the company, newest first.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - exports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCompanyExportList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: exports_create
+      description: Start an export in the background, or return the one that is running.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - memberBearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CompanyExport'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /exports/{id}/archive:
+    get:
+      operationId: exports_archive_retrieve
+      description: Full exports of the company, newest first.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           description: Error
@@ -6052,6 +6228,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /tax-records:
+    get:
+      operationId: tax_records_retrieve
+      description: Every numbered document, transmitted or not, with the last number
+        of its series.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tax-records
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /warehouses:
     get:
       operationId: warehouses_list
@@ -6216,6 +6427,16 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    AccountDeletionRequest:
+      type: object
+      properties:
+        confirmation:
+          type: string
+          minLength: 1
+          description: The account's email address.
+          maxLength: 254
+      required:
+      - confirmation
     Address:
       type: object
       description: A postal address.
@@ -6236,6 +6457,11 @@ components:
           type: string
           default: ''
           maxLength: 100
+      required:
+      - city
+      - number
+      - postal_code
+      - street
     AddressRequest:
       type: object
       description: A postal address.
@@ -6739,7 +6965,6 @@ components:
           readOnly: true
         email:
           type: string
-          format: email
           readOnly: true
         logo_version:
           type: string
@@ -6821,6 +7046,33 @@ components:
       - city
       - postal_code
       - street
+    CompanyExport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ExportStatus'
+          readOnly: true
+        progress_percent:
+          type: integer
+          readOnly: true
+        size_bytes:
+          type: integer
+          readOnly: true
+      required:
+      - created_at
+      - id
+      - progress_percent
+      - size_bytes
+      - status
     CompanySummary:
       type: object
       properties:
@@ -6973,6 +7225,15 @@ components:
       - comma
       - dot
       type: string
+    DeletionPreview:
+      type: object
+      properties:
+        companies:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnedCompany'
+      required:
+      - companies
     DeliveryStatus:
       enum:
       - draft
@@ -7786,6 +8047,13 @@ components:
       - validation_error
       - client_error
       - server_error
+      type: string
+    ExportStatus:
+      enum:
+      - queued
+      - running
+      - completed
+      - failed
       type: string
     GroupQr:
       type: object
@@ -8873,6 +9141,29 @@ components:
       - proof
       - refusal
       type: string
+    OwnedCompany:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        tax_id:
+          type: string
+        other_member_count:
+          type: integer
+        issued_document_count:
+          type: integer
+        untransmitted_document_count:
+          type: integer
+      required:
+      - id
+      - issued_document_count
+      - name
+      - other_member_count
+      - tax_id
+      - untransmitted_document_count
     OwnerPlan:
       type: object
       properties:
@@ -8918,6 +9209,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/BankMovement'
+        next:
+          type: string
+          nullable: true
+    PaginatedCompanyExportList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CompanyExport'
         next:
           type: string
           nullable: true

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { Company } from "@/lib/api/companies";
 import { t } from "@/lib/i18n";
+import { documentNumberSchema, seriesCodeSchema } from "@/lib/series/series-form";
 import { getDocumentType, isValidGreekTaxId, normalizeTaxId } from "@/lib/tax";
 
 import { emailSchema } from "./account";
@@ -12,12 +13,8 @@ const createTextSchema = (maxLength: number) => z.string().trim().max(maxLength)
 
 const seriesSchema = z.object({
   document_type: z.string(),
-  code: createTextSchema(20).min(1),
-  starting_number: z
-    .string()
-    .trim()
-    .regex(/^[1-9]\d{0,8}$/, t("companies.form.startingNumberError"))
-    .transform(Number),
+  code: seriesCodeSchema,
+  starting_number: documentNumberSchema,
 });
 
 export const companySchema = z.object({
