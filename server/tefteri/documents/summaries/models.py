@@ -78,7 +78,12 @@ class ReportLine(SummaryModel):
     # The document holds the real foreign keys. Checking them again would slow every issue down.
     document = models.ForeignKey(Document, on_delete=models.DO_NOTHING, db_constraint=False, related_name="+")
     contact = models.ForeignKey(
-        "contacts.Contact", on_delete=models.DO_NOTHING, db_constraint=False, db_index=False, null=True, related_name="+"
+        "contacts.Contact",
+        on_delete=models.DO_NOTHING,
+        db_constraint=False,
+        db_index=False,
+        null=True,
+        related_name="+",
     )
     product = models.ForeignKey(
         "catalog.Product", on_delete=models.DO_NOTHING, db_constraint=False, db_index=False, null=True, related_name="+"

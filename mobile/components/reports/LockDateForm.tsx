@@ -1,0 +1,72 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { Button, confirmAction, DateField, FormError, Notice, Screen, showToast, Text } from "@/components/ui";
+import { applyErrorToForm } from "@/lib/api/errors";
+import { useSetLockDate } from "@/lib/api/reports";
+import type { Schemas } from "@/lib/api/types";
+import { addDaysToDate, getToday, type IsoDate } from "@/lib/format";
+import { lockDateSchema } from "@/lib/reports/lock-date-form";
+import { getVatPeriod } from "@/lib/reports/vat-period";
+
+type LockDateCompany = Pick<Schemas["Company"], "lock_date" | "role" | "vat_period">;
+
+export function LockDateForm({ company }: { company: LockDateCompany }) {
+  const { t } = useTranslation();
+  const setLockDate = useSetLockDate();
+  const currentDate = company.lock_date;
+  const canChange = company.role === "admin" || company.role === "accountant";
+  const previousPeriodEnd = getVatPeriod(company.vat_period, -1).dateTo;
+  const form = useForm({
+    resolver: zodResolver(lockDateSchema),
+    defaultValues: { lock_date: currentDate && currentDate > previousPeriodEnd ? currentDate : previousPeriodEnd },
+  });
+
+  async function saveLockDate(lockDate: IsoDate | null) {
+    const reopensPeriod = Boolean(currentDate && (lockDate ?? "") < currentDate);
+    const question = {
+      title: t("reports.lockDate.reopenTitle"),
+      message: t("reports.lockDate.reopenMessage"),
+      confirmLabel: t("reports.lockDate.reopen"),
+      isDestructive: true,
+    };
+    if (reopensPeriod && !(await confirmAction(question))) return;
+    try {
+      await setLockDate.mutateAsync(lockDate);
+      showToast(t(lockDate ? "reports.lockDate.locked" : "reports.lockDate.unlockDone"));
+    } catch (error) {
+      applyErrorToForm(error, form);
+    }
+  }
+
+  const submit = form.handleSubmit((values) => saveLockDate(values.lock_date));
+  return (
+    <Screen
+      title={t("reports.lockDate.title")}
+      footer={canChange && <Button icon="lock-closed" label={t("reports.lockDate.lock")} onPress={submit} />}
+    >
+      <Notice
+        tone={currentDate ? "success" : "neutral"}
+        icon={currentDate ? "lock-closed" : "lock-open"}
+        title={
+          currentDate ? t("reports.lockDate.lockedThrough", { date: currentDate }) : t("reports.lockDate.unlocked")
+        }
+        message={canChange ? undefined : t("reports.lockDate.readOnly")}
+      />
+      <Text color="textSecondary">{t("reports.lockDate.explanation")}</Text>
+      <FormError control={form.control} />
+      {canChange && (
+        <DateField
+          control={form.control}
+          name="lock_date"
+          label={t("reports.lockDate.field")}
+          maximumDate={addDaysToDate(getToday(), -1)}
+        />
+      )}
+      {canChange && currentDate && (
+        <Button variant="dangerOutline" label={t("reports.lockDate.unlock")} onPress={() => saveLockDate(null)} />
+      )}
+    </Screen>
+  );
+}

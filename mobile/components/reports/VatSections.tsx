@@ -1,0 +1,122 @@
+import { useTranslation } from "react-i18next";
+
+import { Card, KeyValueRow, Row, RowGroup, Section } from "@/components/ui";
+import type { Schemas } from "@/lib/api/types";
+import { formatMoney, joinDetails, type Period } from "@/lib/format";
+import { useOpenJournal } from "@/lib/reports/route-params";
+import {
+  EXEMPT_VAT_CATEGORY,
+  OUTSIDE_VAT_CATEGORY,
+  VAT_CATEGORIES,
+  VAT_EXEMPTION_HINTS,
+  VAT_EXEMPTION_REASONS,
+} from "@/lib/tax";
+
+interface VatSectionsProps {
+  report: Schemas["VatReport"];
+  period: Period;
+}
+
+interface RateSectionProps {
+  title: string;
+  side: "income" | "expense";
+  rows: Schemas["VatRow"][];
+  period: Period;
+  footnote?: string;
+}
+
+function RateSection({ title, side, rows, period, footnote }: RateSectionProps) {
+  const { t } = useTranslation();
+  const openJournal = useOpenJournal();
+  if (rows.length === 0) return null;
+  return (
+    <Section title={title} footnote={footnote}>
+      <RowGroup>
+        {rows.map((row) => {
+          const rate = VAT_CATEGORIES[row.code]?.label ?? "";
+          const label = row.code === OUTSIDE_VAT_CATEGORY ? rate : t("reports.vat.rate", { rate });
+          return (
+            <Row
+              key={row.code}
+              title={label}
+              subtitle={t("reports.vat.rowNet", row)}
+              value={formatMoney(row.vat_cents)}
+              hasChevron
+              onPress={() => openJournal(period, { side, vat_category: row.code }, joinDetails(title, label))}
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function ExemptSection({ report, period }: VatSectionsProps) {
+  const { t } = useTranslation();
+  const openJournal = useOpenJournal();
+  if (report.exempt_rows.length === 0) return null;
+  return (
+    <Section title={t("reports.vat.exempt")}>
+      <RowGroup>
+        {report.exempt_rows.map(({ code, net_cents }) => {
+          const reason = VAT_EXEMPTION_REASONS[code] ?? t("reports.vat.exempt");
+          const hint = VAT_EXEMPTION_HINTS[code];
+          return (
+            <Row
+              key={code}
+              title={hint ?? reason}
+              subtitle={hint && reason}
+              value={formatMoney(net_cents)}
+              hasChevron
+              onPress={() =>
+                openJournal(
+                  period,
+                  { side: "income", vat_category: EXEMPT_VAT_CATEGORY, exemption_code: code },
+                  hint ?? reason,
+                )
+              }
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function ReturnBoxSection({ boxes }: Pick<Schemas["VatReport"], "boxes">) {
+  const { t } = useTranslation();
+  const labels: Record<number, string> = t("reports.vat.boxLabels", { returnObjects: true });
+  if (boxes.length === 0) return null;
+  return (
+    <Section title={t("reports.vat.boxes")} footnote={t("reports.vat.boxesFootnote")}>
+      <Card>
+        {boxes.map((box, index) => (
+          <KeyValueRow
+            key={box.number}
+            label={joinDetails(String(box.number), labels[box.number])}
+            value={formatMoney(box.amount_cents)}
+            isTotal={index === boxes.length - 1}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function VatSections({ report, period }: VatSectionsProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <RateSection title={t("reports.vat.output")} side="income" rows={report.output_rows} period={period} />
+      <ExemptSection report={report} period={period} />
+      <RateSection
+        title={t("reports.vat.input")}
+        side="expense"
+        rows={report.input_rows}
+        period={period}
+        footnote={report.non_deductible_vat_cents === 0 ? undefined : t("reports.vat.nonDeductible", report)}
+      />
+      <ReturnBoxSection boxes={report.boxes} />
+    </>
+  );
+}

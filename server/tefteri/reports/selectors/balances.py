@@ -1,0 +1,46 @@
+"""Reports on the present state: open amounts and stock."""
+
+from collections.abc import Sequence
+from dataclasses import fields
+from typing import Any
+
+from django.db.models import BigIntegerField, Count, F, Q, QuerySet, Sum
+from django.db.models.functions import Cast, Round
+
+from tefteri.catalog.models import Product
+from tefteri.companies.models import Company
+from tefteri.ledger.models import Side
+from tefteri.ledger.selectors import AgingRow, get_open_entries
+
+AGING_AMOUNT_FIELDS = [field.name for field in fields(AgingRow) if field.name.endswith("_cents")]
+
+
+def sum_aging_rows(rows: Sequence[AgingRow]) -> dict[str, int]:
+    return {field: sum(getattr(row, field) for row in rows) for field in AGING_AMOUNT_FIELDS}
+
+
+def get_largest_debtors(*, company: Company, limit: int) -> list[tuple[str, int]]:
+    """Return the name and total of the first rows of the receivables aging."""
+    entries = get_open_entries(company_id=company.id, side=Side.RECEIVABLE)
+    totals = entries.values("contact_id").annotate(total=Sum("open_cents")).filter(total__gt=0)
+    return list(totals.order_by("-total", "contact_id").values_list("contact__name", "total")[:limit])
+
+
+def get_stock_values(*, company: Company) -> QuerySet[Any]:
+    """Return the tracked products that have stock, by descending value. Goods in transit are still the company's."""
+    return (
+        Product.objects.filter(company=company, track_stock=True)
+        .values("id", "code", "name", "unit", "unit_name", "cost_cents")
+        .annotate(quantity=Sum(F("stock_levels__quantity") + F("stock_levels__transit_quantity"), default=0))
+        .annotate(value_cents=Cast(Round(F("quantity") * F("cost_cents")), BigIntegerField()))
+        .exclude(quantity=0)
+        .order_by("-value_cents", "id")
+    )
+
+
+def get_stock_totals(*, company: Company) -> dict[str, int]:
+    return get_stock_values(company=company).aggregate(
+        total_value_cents=Sum("value_cents", default=0),
+        product_count=Count("id"),
+        without_cost_count=Count("id", filter=Q(cost_cents=0)),
+    )
