@@ -94,6 +94,117 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /assistant/messages:
+    get:
+      operationId: assistant_messages_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - assistant
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssistantMessageList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: assistant_messages_create
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assistant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssistantQuestionRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantMessage'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: assistant_messages_destroy
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assistant
+      security:
+      - memberBearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /audit-entries:
     get:
       operationId: audit_entries_list
@@ -1728,6 +1839,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /dashboard:
+    get:
+      operationId: dashboard_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dashboard
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /documents:
     get:
       operationId: documents_list
@@ -3131,6 +3275,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /lock-date:
+    put:
+      operationId: lock_date_update
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lock-date
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LockDateRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LockDate'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /members:
     get:
       operationId: members_list
@@ -3858,6 +4041,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/LedgerTotals'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /overview:
+    get:
+      operationId: overview_retrieve
+      parameters:
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - overview
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Overview'
           description: ''
         4XX:
           description: Error
@@ -5942,6 +6164,914 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /reports/aging:
+    get:
+      operationId: reports_aging_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: side
+        schema:
+          enum:
+          - receivable
+          - payable
+          type: string
+          default: receivable
+          minLength: 1
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgingReport'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/aging/csv:
+    get:
+      operationId: reports_aging_csv_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: side
+        schema:
+          enum:
+          - receivable
+          - payable
+          type: string
+          default: receivable
+          minLength: 1
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/e3:
+    get:
+      operationId: reports_e3_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/E3Report'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/e3/csv:
+    get:
+      operationId: reports_e3_csv_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/journal:
+    get:
+      operationId: reports_journal_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: classification_category
+        schema:
+          type: string
+          maxLength: 20
+      - in: query
+        name: contact_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: e3_code
+        schema:
+          type: string
+          maxLength: 20
+      - in: query
+        name: exemption_code
+        schema:
+          type: integer
+          maximum: 999
+          minimum: 0
+      - in: query
+        name: is_late
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: is_without_contact
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: is_without_product
+        schema:
+          type: boolean
+          nullable: true
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: product_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: side
+        schema:
+          enum:
+          - income
+          - expense
+          - none
+          type: string
+          minLength: 1
+      - in: query
+        name: tax_code
+        schema:
+          type: integer
+          maximum: 999
+          minimum: 0
+      - in: query
+        name: tax_kind
+        schema:
+          enum:
+          - withholding
+          - fee
+          - stamp
+          - digital_fee
+          - other
+          - deduction
+          type: string
+          minLength: 1
+      - in: query
+        name: vat_category
+        schema:
+          type: integer
+          maximum: 999
+          minimum: 0
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedJournalDocumentList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/journal/csv:
+    get:
+      operationId: reports_journal_csv_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: classification_category
+        schema:
+          type: string
+          maxLength: 20
+      - in: query
+        name: contact_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: e3_code
+        schema:
+          type: string
+          maxLength: 20
+      - in: query
+        name: exemption_code
+        schema:
+          type: integer
+          maximum: 999
+          minimum: 0
+      - in: query
+        name: is_late
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: is_without_contact
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: is_without_product
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: product_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: side
+        schema:
+          enum:
+          - income
+          - expense
+          - none
+          type: string
+          minLength: 1
+      - in: query
+        name: tax_code
+        schema:
+          type: integer
+          maximum: 999
+          minimum: 0
+      - in: query
+        name: tax_kind
+        schema:
+          enum:
+          - withholding
+          - fee
+          - stamp
+          - digital_fee
+          - other
+          - deduction
+          type: string
+          minLength: 1
+      - in: query
+        name: vat_category
+        schema:
+          type: integer
+          maximum: 999
+          minimum: 0
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/journal/totals:
+    get:
+      operationId: reports_journal_totals_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: classification_category
+        schema:
+          type: string
+          maxLength: 20
+      - in: query
+        name: contact_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: e3_code
+        schema:
+          type: string
+          maxLength: 20
+      - in: query
+        name: exemption_code
+        schema:
+          type: integer
+          maximum: 999
+          minimum: 0
+      - in: query
+        name: is_late
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: is_without_contact
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: is_without_product
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: product_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: side
+        schema:
+          enum:
+          - income
+          - expense
+          - none
+          type: string
+          minLength: 1
+      - in: query
+        name: tax_code
+        schema:
+          type: integer
+          maximum: 999
+          minimum: 0
+      - in: query
+        name: tax_kind
+        schema:
+          enum:
+          - withholding
+          - fee
+          - stamp
+          - digital_fee
+          - other
+          - deduction
+          type: string
+          minLength: 1
+      - in: query
+        name: vat_category
+        schema:
+          type: integer
+          maximum: 999
+          minimum: 0
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JournalTotals'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/sales:
+    get:
+      operationId: reports_sales_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: group_by
+        schema:
+          enum:
+          - day
+          - month
+          - product
+          - customer
+          type: string
+          default: day
+          minLength: 1
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesReport'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/sales/csv:
+    get:
+      operationId: reports_sales_csv_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: group_by
+        schema:
+          enum:
+          - day
+          - month
+          - product
+          - customer
+          type: string
+          default: day
+          minLength: 1
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/stock:
+    get:
+      operationId: reports_stock_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockReport'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/stock/csv:
+    get:
+      operationId: reports_stock_csv_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/taxes:
+    get:
+      operationId: reports_taxes_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaxReport'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/taxes/csv:
+    get:
+      operationId: reports_taxes_csv_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/vat:
+    get:
+      operationId: reports_vat_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VatReport'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/vat/csv:
+    get:
+      operationId: reports_vat_csv_retrieve
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /series:
     get:
       operationId: series_list
@@ -6263,6 +7393,82 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /transmissions:
+    get:
+      operationId: transmissions_list
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: page_size
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - transmissions
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUnsettledTransmissionList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /transmissions/retry:
+    post:
+      operationId: transmissions_retry_create
+      description: Make every queued operation due now. A rejected document must be
+        corrected instead.
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transmissions
+      security:
+      - memberBearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /warehouses:
     get:
       operationId: warehouses_list
@@ -6482,6 +7688,78 @@ components:
           type: string
           default: ''
           maxLength: 100
+    AgingAmounts:
+      type: object
+      properties:
+        not_due_cents:
+          type: integer
+        days_1_30_cents:
+          type: integer
+        days_31_60_cents:
+          type: integer
+        days_61_90_cents:
+          type: integer
+        over_90_cents:
+          type: integer
+        unallocated_cents:
+          type: integer
+        total_cents:
+          type: integer
+      required:
+      - days_1_30_cents
+      - days_31_60_cents
+      - days_61_90_cents
+      - not_due_cents
+      - over_90_cents
+      - total_cents
+      - unallocated_cents
+    AgingReport:
+      type: object
+      properties:
+        totals:
+          $ref: '#/components/schemas/AgingAmounts'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgingRow'
+        is_truncated:
+          type: boolean
+      required:
+      - is_truncated
+      - rows
+      - totals
+    AgingRow:
+      type: object
+      properties:
+        not_due_cents:
+          type: integer
+        days_1_30_cents:
+          type: integer
+        days_31_60_cents:
+          type: integer
+        days_61_90_cents:
+          type: integer
+        over_90_cents:
+          type: integer
+        unallocated_cents:
+          type: integer
+        total_cents:
+          type: integer
+        contact_id:
+          type: string
+          format: uuid
+        contact_name:
+          type: string
+      required:
+      - contact_id
+      - contact_name
+      - days_1_30_cents
+      - days_31_60_cents
+      - days_61_90_cents
+      - not_due_cents
+      - over_90_cents
+      - total_cents
+      - unallocated_cents
     AllocateRequest:
       type: object
       properties:
@@ -6522,6 +7800,169 @@ components:
       required:
       - amount_cents
       - entry_id
+    AnswerStatus:
+      enum:
+      - answered
+      - unavailable
+      - no_data
+      - needs_choice
+      - record_missing
+      - forbidden
+      - unsupported
+      type: string
+    AssistantArguments:
+      type: object
+      description: An argument that the question did not name is null.
+      properties:
+        date_from:
+          type: string
+          format: date
+          nullable: true
+        date_to:
+          type: string
+          format: date
+          nullable: true
+        contact_name:
+          type: string
+          nullable: true
+        product_code:
+          type: string
+          nullable: true
+        product_name:
+          type: string
+          nullable: true
+      required:
+      - contact_name
+      - date_from
+      - date_to
+      - product_code
+      - product_name
+    AssistantFact:
+      type: object
+      properties:
+        label:
+          type: string
+        value:
+          type: string
+        amount_cents:
+          type: integer
+          nullable: true
+      required:
+      - amount_cents
+      - label
+      - value
+    AssistantLink:
+      type: object
+      properties:
+        label:
+          type: string
+        path:
+          type: string
+      required:
+      - label
+      - path
+    AssistantMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        created_at:
+          type: string
+          format: date-time
+        question:
+          type: string
+        selected_records:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantRecord'
+        status:
+          $ref: '#/components/schemas/AnswerStatus'
+        text:
+          type: string
+        query:
+          $ref: '#/components/schemas/AssistantQuery'
+        arguments:
+          $ref: '#/components/schemas/AssistantArguments'
+        subject:
+          type: string
+        facts:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantFact'
+        link:
+          allOf:
+          - $ref: '#/components/schemas/AssistantLink'
+          nullable: true
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantRecord'
+      required:
+      - arguments
+      - choices
+      - created_at
+      - facts
+      - id
+      - link
+      - query
+      - question
+      - selected_records
+      - status
+      - subject
+      - text
+    AssistantQuery:
+      enum:
+      - contact_balance
+      - sales_for_period
+      - stock_level
+      - receivables
+      - vat_for_period
+      - top_products
+      - top_customers
+      - pending_transmissions
+      - own_deliveries
+      - unsupported
+      type: string
+    AssistantQuestionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        record_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The records picked among the choices of earlier answers to
+            the same text.
+          maxItems: 2
+      required:
+      - text
+    AssistantRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          description: '"contact", "supplier" or "product".'
+        name:
+          type: string
+        code:
+          type: string
+          description: A product's code or a contact's tax ID.
+      required:
+      - code
+      - id
+      - kind
+      - name
     AuditEntry:
       type: object
       properties:
@@ -7073,6 +8514,34 @@ components:
       - progress_percent
       - size_bytes
       - status
+    CompanyOverview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        tax_id:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        lock_date:
+          type: string
+          format: date
+          nullable: true
+        transmissions:
+          $ref: '#/components/schemas/TransmissionCounts'
+        vat_payable_cents:
+          type: integer
+      required:
+      - id
+      - lock_date
+      - name
+      - role
+      - tax_id
+      - transmissions
+      - vat_payable_cents
     CompanySummary:
       type: object
       properties:
@@ -7220,6 +8689,73 @@ components:
       - supplier
       - both
       type: string
+    Dashboard:
+      type: object
+      properties:
+        daily_sales:
+          type: array
+          items:
+            $ref: '#/components/schemas/DaySales'
+        today_sales:
+          $ref: '#/components/schemas/DaySales'
+        week_ago_sales:
+          $ref: '#/components/schemas/DaySales'
+        receivables:
+          $ref: '#/components/schemas/ReceivableTotals'
+        vat_regime:
+          $ref: '#/components/schemas/VatRegime'
+        vat_period:
+          $ref: '#/components/schemas/VatPeriod'
+        vat_payable_cents:
+          type: integer
+        provider_status:
+          $ref: '#/components/schemas/ProviderStatus'
+        transmissions:
+          $ref: '#/components/schemas/TransmissionCounts'
+        first_failure:
+          allOf:
+          - $ref: '#/components/schemas/UnsettledTransmission'
+          nullable: true
+        low_stock:
+          $ref: '#/components/schemas/LowStockSummary'
+        pos_review_count:
+          type: integer
+        delivery_review_count:
+          type: integer
+        setup:
+          $ref: '#/components/schemas/SetupProgress'
+      required:
+      - daily_sales
+      - delivery_review_count
+      - first_failure
+      - low_stock
+      - pos_review_count
+      - provider_status
+      - receivables
+      - setup
+      - today_sales
+      - transmissions
+      - vat_payable_cents
+      - vat_period
+      - vat_regime
+      - week_ago_sales
+    DaySales:
+      type: object
+      properties:
+        net_cents:
+          type: integer
+        vat_cents:
+          type: integer
+        gross_cents:
+          type: integer
+        date:
+          type: string
+          format: date
+      required:
+      - date
+      - gross_cents
+      - net_cents
+      - vat_cents
     DecimalMark:
       enum:
       - comma
@@ -7984,6 +9520,31 @@ components:
       - next_attempt_at
       - operation
       - status
+    E3Report:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/E3Row'
+      required:
+      - rows
+    E3Row:
+      type: object
+      properties:
+        side:
+          $ref: '#/components/schemas/DocumentSide'
+        e3_code:
+          type: string
+        classification_category:
+          type: string
+        net_cents:
+          type: integer
+      required:
+      - classification_category
+      - e3_code
+      - net_cents
+      - side
     ElectronicMethod:
       enum:
       - card
@@ -8275,6 +9836,57 @@ components:
       required:
       - email
       - role
+    JournalDocument:
+      type: object
+      description: The amounts are signed, and cover only the lines that match the
+        filters.
+      properties:
+        id:
+          type: string
+          format: uuid
+        document_type:
+          type: string
+        series_code:
+          type: string
+        number:
+          type: integer
+        external_number:
+          type: string
+        issue_date:
+          type: string
+          format: date
+        counterparty_name:
+          type: string
+        status:
+          $ref: '#/components/schemas/DocumentStatus'
+        side:
+          $ref: '#/components/schemas/DocumentSide'
+        net_cents:
+          type: integer
+        vat_cents:
+          type: integer
+      required:
+      - counterparty_name
+      - document_type
+      - external_number
+      - id
+      - issue_date
+      - net_cents
+      - number
+      - series_code
+      - side
+      - status
+      - vat_cents
+    JournalTotals:
+      type: object
+      properties:
+        income:
+          $ref: '#/components/schemas/ReportAmounts'
+        expense:
+          $ref: '#/components/schemas/ReportAmounts'
+      required:
+      - expense
+      - income
     LedgerEntry:
       type: object
       description: A positive amount means that the contact owes the company.
@@ -8540,6 +10152,24 @@ components:
       required:
       - document
       - relation
+    LockDate:
+      type: object
+      properties:
+        lock_date:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - lock_date
+    LockDateRequest:
+      type: object
+      properties:
+        lock_date:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - lock_date
     LogoRequest:
       type: object
       properties:
@@ -8548,6 +10178,18 @@ components:
           format: binary
       required:
       - logo
+    LowStockSummary:
+      type: object
+      properties:
+        product_count:
+          type: integer
+        product_names:
+          type: array
+          items:
+            type: string
+      required:
+      - product_count
+      - product_names
     MatchReason:
       enum:
       - amount
@@ -9141,6 +10783,15 @@ components:
       - proof
       - refusal
       type: string
+    Overview:
+      type: object
+      properties:
+        companies:
+          type: array
+          items:
+            $ref: '#/components/schemas/CompanyOverview'
+      required:
+      - companies
     OwnedCompany:
       type: object
       properties:
@@ -9186,6 +10837,19 @@ components:
           $ref: '#/components/schemas/Plan'
       required:
       - plan
+    PaginatedAssistantMessageList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantMessage'
+        next:
+          type: string
+          nullable: true
     PaginatedAuditEntryList:
       type: object
       required:
@@ -9274,6 +10938,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Invitation'
+        next:
+          type: string
+          nullable: true
+    PaginatedJournalDocumentList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/JournalDocument'
         next:
           type: string
           nullable: true
@@ -9495,6 +11172,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/StockMovement'
+        next:
+          type: string
+          nullable: true
+    PaginatedUnsettledTransmissionList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnsettledTransmission'
         next:
           type: string
           nullable: true
@@ -10736,6 +12426,19 @@ components:
       - '11.1'
       - '11.2'
       type: string
+    ReceivableTotals:
+      type: object
+      properties:
+        total_cents:
+          type: integer
+        overdue_cents:
+          type: integer
+        overdue_count:
+          type: integer
+      required:
+      - overdue_cents
+      - overdue_count
+      - total_cents
     ReceivedInvitation:
       type: object
       properties:
@@ -10926,6 +12629,29 @@ components:
       - amount_cents
       - code
       - kind
+    ReportAmounts:
+      type: object
+      properties:
+        net_cents:
+          type: integer
+        vat_cents:
+          type: integer
+        gross_cents:
+          type: integer
+      required:
+      - gross_cents
+      - net_cents
+      - vat_cents
+    ReturnBox:
+      type: object
+      properties:
+        number:
+          type: integer
+        amount_cents:
+          type: integer
+      required:
+      - amount_cents
+      - number
     ReturnLineRequest:
       type: object
       properties:
@@ -11033,6 +12759,76 @@ components:
       - driver
       - accountant
       type: string
+    SalesReport:
+      type: object
+      properties:
+        totals:
+          $ref: '#/components/schemas/SalesTotals'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SalesRow'
+        is_truncated:
+          type: boolean
+      required:
+      - is_truncated
+      - rows
+      - totals
+    SalesRow:
+      type: object
+      properties:
+        net_cents:
+          type: integer
+        vat_cents:
+          type: integer
+        gross_cents:
+          type: integer
+        date_from:
+          type: string
+          format: date
+          nullable: true
+        date_to:
+          type: string
+          format: date
+          nullable: true
+        record_id:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+        code:
+          type: string
+        quantity:
+          type: string
+          format: decimal
+          nullable: true
+      required:
+      - code
+      - date_from
+      - date_to
+      - gross_cents
+      - name
+      - net_cents
+      - quantity
+      - record_id
+      - vat_cents
+    SalesTotals:
+      type: object
+      properties:
+        net_cents:
+          type: integer
+        vat_cents:
+          type: integer
+        gross_cents:
+          type: integer
+        document_count:
+          type: integer
+      required:
+      - document_count
+      - gross_cents
+      - net_cents
+      - vat_cents
     Series:
       type: object
       properties:
@@ -11131,6 +12927,22 @@ components:
       - open
       - overdue
       type: string
+    SetupProgress:
+      type: object
+      properties:
+        has_provider:
+          type: boolean
+        has_contact:
+          type: boolean
+        has_product:
+          type: boolean
+        has_document:
+          type: boolean
+      required:
+      - has_contact
+      - has_document
+      - has_product
+      - has_provider
     ShiftClosingRequest:
       type: object
       properties:
@@ -11702,6 +13514,57 @@ components:
       required:
       - kind
       - lines
+    StockReport:
+      type: object
+      properties:
+        total_value_cents:
+          type: integer
+        product_count:
+          type: integer
+        without_cost_count:
+          type: integer
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockValueRow'
+        is_truncated:
+          type: boolean
+      required:
+      - is_truncated
+      - product_count
+      - rows
+      - total_value_cents
+      - without_cost_count
+    StockValueRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        name:
+          type: string
+        unit:
+          $ref: '#/components/schemas/ProductUnit'
+        unit_name:
+          type: string
+        quantity:
+          type: string
+          format: decimal
+        cost_cents:
+          type: integer
+        value_cents:
+          type: integer
+      required:
+      - code
+      - cost_cents
+      - id
+      - name
+      - quantity
+      - unit
+      - unit_name
+      - value_cents
     SuggestedAllocation:
       type: object
       properties:
@@ -11771,6 +13634,38 @@ components:
       - missing_column_keys
       - row_count
       - source_columns
+    TaxReport:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaxRow'
+      required:
+      - rows
+    TaxRow:
+      type: object
+      properties:
+        side:
+          $ref: '#/components/schemas/DocumentSide'
+        kind:
+          $ref: '#/components/schemas/OtherTaxKind'
+        code:
+          type: integer
+          nullable: true
+        base_cents:
+          type: integer
+        amount_cents:
+          type: integer
+        document_count:
+          type: integer
+      required:
+      - amount_cents
+      - base_cents
+      - code
+      - document_count
+      - kind
+      - side
     TransitState:
       enum:
       - none
@@ -11778,6 +13673,21 @@ components:
       - delivered
       - returned
       type: string
+    TransmissionCounts:
+      type: object
+      properties:
+        pending_count:
+          type: integer
+        failed_count:
+          type: integer
+        next_attempt_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - failed_count
+      - next_attempt_at
+      - pending_count
     TransmissionOperation:
       enum:
       - submission
@@ -11793,6 +13703,50 @@ components:
       - succeeded
       - failed
       type: string
+    UnsettledTransmission:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        operation:
+          $ref: '#/components/schemas/TransmissionOperation'
+        status:
+          $ref: '#/components/schemas/TransmissionStatus'
+        attempt_count:
+          type: integer
+        next_attempt_at:
+          type: string
+          format: date-time
+        error_code:
+          type: string
+        error_message:
+          type: string
+        document_id:
+          type: string
+          format: uuid
+        document_label:
+          type: string
+        document_type:
+          type: string
+        issue_date:
+          type: string
+          format: date
+        counterparty_name:
+          type: string
+      required:
+      - attempt_count
+      - counterparty_name
+      - document_id
+      - document_label
+      - document_type
+      - error_code
+      - error_message
+      - id
+      - issue_date
+      - next_attempt_at
+      - operation
+      - status
     VatPeriod:
       enum:
       - monthly
@@ -11803,6 +13757,64 @@ components:
       - normal
       - exempt
       type: string
+    VatReport:
+      type: object
+      properties:
+        output_rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/VatRow'
+        exempt_rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/VatRow'
+        input_rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/VatRow'
+        output_vat_cents:
+          type: integer
+        input_vat_cents:
+          type: integer
+        non_deductible_vat_cents:
+          type: integer
+        payable_cents:
+          type: integer
+        boxes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReturnBox'
+        late_document_count:
+          type: integer
+        late_vat_cents:
+          type: integer
+        untransmitted_document_count:
+          type: integer
+      required:
+      - boxes
+      - exempt_rows
+      - input_rows
+      - input_vat_cents
+      - late_document_count
+      - late_vat_cents
+      - non_deductible_vat_cents
+      - output_rows
+      - output_vat_cents
+      - payable_cents
+      - untransmitted_document_count
+    VatRow:
+      type: object
+      properties:
+        code:
+          type: integer
+        net_cents:
+          type: integer
+        vat_cents:
+          type: integer
+      required:
+      - code
+      - net_cents
+      - vat_cents
     Warehouse:
       type: object
       properties:

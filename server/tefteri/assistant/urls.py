@@ -1,3 +1,5 @@
-from django.urls import URLPattern, URLResolver
+from django.urls import path
 
-urlpatterns: list[URLPattern | URLResolver] = []
+from tefteri.assistant.views import AssistantMessagesView
+
+urlpatterns = [path("assistant/messages", AssistantMessagesView.as_view())]

@@ -1,1 +1,27 @@
-export const assistant = {} as const;
+export const assistant = {
+  title: "Βοηθός",
+  placeholder: "Ρωτήστε για την επιχείρησή σας",
+  questionLabel: "Ερώτηση",
+  typing: "Ο βοηθός ετοιμάζει την απάντηση",
+  factsTitle: "Τα στοιχεία που χρησιμοποίησα",
+  emptyTitle: "Τι θέλετε να μάθετε;",
+  emptyMessage: "Απαντώ μόνο από τα στοιχεία της επιχείρησής σας και δείχνω πάντα από πού προκύπτει κάθε ποσό.",
+  clear: "Διαγραφή συνομιλίας",
+  clearTitle: "Διαγραφή της συνομιλίας;",
+  clearMessage: "Οι ερωτήσεις και οι απαντήσεις σας θα διαγραφούν. Τα στοιχεία της επιχείρησης δεν αλλάζουν.",
+  cleared: "Η συνομιλία διαγράφηκε",
+  kinds: { contact: "Πελάτης", supplier: "Προμηθευτής", product: "Είδος" },
+  suggestions: {
+    monthSales: "Τι πούλησα αυτόν τον μήνα;",
+    debtors: "Ποιος μου χρωστά;",
+    quarterVat: "ΦΠΑ τριμήνου",
+    previousQuarterVat: "ΦΠΑ προηγούμενου τριμήνου",
+    topProducts: "Κορυφαία είδη",
+    topCustomers: "Καλύτεροι πελάτες",
+    transmissions: "Εκκρεμείς διαβιβάσεις",
+    todaySales: "Τι πούλησα σήμερα;",
+    yesterdaySales: "Τι πούλησα χθες;",
+    stock: "Απόθεμα είδους",
+    deliveries: "Τι παραδόσεις έχω σήμερα;",
+  },
+} as const;

@@ -1,11 +1,17 @@
 """Chooses the query. Every word must be accounted for, so a question is refused sooner than answered in part."""
 
+from collections.abc import Collection
 from dataclasses import dataclass, replace
 from datetime import date
 from itertools import pairwise
 
 from tefteri.assistant.parsing.period_expressions import TimeExpression
-from tefteri.assistant.parsing.periods import InvalidPeriodError, extract_period, get_preceding_expression, relabel_by_preceding_token
+from tefteri.assistant.parsing.periods import (
+    InvalidPeriodError,
+    extract_period,
+    get_preceding_expression,
+    relabel_by_preceding_token,
+)
 from tefteri.assistant.parsing.records import Mention, Record, RecordIndex
 from tefteri.assistant.parsing.tokens import FILLER, UNKNOWN, Token, correct_typo, merge_phrases, split_tokens
 from tefteri.assistant.parsing.vocabulary import load_rule_set
@@ -17,6 +23,7 @@ RECORD_TYPE_CONCEPTS = {"customers", "suppliers", "products", "code"}
 PRECEDING_CONCEPTS = {"previous", "ago"}
 # The concepts that make a question one about a single record, by the kind of that record.
 SUBJECT_CONCEPTS = {"product": {"stock", "code"}, "contact": {"debt", "own_debt", "balance"}}
+VERB_CONCEPTS = {"debt", "own_debt"}
 MAX_UNKNOWN_NAME_TOKEN_COUNT = 3
 MAX_LIMIT = 20
 
@@ -29,7 +36,7 @@ class ParsedQuestion:
     product: Record | None = None
     is_product_named_by_code: bool = False
     limit: int | None = None
-    # When a name fits several records, they are listed here and its argument stays empty.
+    # When a name fits several records, they are listed here and the record arguments stay empty.
     choices: tuple[Record, ...] = ()
     # The query needs a record that the question does not name, or that the company does not have.
     is_record_missing: bool = False
@@ -43,6 +50,7 @@ class ParsedQuestion:
 class Context:
     today: date
     previous: ParsedQuestion | None
+    selected_ids: Collection[str]
 
 
 def find_query(concepts: set[str], question: ParsedQuestion, today: date) -> str | None:
@@ -91,7 +99,9 @@ def interpret_tokens(tokens: list[Token], mentions: list[Mention], context: Cont
     """Return the query for `tokens` when `mentions` are read as records, or None when no rule matches."""
     question = ParsedQuestion(UNSUPPORTED)
     for mention in mentions:
-        tokens = [Token("", "", mention.kind) if i in mention.token_indexes else token for i, token in enumerate(tokens)]
+        tokens = [
+            Token("", "", mention.kind) if i in mention.token_indexes else token for i, token in enumerate(tokens)
+        ]
         if mention.kind == "product":
             question = replace(question, product=mention.records[0], is_product_named_by_code=mention.is_code)
         else:
@@ -131,6 +141,23 @@ def score_mentions(tokens: list[Token], mentions: list[Mention]) -> tuple[int, i
     return -len(mentions), sum(len(mention.token_indexes) for mention in mentions), hint_count
 
 
+def resolve_ambiguity(
+    tokens: list[Token], combinations: list[list[Mention]], context: Context
+) -> ParsedQuestion | None:
+    """Settle each argument by the user's selection, or offer the records that fit it equally well."""
+    mentions = []
+    for alternatives in zip(*combinations, strict=True):
+        mentions_by_record = {record: mention for mention in alternatives for record in mention.records}
+        records = [record for record in mentions_by_record if record.id in context.selected_ids] or [
+            *mentions_by_record
+        ]
+        if len(records) > 1:
+            question = interpret_tokens(tokens, combinations[0], context)
+            return question and replace(question, contact=None, product=None, choices=tuple(records))
+        mentions.append(replace(mentions_by_record[records[0]], records=(records[0],)))
+    return interpret_tokens(tokens, mentions, context)
+
+
 def interpret_with_records(tokens: list[Token], index: RecordIndex, context: Context) -> ParsedQuestion | None:
     mentions = index.find_code_mentions(tokens) + index.find_name_mentions(tokens)
     combinations = [[mention] for mention in mentions] + [
@@ -141,44 +168,49 @@ def interpret_with_records(tokens: list[Token], index: RecordIndex, context: Con
     ]
     unknown_indexes = {token_index for token_index, token in enumerate(tokens) if token.concept == UNKNOWN}
     interpretations = [
-        (score_mentions(tokens, combination), combination, question)
+        (score_mentions(tokens, combination), combination)
         for combination in combinations
         if unknown_indexes <= frozenset().union(*(mention.token_indexes for mention in combination))
-        and (question := interpret_tokens(tokens, combination, context))
+        and interpret_tokens(tokens, combination, context)
     ]
     if not interpretations:
         return None
-    best_score, _, question = max(interpretations, key=lambda interpretation: interpretation[0])
-    best_combinations = [combination for score, combination, _ in interpretations if score == best_score]
-    for mentions_of_one_argument in zip(*best_combinations, strict=True):
-        records = tuple(dict.fromkeys(record for mention in mentions_of_one_argument for record in mention.records))
-        if len(records) > 1:
-            contact, product = (None if record in records else record for record in (question.contact, question.product))
-            return replace(question, contact=contact, product=product, choices=records)
-    return question
+    best_score = max(score for score, _ in interpretations)
+    best_combinations = [combination for score, combination in interpretations if score == best_score]
+    return resolve_ambiguity(tokens, best_combinations, context)
 
 
 def interpret_missing_record(tokens: list[Token], context: Context) -> ParsedQuestion | None:
     """Recognize a balance or stock question whose subject is absent or matches no record."""
     concepts = [token.concept for token in tokens]
-    name_indexes = [index for index, concept in enumerate(concepts) if concept in (UNKNOWN, "number")]
+    name_indexes = [
+        index for index, token in enumerate(tokens) if token.concept in (UNKNOWN, "number") or token.text == "-"
+    ]
     if name_indexes:
         if name_indexes != list(range(name_indexes[0], name_indexes[-1] + 1))[:MAX_UNKNOWN_NAME_TOKEN_COUNT]:
             return None
     elif "stock" not in concepts:
         return None
     for kind, subject_concepts in SUBJECT_CONCEPTS.items():
-        is_asked_before_name = subject_concepts.intersection(concepts[: min(name_indexes, default=len(concepts))])
+        # An unknown word before a noun may be a command, as in "μηδένισε το υπόλοιπο". Before a verb it is the subject.
+        preceding_concepts = set(concepts[: min(name_indexes, default=len(concepts))])
+        has_subject = subject_concepts & (preceding_concepts | VERB_CONCEPTS.intersection(concepts))
         mention = Mention(frozenset(name_indexes), kind, (Record("", kind, ""),))
-        if is_asked_before_name and (question := interpret_tokens(tokens, [mention], context)):
+        if has_subject and (question := interpret_tokens(tokens, [mention], context)):
             return ParsedQuestion(question.query, question.time_expression, is_record_missing=True)
     return None
 
 
 def parse_question(
-    text: str, *, index: RecordIndex, today: date, previous: ParsedQuestion | None = None
+    text: str,
+    *,
+    index: RecordIndex,
+    today: date,
+    previous: ParsedQuestion | None = None,
+    selected_ids: Collection[str] = (),
 ) -> ParsedQuestion:
-    context = Context(today, previous)
+    """`previous` completes a follow-up. `selected_ids` are the records that the user picked among earlier choices."""
+    context = Context(today, previous, selected_ids)
     # A word of a record's name is never corrected into a vocabulary word.
     typo_candidates = {token for token in merge_phrases(split_tokens(text)) if token.concept == UNKNOWN}
     tokens = merge_phrases(

@@ -28,6 +28,7 @@ class Record(NamedTuple):
     # "contact", "supplier" (a contact that is never a customer) or "product".
     kind: str
     name: str
+    # A product's code or a contact's tax ID.
     code: str = ""
 
 
@@ -73,7 +74,9 @@ class RecordIndex:
         chunk_words = [NAME_WORD_PATTERN.findall(text) for text in normalize_text("\n".join(chunks)).split("\n")]
         words = list(set().union(*chunk_words))
         keys_by_word = dict(zip(words, build_phonetic_keys(words), strict=True))
-        return {chunk: [keys_by_word[word] for word in words] for chunk, words in zip(chunks, chunk_words, strict=False)}
+        return {
+            chunk: [keys_by_word[word] for word in words] for chunk, words in zip(chunks, chunk_words, strict=False)
+        }
 
     @cached_property
     def name_keys(self) -> set[str]:
@@ -81,7 +84,7 @@ class RecordIndex:
 
     @cached_property
     def products_by_code_key(self) -> dict[str, list[Record]]:
-        products = [record for record in self.records if record.code]
+        products = [record for record in self.records if record.kind == "product"]
         products_by_code_key = defaultdict(list)
         for code_key, product in zip(build_code_keys([product.code for product in products]), products, strict=False):
             products_by_code_key[code_key].append(product)
@@ -103,7 +106,9 @@ class RecordIndex:
         if not allowance:
             return set()
         stems = [stem for stem in get_stems(key) if get_typo_allowance(stem)]
-        candidates = process.extract(key, list(self.name_keys), scorer=OSA.distance, score_cutoff=allowance + 2, limit=50)
+        candidates = process.extract(
+            key, list(self.name_keys), scorer=OSA.distance, score_cutoff=allowance + 2, limit=50
+        )
         distances = {
             name_key: min(OSA.distance(stem, name_stem) for stem in stems for name_stem in get_stems(name_key))
             for name_key, _, _ in candidates
@@ -153,12 +158,15 @@ def match_name(name_keys: list[str], tokens: list[Token], keys_by_index: dict[in
     for index, token_keys in keys_by_index.items():
         if token_keys.isdisjoint(name_keys):
             continue
-        is_adjacent = bool(runs) and all(token.concept in (FILLER, "until") for token in tokens[runs[-1][-1] + 1 : index])
+        is_adjacent = bool(runs) and all(
+            token.concept in (FILLER, "until") for token in tokens[runs[-1][-1] + 1 : index]
+        )
         if not is_adjacent:
             runs.append([])
         runs[-1].append(index)
     return [
         frozenset(index for index in range(run[0], run[-1] + 1) if tokens[index].concept != FILLER)
         for run in runs
-        if any(tokens[index].concept == UNKNOWN for index in run) or {tokens[index].key for index in run} == set(name_keys)
+        if any(tokens[index].concept == UNKNOWN for index in run)
+        or {tokens[index].key for index in run} == set(name_keys)
     ]

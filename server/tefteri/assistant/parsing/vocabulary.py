@@ -93,7 +93,9 @@ def load_vocabulary() -> Vocabulary:
         phrases_by_first_form=dict(phrases_by_first_form),
         forms=sorted(meanings_by_form),
         name_endings=frozenset(["", *build_phonetic_keys(split_entries(data["name_endings"]))]),
-        name_synonym_keys=dict(zip(build_phonetic_keys(list(synonyms)), build_phonetic_keys(list(synonyms.values())), strict=True)),
+        name_synonym_keys=dict(
+            zip(build_phonetic_keys(list(synonyms)), build_phonetic_keys(list(synonyms.values())), strict=True)
+        ),
     )
 
 

@@ -1,0 +1,53 @@
+from django.core.serializers.json import DjangoJSONEncoder
+from django.db import models
+
+from tefteri.companies.models import CompanyModel, Membership, Role
+
+
+class AssistantQuery(models.TextChoices):
+    CONTACT_BALANCE = "contact_balance"
+    SALES_FOR_PERIOD = "sales_for_period"
+    STOCK_LEVEL = "stock_level"
+    RECEIVABLES = "receivables"
+    VAT_FOR_PERIOD = "vat_for_period"
+    TOP_PRODUCTS = "top_products"
+    TOP_CUSTOMERS = "top_customers"
+    PENDING_TRANSMISSIONS = "pending_transmissions"
+    OWN_DELIVERIES = "own_deliveries"
+    UNSUPPORTED = "unsupported"
+
+
+class AnswerStatus(models.TextChoices):
+    ANSWERED = "answered"
+    # The figures are present, but the language model did not word them.
+    UNAVAILABLE = "unavailable"
+    NO_DATA = "no_data"
+    NEEDS_CHOICE = "needs_choice"
+    RECORD_MISSING = "record_missing"
+    FORBIDDEN = "forbidden"
+    UNSUPPORTED = "unsupported"
+
+
+class AssistantMessage(CompanyModel):
+    """A question and its answer. It is deleted with the membership."""
+
+    membership = models.ForeignKey(Membership, on_delete=models.CASCADE, related_name="+", db_index=False)
+    # The member's role when asking. An answer is hidden while they have another role.
+    role = models.CharField(max_length=10, choices=Role)
+    question = models.TextField()
+    # The records that the user picked among the choices of earlier answers to the same question.
+    selected_records = models.JSONField(default=list)
+    # The `ParsedQuestion`, which a follow-up or a retry builds on.
+    parsed_question = models.JSONField(encoder=DjangoJSONEncoder)
+
+    status = models.CharField(max_length=20, choices=AnswerStatus)
+    text = models.TextField()
+    query = models.CharField(max_length=30, choices=AssistantQuery)
+    arguments = models.JSONField()
+    subject = models.TextField(blank=True)
+    facts = models.JSONField(default=list)
+    link = models.JSONField(null=True)
+    choices = models.JSONField(default=list)
+
+    class Meta:
+        indexes = [models.Index(name="assistant_message_newest", fields=["membership", "-created_at", "-id"])]

@@ -1,0 +1,147 @@
+import json
+from datetime import date
+from pathlib import Path
+
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from tefteri.assistant.models import AssistantQuery
+from tefteri.assistant.parsing.parser import build_arguments, parse_question
+from tefteri.assistant.parsing.period_expressions import PATTERNS
+from tefteri.assistant.parsing.records import Record, RecordIndex
+from tefteri.assistant.parsing.vocabulary import load_rule_set, read_data_file, split_entries
+from tefteri.reports.periods import Period
+from tests.assistant.sample_data import TODAY, parse_text
+
+# Model-written and model-labelled. The parser was tuned on them, so they guard against regressions and measure nothing.
+TUNING_CASES = [
+    json.loads(line) for line in Path(__file__).with_name("tuning_questions.jsonl").read_text().splitlines()
+]
+CONCEPT_ENTRIES = read_data_file("vocabulary.toml")["concepts"]
+SECOND_PAPADOPOULOS = Record("8", "contact", "Παπαδοπούλου Ελένη")
+
+
+def get_named_arguments(question):
+    return {name: value for name, value in build_arguments(question).items() if value}
+
+
+@pytest.mark.parametrize("case", TUNING_CASES, ids=range(len(TUNING_CASES)))
+def test_question_gives_labelled_query_and_arguments(case):
+    question = parse_text(case["question"])
+
+    assert (question.query, get_named_arguments(question)) == (case["query"], case["arguments"]), case["question"]
+
+
+def test_name_of_several_records_gives_choices_and_no_argument():
+    question = parse_text("υπόλοιπο Παπαδόπουλου", extra_records=[SECOND_PAPADOPOULOS])
+
+    assert ([record.id for record in question.choices], question.contact) == (["1", "8"], None)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_id"), [("υπόλοιπο Ελένης Παπαδοπούλου", "8"), ("υπόλοιπο Παπαδόπουλος ΑΕ", "1")]
+)
+def test_further_word_of_name_settles_choice(text, expected_id):
+    assert parse_text(text, extra_records=[SECOND_PAPADOPOULOS]).contact.id == expected_id
+
+
+def test_word_of_contact_and_product_gives_both_as_choices():
+    assert [record.name for record in parse_text("υπόλοιπο καφέ").choices] == ["Καφέ Ακρόπολη", "Καφές φίλτρου"]
+
+
+def test_selected_record_decides_query():
+    question = parse_text("υπόλοιπο καφέ", selected_ids=["7"])
+
+    assert (question.query, question.product.name) == ("stock_level", "Καφές φίλτρου")
+
+
+def test_second_ambiguous_name_is_asked_after_first():
+    extra_records = [SECOND_PAPADOPOULOS, Record("9", "product", "Φέτα βαρελίσια", "B-221")]
+
+    question = parse_text("πόση φέτα πούλησα στον Παπαδόπουλο", extra_records=extra_records, selected_ids=["1"])
+
+    assert [record.id for record in question.choices] == ["6", "9"]
+
+
+@pytest.mark.parametrize(
+    "text", ["υπόλοιπο Μαρίας Γεωργίου", "απόθεμα ελαιόλαδο 1L", "απόθεμα A-101", "απόθεμα φέτας Δωδώνης"]
+)
+def test_partly_matching_name_is_not_taken_for_record(text):
+    question = parse_text(text)
+
+    assert (question.is_record_missing, question.contact, question.product) == (True, None, None)
+
+
+def test_weekday_inside_name_is_not_period():
+    question = parse_text("πωλήσεις στην Κυριακή Αντωνίου", extra_records=[Record("8", "contact", "Αντωνίου Κυριακή")])
+
+    assert get_named_arguments(question) == {"contact_name": "Αντωνίου Κυριακή"}
+
+
+def test_name_is_not_corrected_into_vocabulary_word():
+    question = parse_text("πωλήσεις Μαρίου", extra_records=[Record("8", "contact", "Μάριος Ιωάννου")])
+
+    assert question.period is None
+
+
+def test_number_of_period_is_not_product_code():
+    question = parse_text("πωλήσεις Νικολάου 15 Δεκεμβρίου", extra_records=[Record("8", "product", "Νερό", "15")])
+
+    assert (question.product, question.period) == (None, Period(date(2026, 12, 15), date(2026, 12, 15)))
+
+
+@pytest.mark.parametrize(
+    ("first_text", "follow_up_text", "equivalent_text"),
+    [
+        ("πωλήσεις αυτόν τον μήνα", "και τον προηγούμενο;", "πωλήσεις Δεκεμβρίου"),
+        ("ΦΠΑ γ τριμήνου", "και το προηγούμενο;", "ΦΠΑ β τριμήνου"),
+        ("πωλήσεις 11/12 έως 20/12", "και πριν;", "πωλήσεις 1/12 έως 10/12"),
+        ("πωλήσεις σήμερα", "χθες;", "πωλήσεις χθες"),
+        ("πωλήσεις Δεκεμβρίου", "και ο ΦΠΑ;", "ΦΠΑ Δεκεμβρίου"),
+        ("πωλήσεις Δεκεμβρίου", "και στον Παπαδόπουλο;", "πωλήσεις Δεκεμβρίου στον Παπαδόπουλο"),
+        ("πωλήσεις φέτας φέτος", "και πέρσι;", "πωλήσεις φέτας πέρσι"),
+        ("υπόλοιπο Παπαδόπουλου", "και η Δέλτα;", "υπόλοιπο Δέλτα"),
+        ("απόθεμα φέτας", "what about 3050?", "απόθεμα 3050"),
+        ("απόθεμα είδους", "φέτα", "απόθεμα φέτας"),
+        ("πωλήσεις φέτας χθες", "πωλήσεις σήμερα", "πωλήσεις σήμερα"),
+        ("υπόλοιπο Παπαδόπουλου", "και πέρσι;", "κάτι άσχετο"),
+    ],
+)
+def test_follow_up_inherits_what_it_leaves_out(first_text, follow_up_text, equivalent_text):
+    question = parse_text(follow_up_text, previous=parse_text(first_text))
+
+    expected = parse_text(equivalent_text)
+    assert (question.query, build_arguments(question)) == (expected.query, build_arguments(expected))
+
+
+def test_follow_up_without_previous_question_is_unsupported():
+    assert parse_text("και τον προηγούμενο;").query == "unsupported"
+
+
+def test_question_without_names_loads_no_records():
+    index = RecordIndex(lambda: pytest.fail("The records were loaded."))
+
+    assert parse_question("Τι πούλησα αυτόν τον μήνα;", index=index, today=TODAY).query == "sales_for_period"
+
+
+def test_rules_and_patterns_name_only_defined_concepts():
+    derived_concepts = {"contact", "supplier", "product", "period", "today", "limit", "date", "year_number"}
+    defined_concepts = {label.partition(":")[0] for label in CONCEPT_ENTRIES} | derived_concepts
+    pattern_concepts = {concept for pattern, _ in PATTERNS for concept in pattern.replace("|", " ").split()}
+
+    assert pattern_concepts.union(*(rule.permitted_concepts for rule in load_rule_set().rules)) <= defined_concepts
+
+
+WORDS = [split_entries(text)[0].replace("*", "α") for text in CONCEPT_ENTRIES.values()]
+FRAGMENTS = st.sampled_from(
+    [*WORDS, "φέτα", "Παπαδόπουλος", "29/2", "31/12/9999", "0", "2026", "9" * 30, "-", "²", "٣"]
+)
+
+
+@given(st.lists(FRAGMENTS | st.text(max_size=5), max_size=8), st.dates(date(2026, 1, 1), date(2029, 1, 1)))
+def test_any_text_gives_query_and_no_future_period(fragments, today):
+    question = parse_text(" ".join(["πωλήσεις", *fragments]), today=today)
+
+    assert question.query in AssistantQuery.values
+    assert question.period is None or question.period.date_from <= question.period.date_to <= today
