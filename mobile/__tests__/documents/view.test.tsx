@@ -1,0 +1,127 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createErrorReply, renderScreen, type FakeRoutes } from "@/__tests__/support";
+import DocumentScreen from "@/app/(app)/documents/[id]";
+import type { Document } from "@/lib/api/documents";
+
+import { buildDocument, buildDraftDocument, pressButton } from "./fixtures";
+
+function renderDocument(document: Document, api: FakeRoutes = {}) {
+  return renderScreen(DocumentScreen, {
+    route: "documents/[id]/index",
+    url: "/documents/document-1",
+    api: { "GET /documents/{id}": document, ...api },
+  });
+}
+
+function buildQueuedDocument(transmission: Partial<NonNullable<Document["transmission"]>>, actions: Document["actions"] = []) {
+  return buildDocument({
+    status: "queued",
+    mark: null,
+    actions,
+    transmission: {
+      operation: "submission",
+      status: "pending",
+      attempt_count: 1,
+      next_attempt_at: "2027-01-09T09:43:00Z",
+      error_code: "",
+      error_message: "",
+      ...transmission,
+    },
+  });
+}
+
+test("a transmitted document shows its MARK and QR code", async () => {
+  await renderDocument(buildDocument());
+
+  expect(await screen.findByText("400001234567890")).toBeOnTheScreen();
+  expect(screen.getByRole("img", { name: "Κωδικός QR του παραστατικού" })).toBeOnTheScreen();
+});
+
+test("a queued document becomes transmitted without a server event", async () => {
+  const { api } = await renderDocument(buildQueuedDocument({}));
+  await screen.findByText("Αναμονή ΜΑΡΚ");
+  api.routes["GET /documents/{id}"] = buildDocument();
+
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(await screen.findByText("Διαβιβάστηκε")).toBeOnTheScreen();
+});
+
+test("a rejection is explained in Greek, with the provider's text intact", async () => {
+  await renderDocument(buildDocument({ status: "failed", error_code: "202", error_message: "Bad 'vat' in <type>" }));
+
+  expect(await screen.findByText(/δεν είναι έγκυρο/)).toBeOnTheScreen();
+  expect(screen.getByText("Μήνυμα παρόχου: Bad 'vat' in <type>")).toBeOnTheScreen();
+});
+
+test("missing credentials lead an admin to the provider settings", async () => {
+  const { getPathname } = await renderDocument(buildQueuedDocument({ error_code: "credentials_missing" }));
+
+  await pressButton("Στοιχεία παρόχου");
+
+  expect(getPathname()).toBe("/settings/provider");
+});
+
+test("an admin settles an unknown outcome by entering the MARK", async () => {
+  const { api } = await renderDocument(buildQueuedDocument({ status: "needs_review" }, ["resolve"]), {
+    "POST /documents/{id}/resolve": buildDocument(),
+  });
+
+  await pressButton("Καταχώριση απάντησης");
+  await fireEvent.changeText(screen.getByLabelText("ΜΑΡΚ"), "400001234567890");
+  await pressButton("Καταχώριση ΜΑΡΚ");
+
+  await waitFor(() => expect(api.getRequests("POST /documents/{id}/resolve")[0]?.body).toEqual({ mark: "400001234567890" }));
+});
+
+test("cancelling a transmitted invoice says that a credit will be issued", async () => {
+  const { api } = await renderDocument(buildDocument());
+
+  await pressButton("Περισσότερες ενέργειες");
+  await pressButton("Ακύρωση παραστατικού");
+
+  expect(await screen.findByText(/Θα εκδοθεί πιστωτικό/)).toBeOnTheScreen();
+  expect(api.getRequests("POST /documents/{id}/cancel")).toEqual([]);
+});
+
+test("a confirmed deletion removes the draft", async () => {
+  const { api } = await renderDocument(buildDraftDocument(), { "DELETE /documents/{id}": null });
+
+  await pressButton("Περισσότερες ενέργειες");
+  await pressButton("Διαγραφή προχείρου");
+  await pressButton("Διαγραφή");
+
+  await waitFor(() => expect(api.getRequests("DELETE /documents/{id}")).toHaveLength(1));
+});
+
+test("duplicating opens the new draft in the editor", async () => {
+  const { getPathname } = await renderDocument(buildDocument(), {
+    "POST /documents/{id}/duplicate": buildDraftDocument({ id: "copy" }),
+  });
+
+  await pressButton("Αντιγραφή");
+
+  await waitFor(() => expect(getPathname()).toBe("/documents/copy/edit"));
+});
+
+test("sharing hands over a PDF named after the document", async () => {
+  const { devices } = await renderDocument(buildDocument(), { "GET /documents/{id}/pdf": new ArrayBuffer(4) });
+
+  await pressButton("Κοινοποίηση");
+
+  await waitFor(() => expect(devices.sharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: "ΤΠ-144.pdf" })));
+});
+
+test("a member with no allowed action sees no credit shortcut", async () => {
+  await renderDocument(buildDocument({ actions: [] }));
+  await screen.findByText("Διαβιβάστηκε");
+
+  expect(screen.queryByRole("button", { name: "Πιστωτικό" })).toBeNull();
+});
+
+test("a missing document shows the not-found state", async () => {
+  await renderDocument(buildDocument(), { "GET /documents/{id}": () => createErrorReply(404, { code: "not_found" }) });
+
+  expect(await screen.findByText("Δεν βρέθηκε")).toBeOnTheScreen();
+});
