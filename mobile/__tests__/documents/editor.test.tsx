@@ -7,7 +7,15 @@ import type { Document } from "@/lib/api/documents";
 import * as labels from "@/lib/documents/labels";
 import { DOCUMENT_TYPES } from "@/lib/tax";
 
-import { buildContact, buildDocument, buildDraftDocument, buildLine, buildProduct, chooseOption, pressButton } from "./fixtures";
+import {
+  buildContact,
+  buildDocument,
+  buildDraftDocument,
+  buildLine,
+  buildProduct,
+  chooseOption,
+  pressButton,
+} from "./fixtures";
 
 const AUTOSAVE_WAIT_MS = 1000;
 
@@ -26,7 +34,11 @@ const API: FakeRoutes = {
 };
 
 function renderNewDocument(query = "", api: FakeRoutes = {}) {
-  return renderScreen(NewDocumentScreen, { route: "documents/new", url: `/documents/new${query}`, api: { ...API, ...api } });
+  return renderScreen(NewDocumentScreen, {
+    route: "documents/new",
+    url: `/documents/new${query}`,
+    api: { ...API, ...api },
+  });
 }
 
 function renderStoredDocument(document: Document, api: FakeRoutes = {}) {
@@ -95,7 +107,9 @@ test("an exempt line needs its reason", async () => {
 
 test("a stored withholding follows the net when a line changes", async () => {
   const withholding = { kind: "withholding", code: 3, has_custom_base: false, unit_count: 1 } as const;
-  await renderStoredDocument(buildDraftDocument({ other_taxes: [{ ...withholding, base_cents: 3000, amount_cents: 600 }] }));
+  await renderStoredDocument(
+    buildDraftDocument({ other_taxes: [{ ...withholding, base_cents: 3000, amount_cents: 600 }] }),
+  );
 
   await pressButton(/Καφές φίλτρου/);
   await fireEvent.changeText(screen.getByLabelText("Ποσότητα"), "200");
@@ -188,7 +202,9 @@ test("a new credit starts by choosing its original", async () => {
   expect(getPathname()).toBe("/documents/document-1/credit");
 });
 
-const EDITOR_TYPES = Object.values(DOCUMENT_TYPES).filter(({ code, hasValues }) => hasValues && !["5.1", "11.4"].includes(code));
+const EDITOR_TYPES = Object.values(DOCUMENT_TYPES).filter(
+  ({ code, hasValues }) => hasValues && !["5.1", "11.4"].includes(code),
+);
 
 test.each(EDITOR_TYPES)("type $code shows a payment row only if it has a payment", async ({ code, hasPayment }) => {
   await renderNewDocument(`?type=${code}`);
@@ -199,7 +215,9 @@ test.each(EDITOR_TYPES)("type $code shows a payment row only if it has a payment
 
 describe("with 100 lines", () => {
   async function renderLongDraft() {
-    const lines = Array.from({ length: 100 }, (_, index) => buildLine({ id: `line-${index}`, description: `Είδος ${index}` }));
+    const lines = Array.from({ length: 100 }, (_, index) =>
+      buildLine({ id: `line-${index}`, description: `Είδος ${index}` }),
+    );
     await renderStoredDocument(buildDraftDocument({ lines }));
     await screen.findByText("Είδος 99");
     // Each render of a line's row calls this once.

@@ -145,11 +145,16 @@ export function buildDraftDocument(fields: Partial<Document> = {}): Document {
   return buildDocument({ status: "draft", number: null, mark: null, uid: null, qr_url: null, actions, ...fields });
 }
 
+/** A row's accessible name also holds its icon's glyph and its subtitle, so a string matches as a substring. */
+function createNameMatcher(name: string | RegExp) {
+  return typeof name === "string" ? new RegExp(name.replace(/[()]/g, "\\$&")) : name;
+}
+
 export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
+  await fireEvent.press(await screen.findByRole("button", { name: createNameMatcher(name) }));
 }
 
 export async function chooseOption(fieldName: string | RegExp, optionName: string | RegExp) {
   await pressButton(fieldName);
-  await fireEvent.press(await screen.findByRole("radio", { name: optionName }));
+  await fireEvent.press(await screen.findByRole("radio", { name: createNameMatcher(optionName) }));
 }

@@ -37,7 +37,11 @@ test("adding the same product again raises its quantity", () => {
 });
 
 test("an unedited price follows a new price list", () => {
-  const line = adaptLine(buildLine(), createSetting("1.1"), createSetting("1.1", buildProduct({ list_price_cents: 800 })));
+  const line = adaptLine(
+    buildLine(),
+    createSetting("1.1"),
+    createSetting("1.1", buildProduct({ list_price_cents: 800 })),
+  );
 
   expect(line).toMatchObject({ unit_price_cents: 800, net_cents: 2400 });
 });

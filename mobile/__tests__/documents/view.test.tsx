@@ -14,7 +14,10 @@ function renderDocument(document: Document, api: FakeRoutes = {}) {
   });
 }
 
-function buildQueuedDocument(transmission: Partial<NonNullable<Document["transmission"]>>, actions: Document["actions"] = []) {
+function buildQueuedDocument(
+  transmission: Partial<NonNullable<Document["transmission"]>>,
+  actions: Document["actions"] = [],
+) {
   return buildDocument({
     status: "queued",
     mark: null,
@@ -72,7 +75,9 @@ test("an admin settles an unknown outcome by entering the MARK", async () => {
   await fireEvent.changeText(screen.getByLabelText("ΜΑΡΚ"), "400001234567890");
   await pressButton("Καταχώριση ΜΑΡΚ");
 
-  await waitFor(() => expect(api.getRequests("POST /documents/{id}/resolve")[0]?.body).toEqual({ mark: "400001234567890" }));
+  await waitFor(() =>
+    expect(api.getRequests("POST /documents/{id}/resolve")[0]?.body).toEqual({ mark: "400001234567890" }),
+  );
 });
 
 test("cancelling a transmitted invoice says that a credit will be issued", async () => {
@@ -110,7 +115,9 @@ test("sharing hands over a PDF named after the document", async () => {
 
   await pressButton("Κοινοποίηση");
 
-  await waitFor(() => expect(devices.sharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: "ΤΠ-144.pdf" })));
+  await waitFor(() =>
+    expect(devices.sharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: "ΤΠ-144.pdf" })),
+  );
 });
 
 test("a member with no allowed action sees no credit shortcut", async () => {

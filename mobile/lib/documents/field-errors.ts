@@ -1,4 +1,7 @@
 import { parseApiError } from "@/lib/api/errors";
+import { t } from "@/lib/i18n";
+
+import { getDraftRules, type Draft } from "./draft";
 
 /** Greek messages by the request's field path, such as "lines.0.quantity". The key "" holds those with no field. */
 export type FieldErrors = Record<string, string>;
@@ -6,6 +9,16 @@ export type FieldErrors = Record<string, string>;
 export function collectFieldErrors(error: unknown): FieldErrors {
   const errors: FieldErrors = {};
   for (const { field, message } of parseApiError(error).details) errors[field ?? ""] ??= message;
+  return errors;
+}
+
+/** The omissions that need no request to detect. The server checks everything else at issue. */
+export function findOmissions(draft: Draft): FieldErrors {
+  const errors: FieldErrors = {};
+  if (draft.contact_id === null && getDraftRules(draft).counterparty !== "optional") {
+    errors.contact_id = t("errors.contact_required");
+  }
+  if (draft.lines.length === 0) errors.lines = t("errors.lines_required");
   return errors;
 }
 

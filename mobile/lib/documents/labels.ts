@@ -1,15 +1,8 @@
 import type { DocumentSummary } from "@/lib/api/documents";
 import { formatMoney, formatPercent, formatQuantity, joinDetails } from "@/lib/format";
 import { t } from "@/lib/i18n";
-import {
-  DEFAULT_UNIT,
-  getDocumentType,
-  getVatCategory,
-  MEASUREMENT_UNITS,
-  OTHER_TAX_CODES,
-  OTHER_UNIT,
-  type TaxKind,
-} from "@/lib/tax";
+import { formatQuantityWithUnit } from "@/lib/products/product-labels";
+import { DEFAULT_UNIT, getDocumentType, getVatCategory, OTHER_TAX_CODES, type TaxKind } from "@/lib/tax";
 
 import type { DraftLine } from "./draft";
 
@@ -57,8 +50,8 @@ type DescribedLine = Pick<
 
 /** "5 ώρες × 40,00 € · έκπτωση 10% · ΦΠΑ 24%". */
 export function describeLine(line: DescribedLine): string {
-  const unitSymbol = (line.unit === OTHER_UNIT && line.unit_name) || MEASUREMENT_UNITS[line.unit]?.symbol;
-  const quantity = formatQuantity(line.quantity) + (line.unit === DEFAULT_UNIT ? "" : ` ${unitSymbol}`);
+  const quantity =
+    line.unit === DEFAULT_UNIT ? formatQuantity(line.quantity) : formatQuantityWithUnit(line.quantity, line);
   const discount = line.discount_percent ? formatPercent(line.discount_percent) : formatMoney(line.discount_cents);
   return joinDetails(
     `${quantity} × ${formatMoney(line.unit_price_cents)}`,

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { MAX_AMOUNT_CENTS } from "@/lib/format";
 import { moneySchema, optionalMoneySchema, positiveQuantitySchema } from "@/lib/forms/schemas";
 import { t } from "@/lib/i18n";
-import type { DocumentType } from "@/lib/tax";
+import { OTHER_UNIT, type DocumentType } from "@/lib/tax";
 
 import type { DraftLine } from "./draft";
 import { needsExemptionCode, recalculateLine } from "./lines";
@@ -73,6 +73,10 @@ export function createLineSchema(line: DraftLine, rules: DocumentType) {
     if (editedLine.net_cents + editedLine.vat_cents > MAX_AMOUNT_CENTS) {
       addIssue("unit_price_cents", t("documents.line.amountTooLarge", { limit: MAX_AMOUNT_CENTS }));
     }
-    return { ...editedLine, exemption_code: isExempt ? values.exemption_code : null };
+    return {
+      ...editedLine,
+      exemption_code: isExempt ? values.exemption_code : null,
+      unit_name: values.unit === OTHER_UNIT ? values.unit_name : "",
+    };
   });
 }

@@ -8,8 +8,3 @@ export const markSchema = z
   .regex(/^\d{1,19}$/, t("documents.transmission.markInvalid"));
 
 export const resolutionSchema = z.object({ mark: markSchema });
-
-export const emailSchema = z.object({
-  email: z.string().trim().pipe(z.email()),
-  message: z.string().trim().max(2000),
-});

@@ -101,6 +101,6 @@ export function findTypeForCountry(documentType: DocumentType, country: string):
 }
 
 /** True for a credit that takes shares of its original's lines, and so starts from that original. */
-export function isProratedCreditType({ code, requiresOriginal }: DocumentType): boolean {
-  return requiresOriginal && ORDERED_TYPES.some((type) => type.creditType === code);
+export function isProratedCreditType({ code, requiresOriginal, originalTypes }: DocumentType): boolean {
+  return requiresOriginal && originalTypes.every((originalCode) => getDocumentType(originalCode).creditType === code);
 }

@@ -12,7 +12,7 @@ const ROUTE_ROLES: [RegExp, Role[]][] = [
   [/^settings\/(provider|series|members|audit|export)/, ["admin"]],
   [/^(documents|contacts|products|price-lists|payments|banks|notes|warehouse)\/(.+\/)?(new|edit)$/, OFFICE_ROLES],
   [/^documents\/(previous|.+\/(credit|convert))$/, OFFICE_ROLES],
-  [/^imports/, OFFICE_ROLES],
+  [/^(imports|banks\/.+\/import)/, OFFICE_ROLES],
   [/^pos/, [...OFFICE_ROLES, "cashier"]],
   [/^(products|warehouse)/, [...READER_ROLES, "cashier"]],
   [/^(deliveries|notes)/, [...READER_ROLES, "driver"]],

@@ -28,8 +28,15 @@ function LinkedDocumentEditor({ typeCode, originalId }: { typeCode: string; orig
   );
 }
 
+interface BlankDocumentEditorProps {
+  requestedType?: DocumentType;
+  contactId?: string;
+  /** Starts an invoice that is also its own delivery note. */
+  hasShipment: boolean;
+}
+
 /** Waits for the first attempt to load what the proposals depend on. The editor still opens when one fails. */
-function BlankDocumentEditor({ requestedType, contactId }: { requestedType?: DocumentType; contactId?: string }) {
+function BlankDocumentEditor({ requestedType, contactId, hasShipment }: BlankDocumentEditorProps) {
   const { t } = useTranslation();
   const companyQuery = useCompanyQuery();
   const seriesQuery = useSeriesQuery();
@@ -45,14 +52,16 @@ function BlankDocumentEditor({ requestedType, contactId }: { requestedType?: Doc
 
   const baseType = requestedType ?? getDocumentType(getDefaultTypeCode(getUsualTypeCodes(seriesQuery.data ?? [])));
   const { code } = contactQuery.data ? findTypeForCountry(baseType, contactQuery.data.country) : baseType;
-  return <DocumentEditor initialDraft={createDraft(code, { contact_id: contactId ?? null })} storedDocument={null} />;
+  const initialDraft = createDraft(code, { contact_id: contactId ?? null, shipment: hasShipment ? {} : null });
+  return <DocumentEditor initialDraft={initialDraft} storedDocument={null} />;
 }
 
 export default function NewDocumentScreen() {
-  const { type, contactId, originalId } = useLocalSearchParams<{
+  const { type, contactId, originalId, hasShipment } = useLocalSearchParams<{
     type?: string;
     contactId?: string;
     originalId?: string;
+    hasShipment?: string;
   }>();
   const requestedType = Object.values(DOCUMENT_TYPES).find(({ code }) => code === type);
 
@@ -60,5 +69,7 @@ export default function NewDocumentScreen() {
   if (requestedType && isProratedCreditType(requestedType)) return <CreditOriginalScreen creditType={requestedType} />;
   if (requestedType && originalId)
     return <LinkedDocumentEditor typeCode={requestedType.code} originalId={originalId} />;
-  return <BlankDocumentEditor requestedType={requestedType} contactId={contactId} />;
+  return (
+    <BlankDocumentEditor requestedType={requestedType} contactId={contactId} hasShipment={hasShipment === "true"} />
+  );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { Button, Input, Row, SelectInput, Sheet } from "@/components/ui";
+import { WarehouseInput } from "@/components/warehouse/WarehouseField";
 import { useActiveWarehouses } from "@/lib/api/warehouses";
 import { getFieldError } from "@/lib/documents/field-errors";
 import type { DraftEditor } from "@/lib/documents/use-draft-editor";
@@ -44,12 +45,7 @@ export function DetailsRow({ editor, isNumbered }: { editor: DraftEditor; isNumb
           />
         )}
         {hasWarehouseChoice && (
-          <SelectInput
-            label={t("documents.editor.warehouse")}
-            options={warehouses.map(({ id, name }) => ({ value: id, label: name }))}
-            value={draft.warehouse_id ?? warehouses.find((warehouse) => warehouse.is_default)?.id}
-            onChange={(id) => updateDraft({ warehouse_id: id })}
-          />
+          <WarehouseInput value={draft.warehouse_id} onChange={(id) => updateDraft({ warehouse_id: id })} />
         )}
         <Input
           label={t("documents.editor.notes")}

@@ -1,28 +1,11 @@
-import { useRouter } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  Button,
-  Columns,
-  Notice,
-  RowGroup,
-  Screen,
-  ScrollTarget,
-  showErrorToast,
-  showToast,
-  useHasTwoPanes,
-  useUnsavedChangesGuard,
-  VStack,
-} from "@/components/ui";
-import { useIssueDocument, useRetryDocument, type Document } from "@/lib/api/documents";
-import { isRefusal } from "@/lib/api/errors";
-import { calculateDraftTotals, hasContent, type Draft } from "@/lib/documents/draft";
-import { collectFieldErrors, findFirstErrorSection, getGeneralError } from "@/lib/documents/field-errors";
-import type { EditorSection } from "@/lib/documents/field-errors";
+import { Button, Columns, Notice, RowGroup, Screen, ScrollTarget, useHasTwoPanes, VStack } from "@/components/ui";
+import type { Document } from "@/lib/api/documents";
+import { calculateDraftTotals, type Draft } from "@/lib/documents/draft";
+import { getGeneralError } from "@/lib/documents/field-errors";
 import { getDocumentLabel } from "@/lib/documents/labels";
 import { useDraftEditor } from "@/lib/documents/use-draft-editor";
-import { useDraftSaver } from "@/lib/documents/use-draft-saver";
 import { formatMoney } from "@/lib/format";
 
 import { RejectionNotice } from "../RejectionNotice";
@@ -32,6 +15,7 @@ import { HeaderSection } from "./HeaderSection";
 import { LinesSection } from "./LinesSection";
 import { OptionsSection } from "./OptionsSection";
 import { SaveStatus } from "./SaveStatus";
+import { useDocumentSubmission } from "./use-document-submission";
 
 interface DocumentEditorProps {
   initialDraft: Draft;
@@ -41,106 +25,75 @@ interface DocumentEditorProps {
 
 export function DocumentEditor({ initialDraft, storedDocument }: DocumentEditorProps) {
   const { t } = useTranslation();
-  const router = useRouter();
   const hasTwoPanes = useHasTwoPanes();
   const editor = useDraftEditor(initialDraft);
+  const submission = useDocumentSubmission(editor, storedDocument);
   const { draft, rules } = editor;
-  const saver = useDraftSaver(draft, storedDocument);
-  const allowLeaving = useUnsavedChangesGuard(
-    saver.hasUnsavedChanges,
-    saver.isAutosaved ? saver.trySaveDraft : undefined,
-  );
-  const issueDocument = useIssueDocument();
-  const retryDocument = useRetryDocument();
-  // A new object for each refusal, so that a repeated one scrolls again.
-  const [refusal, setRefusal] = useState<{ section: EditorSection } | null>(null);
-
-  const rejectedDocument = storedDocument?.status === "failed" ? storedDocument : null;
-  const isNumbered = rejectedDocument !== null;
-  const submission = isNumbered ? "resubmit" : rules.isRecorded ? "record" : "issue";
+  const isRejected = storedDocument?.status === "failed";
   const totals = calculateDraftTotals(draft);
   const generalError = getGeneralError(editor.errors);
-  const getScrollTrigger = (section: EditorSection) => refusal?.section === section && refusal;
 
-  async function submitDocument() {
-    try {
-      await saver.saveDraft();
-      const document = await (isNumbered ? retryDocument : issueDocument).mutateAsync(saver.id);
-      showToast(t(`documents.editor.submitted.${submission}`, { label: getDocumentLabel(document) }));
-      allowLeaving();
-      router.dismissTo(`/documents/${document.id}`);
-    } catch (error) {
-      showErrorToast(error);
-      if (!isRefusal(error)) return;
-      const errors = collectFieldErrors(error);
-      editor.setErrors(errors);
-      setRefusal({ section: findFirstErrorSection(errors) });
-    }
+  function getTitle(): string {
+    if (isRejected) return t("documents.editor.fixTitle", { label: getDocumentLabel(storedDocument) });
+    return t(storedDocument ? "documents.draft" : "documents.editor.newTitle");
   }
-
-  async function openPreview() {
-    await saver.saveDraft();
-    router.push(`/documents/${saver.id}/pdf`);
-  }
-
-  const form = (
-    <VStack>
-      {rejectedDocument && <RejectionNotice document={rejectedDocument} />}
-      <ScrollTarget trigger={getScrollTrigger("header")}>
-        <VStack>
-          {generalError && <Notice tone="danger" message={generalError} />}
-          <HeaderSection editor={editor} isNumbered={isNumbered} />
-        </VStack>
-      </ScrollTarget>
-      <ScrollTarget trigger={getScrollTrigger("lines")}>
-        <LinesSection editor={editor} />
-      </ScrollTarget>
-      <ScrollTarget trigger={getScrollTrigger("options")}>
-        <OptionsSection editor={editor} isNumbered={isNumbered} />
-      </ScrollTarget>
-    </VStack>
-  );
-
-  const summary = (
-    <VStack gap="sm">
-      <RowGroup>
-        <TotalsBlock
-          lines={draft.lines}
-          taxes={totals.taxes}
-          grossCents={hasTwoPanes ? totals.grossCents : undefined}
-        />
-      </RowGroup>
-      {saver.isAutosaved && hasContent(draft) && (
-        <Button variant="link" icon="document-outline" label={t("documents.editor.preview")} onPress={openPreview} />
-      )}
-    </VStack>
-  );
-
-  const storedTitle = rejectedDocument
-    ? t("documents.editor.fixTitle", { label: getDocumentLabel(rejectedDocument) })
-    : t("documents.draft");
 
   return (
     <Screen
-      title={storedDocument ? storedTitle : t("documents.editor.newTitle")}
+      title={getTitle()}
       leading="close"
       isWide={hasTwoPanes}
-      actions={<SaveStatus state={saver.saveState} />}
+      actions={<SaveStatus state={submission.saveState} />}
       footer={
         <AmountFooter
           label={t(rules.hasPayment ? "documents.totals.payable" : "common.total")}
           amountText={formatMoney(totals.grossCents)}
-          action={{
-            label: t(`documents.editor.${submission}`),
-            disabled: editor.isChangingHeader,
-            onPress: submitDocument,
-          }}
+          action={{ label: submission.label, disabled: editor.isChangingHeader, onPress: submission.submitDocument }}
         />
       }
     >
-      <Columns weights={[3, 2]} isStacked={!hasTwoPanes}>
-        {form}
-        {summary}
+      <Columns gap="lg" isStacked={!hasTwoPanes}>
+        <VStack>
+          {isRejected && <RejectionNotice document={storedDocument} />}
+          <ScrollTarget trigger={submission.getScrollTrigger("header")}>
+            <VStack>
+              {generalError && <Notice tone="danger" message={generalError} />}
+              <HeaderSection editor={editor} isNumbered={isRejected} />
+            </VStack>
+          </ScrollTarget>
+          <LinesSection editor={editor} scrollTrigger={submission.getScrollTrigger("lines")} />
+        </VStack>
+        <VStack>
+          <ScrollTarget trigger={submission.getScrollTrigger("options")}>
+            <OptionsSection editor={editor} isNumbered={isRejected} />
+          </ScrollTarget>
+          <RowGroup>
+            <TotalsBlock
+              lines={draft.lines}
+              taxes={totals.taxes}
+              grossCents={hasTwoPanes ? totals.grossCents : undefined}
+            />
+          </RowGroup>
+          {submission.isStoredDraft && (
+            <Columns>
+              <Button
+                variant="secondary"
+                size="small"
+                icon="document-outline"
+                label={t("documents.editor.preview")}
+                onPress={submission.openPreview}
+              />
+              <Button
+                variant="dangerOutline"
+                size="small"
+                icon="trash-outline"
+                label={t("common.delete")}
+                accessibilityLabel={t("documents.actions.deleteDraft")}
+                onPress={submission.deleteDraft}
+              />
+            </Columns>
+          )}
+        </VStack>
       </Columns>
     </Screen>
   );

@@ -60,7 +60,7 @@ export function LineSheet({ line, rules, onSave, onRemove, onClose }: LineSheetP
         isOpen
         onClose={closeUnlessEdited}
         title={t(onRemove ? "documents.line.title" : "documents.line.newTitle")}
-        subtitle={line.product_code}
+        subtitle={line.product_code && t("documents.line.productCode", { code: line.product_code })}
         footer={<LineFooter line={line} rules={rules} control={form.control} onSubmit={form.handleSubmit(onSave)} />}
       >
         <TextField

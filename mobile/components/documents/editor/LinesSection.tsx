@@ -3,7 +3,16 @@ import { useTranslation } from "react-i18next";
 
 import { ProductPicker } from "@/components/products/ProductPicker";
 import { BarcodeScannerSheet } from "@/components/scanner/BarcodeScannerSheet";
-import { IconButton, Row, RowGroup, runAfterDismissal, Section, showErrorToast, showToast } from "@/components/ui";
+import {
+  IconButton,
+  Row,
+  RowGroup,
+  runAfterDismissal,
+  ScrollTarget,
+  Section,
+  showErrorToast,
+  showToast,
+} from "@/components/ui";
 import { fetchProductByBarcode, type Product } from "@/lib/api/products";
 import { useDevices } from "@/lib/devices";
 import { MAX_LINE_COUNT, type DraftLine } from "@/lib/documents/draft";
@@ -15,7 +24,13 @@ import { useDisclosure } from "@/lib/hooks/use-disclosure";
 import { LineRow } from "../LineRow";
 import { LineSheet } from "./LineSheet";
 
-export function LinesSection({ editor }: { editor: DraftEditor }) {
+interface LinesSectionProps {
+  editor: DraftEditor;
+  /** Scrolls to the first error when it changes to a truthy value. */
+  scrollTrigger?: unknown;
+}
+
+export function LinesSection({ editor, scrollTrigger }: LinesSectionProps) {
   const { draft, rules, lineContext, contact, errors, updateLines } = editor;
   const { t } = useTranslation();
   const { createUuid } = useDevices();
@@ -59,36 +74,52 @@ export function LinesSection({ editor }: { editor: DraftEditor }) {
     setOpenLine(null);
   }
 
+  const lineErrors = draft.lines.map((_line, index) => getFieldError(errors, `lines.${index}`));
+  const firstErrorIndex = lineErrors.findIndex(Boolean);
+
+  function renderLine(line: DraftLine, index: number) {
+    const row = (
+      <LineRow
+        key={line.id}
+        line={line}
+        pricesIncludeVat={rules.pricesIncludeVat}
+        error={lineErrors[index]}
+        onPress={setOpenLine}
+      />
+    );
+    return index === firstErrorIndex ? (
+      <ScrollTarget key={line.id} trigger={scrollTrigger}>
+        {row}
+      </ScrollTarget>
+    ) : (
+      row
+    );
+  }
+
   return (
     <Section title={t("documents.editor.lines")}>
       <RowGroup>
-        {draft.lines.map((line, index) => (
-          <LineRow
-            key={line.id}
-            line={line}
-            pricesIncludeVat={rules.pricesIncludeVat}
-            error={getFieldError(errors, `lines.${index}`)}
-            onPress={setOpenLine}
+        {draft.lines.map(renderLine)}
+        <ScrollTarget trigger={errors.lines && scrollTrigger}>
+          <Row
+            icon="add-circle-outline"
+            title={t("documents.editor.addLine")}
+            titleColor="accentText"
+            subtitle={isFull ? t("documents.editor.lineLimit", { limit: MAX_LINE_COUNT }) : undefined}
+            error={errors.lines}
+            disabled={isFull}
+            onPress={productPicker.open}
+            trailing={
+              <IconButton
+                icon="barcode-outline"
+                color="accentText"
+                label={t("documents.editor.scanBarcode")}
+                disabled={isFull}
+                onPress={scanner.open}
+              />
+            }
           />
-        ))}
-        <Row
-          icon="add-circle-outline"
-          title={t("documents.editor.addLine")}
-          titleColor="accentText"
-          subtitle={isFull ? t("documents.editor.lineLimit", { limit: MAX_LINE_COUNT }) : undefined}
-          error={errors.lines}
-          disabled={isFull}
-          onPress={productPicker.open}
-          trailing={
-            <IconButton
-              icon="barcode-outline"
-              color="accentText"
-              label={t("documents.editor.scanBarcode")}
-              disabled={isFull}
-              onPress={scanner.open}
-            />
-          }
-        />
+        </ScrollTarget>
       </RowGroup>
       <ProductPicker
         isOpen={productPicker.isOpen}

@@ -34,6 +34,7 @@ export function TaxRows({ editor }: { editor: DraftEditor }) {
           icon="pricetags-outline"
           title={getTaxLabel(tax)}
           subtitle={tax.code === null ? undefined : OTHER_TAX_CODES[tax.kind][tax.code]?.label}
+          numberOfLines={1}
           value={formatTaxAmount(tax)}
           error={getFieldError(errors, `other_taxes.${index}`)}
           onPress={() => setOpenIndex(index)}
@@ -44,6 +45,7 @@ export function TaxRows({ editor }: { editor: DraftEditor }) {
         title={t(taxes.length === 0 ? "documents.editor.otherTaxes" : "documents.tax.add")}
         titleColor={taxes.length === 0 ? undefined : "accentText"}
         hint={taxes.length === 0 ? t("documents.editor.noTaxes") : undefined}
+        hasChevron={taxes.length === 0}
         error={errors.other_taxes}
         disabled={taxes.length >= MAX_TAX_COUNT}
         onPress={() => setOpenIndex(taxes.length)}

@@ -32,6 +32,7 @@ export function DocumentPdfView({ document }: { document: Document }) {
   return (
     <Screen
       title={label}
+      isWide
       isScrollable={false}
       actions={<IconButton icon="print-outline" label={t("common.print")} onPress={printPdf} />}
       footer={<Button icon="share-outline" label={t("common.share")} onPress={sharePdf} />}

@@ -1,9 +1,12 @@
 import { Redirect } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { DocumentPayments } from "@/components/payments/DocumentPayments";
+import { EmailSheet } from "@/components/payments/EmailSheet";
 import { ActionMenu, ActionTiles, Button, QueryScreen, Screen } from "@/components/ui";
-import { useDocumentQuery, type Document } from "@/lib/api/documents";
-import { getDocumentLabel, getDocumentPath, isNoteType } from "@/lib/documents/labels";
+import { useDocumentQuery, useEmailDocument, type Document } from "@/lib/api/documents";
+import { getDocumentLabel, getDocumentPath, getTypeName, isNoteType } from "@/lib/documents/labels";
+import { joinDetails } from "@/lib/format";
 import { useDisclosure } from "@/lib/hooks/use-disclosure";
 
 import { DocumentHistory } from "../DocumentHistory";
@@ -11,7 +14,6 @@ import { LinkedDocuments } from "../LinkedDocuments";
 import { MarkCard } from "../MarkCard";
 import { TransmissionNotice } from "../TransmissionNotice";
 import { DocumentDetails } from "./DocumentDetails";
-import { DocumentEmailSheet } from "./DocumentEmailSheet";
 import { DocumentHero } from "./DocumentHero";
 import { DocumentLines } from "./DocumentLines";
 import { useDocumentActions } from "./use-document-actions";
@@ -23,6 +25,8 @@ interface LoadedDocumentViewProps {
 }
 
 function LoadedDocumentView({ document, onRefresh, onDeleted }: LoadedDocumentViewProps) {
+  const { t } = useTranslation();
+  const emailDocument = useEmailDocument(document.id);
   const emailSheet = useDisclosure();
   const { primaryAction, tileActions, menuActions } = useDocumentActions(document, {
     onEmail: emailSheet.open,
@@ -42,10 +46,19 @@ function LoadedDocumentView({ document, onRefresh, onDeleted }: LoadedDocumentVi
       <TransmissionNotice document={document} />
       <MarkCard document={document} />
       <DocumentLines document={document} />
+      {document.settlement && <DocumentPayments documentId={document.id} />}
       <LinkedDocuments links={document.linked_documents} />
       <DocumentDetails document={document} />
       <DocumentHistory events={document.history} />
-      {emailSheet.isOpen && <DocumentEmailSheet document={document} onClose={emailSheet.close} />}
+      {emailSheet.isOpen && (
+        <EmailSheet
+          title={t("documents.actions.email")}
+          subtitle={joinDetails(getTypeName(document), label)}
+          defaultEmail={document.counterparty?.email ?? ""}
+          onSend={emailDocument.mutateAsync}
+          onClose={emailSheet.close}
+        />
+      )}
     </Screen>
   );
 }

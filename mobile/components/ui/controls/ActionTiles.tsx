@@ -27,10 +27,10 @@ export function getPresentActions(actions: ActionList): Action[] {
 function ActionTile({ label, icon, onPress }: Action) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { handlePress, isPending } = useAsyncPress(onPress);
+  const { handlePress, isBusy } = useAsyncPress(onPress);
   return (
-    <Touchable aria-label={label} aria-busy={isPending} onPress={handlePress} style={styles.tile}>
-      {isPending ? (
+    <Touchable aria-label={label} aria-busy={isBusy} onPress={handlePress} style={styles.tile}>
+      {isBusy ? (
         <ActivityIndicator aria-hidden color={colors.accentText} style={styles.spinner} />
       ) : (
         <Icon name={icon} color="accentText" size={sizes.iconLarge} />

@@ -35,8 +35,7 @@ export interface ButtonProps {
 export function Button(props: ButtonProps) {
   const { label, onPress, variant = "primary", size = "regular", icon, isLoading, disabled } = props;
   const { colors } = useTheme();
-  const { handlePress, isPending } = useAsyncPress(onPress);
-  const isBusy = isLoading || isPending;
+  const { handlePress, isBusy } = useAsyncPress(onPress, isLoading);
   const palette = VARIANTS[variant];
   const frameStyle = palette.background && {
     backgroundColor: colors[palette.background],
@@ -50,7 +49,7 @@ export function Button(props: ButtonProps) {
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={isBusy ? undefined : handlePress}
+      onPress={handlePress}
       style={[styles.button, styles[size], frameStyle]}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={colors[palette.text]} /> : null}

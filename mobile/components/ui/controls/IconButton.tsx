@@ -23,14 +23,13 @@ export function IconButton({ icon, label, onPress, color, size = sizes.iconLarge
   const { colors } = useTheme();
   const defaultColor = use(OnBrandContext) ? "textOnBrand" : "textSecondary";
   const iconColor = color ?? defaultColor;
-  const { handlePress, isPending } = useAsyncPress(onPress);
-  const isBusy = props.isLoading || isPending;
+  const { handlePress, isBusy } = useAsyncPress(onPress, props.isLoading);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={props.disabled}
-      onPress={isBusy ? undefined : handlePress}
+      onPress={handlePress}
       style={styles.button}
     >
       {isBusy ? (

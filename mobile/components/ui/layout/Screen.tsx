@@ -63,7 +63,7 @@ export function Screen(props: ScreenProps) {
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader {...headerProps} />
+      <ScreenHeader {...headerProps} contentStyle={widthStyle} />
       {banner ?? <OfflineBanner />}
       {toolbar ? <View style={[styles.toolbar, widthStyle]}>{toolbar}</View> : null}
       {isScrollable ? (
@@ -96,7 +96,7 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   readableWidth: { width: "100%", maxWidth: sizes.readableWidth, alignSelf: "center" },
-  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
   footer: { backgroundColor: colors.surface, borderTopWidth: sizes.border, borderColor: colors.border },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

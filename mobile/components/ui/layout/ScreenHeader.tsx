@@ -1,5 +1,5 @@
 import { use, type ReactNode } from "react";
-import { View } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -35,7 +35,15 @@ function useDefaultLeading(): ScreenHeaderProps["leading"] {
   return placement === "tab" && !isTablet ? "logo" : "none";
 }
 
-export function ScreenHeader({ title, leading, onBack, onTitlePress, actions, header }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  leading,
+  onBack,
+  onTitlePress,
+  actions,
+  header,
+  contentStyle,
+}: ScreenHeaderProps & { contentStyle?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -74,7 +82,7 @@ export function ScreenHeader({ title, leading, onBack, onTitlePress, actions, he
           )}
           {actions ? <View style={styles.actions}>{actions}</View> : null}
         </View>
-        {header ? <View style={styles.content}>{header}</View> : null}
+        {header ? <View style={[styles.content, contentStyle]}>{header}</View> : null}
       </View>
     </OnBrandContext>
   );

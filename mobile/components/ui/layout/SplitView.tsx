@@ -41,6 +41,7 @@ export function SplitView({ children, detail, placeholder }: SplitViewProps) {
               </Screen>
             )}
           </ScreenPlacementContext>
+          <View style={styles.divider} />
         </View>
       )}
     </View>
@@ -50,5 +51,14 @@ export function SplitView({ children, detail, placeholder }: SplitViewProps) {
 const useStyles = createStyles((colors) => ({
   container: { flex: 1, flexDirection: "row" },
   fill: { flex: 1 },
-  listPane: { width: "45%", minWidth: sizes.sidePaneWidth, borderRightWidth: sizes.border, borderColor: colors.border },
+  listPane: { width: "45%", minWidth: sizes.sidePaneWidth },
+  // Translucent, because it crosses both the navy header and the light body.
+  divider: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    width: sizes.border,
+    backgroundColor: colors.inputBorder,
+    opacity: 0.3,
+  },
 }));

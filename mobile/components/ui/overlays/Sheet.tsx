@@ -97,7 +97,11 @@ export function Sheet(props: SheetProps) {
           <KeyboardAvoidingView
             behavior="padding"
             keyboardVerticalOffset={-bottomInset}
-            style={[styles.container, isTablet && styles.centered, { paddingTop: insets.top + spacing.xl }]}
+            style={[
+              styles.container,
+              isTablet && styles.centered,
+              { paddingTop: insets.top + (isTablet ? sizes.header + spacing.lg : spacing.sm) },
+            ]}
           >
             <SlideIn
               distance={SLIDE_DISTANCE}
@@ -124,7 +128,7 @@ const useStyles = createStyles((colors) => ({
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   centered: { justifyContent: "center", alignItems: "center" },
   panel: { flexShrink: 1, width: "100%", backgroundColor: colors.surface },
-  tabletPanel: { maxWidth: sizes.sheetWidth, marginBottom: spacing.xl },
+  tabletPanel: { maxWidth: sizes.sheetWidth, marginBottom: spacing.xxl },
   heading: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   titleLine: { flexDirection: "row", marginRight: -spacing.md },
   titles: { flex: 1, justifyContent: "center", paddingVertical: spacing.sm },
