@@ -43,6 +43,7 @@ export default function DocumentListScreen() {
 
   return (
     <SplitView
+      isListEmpty={hasNoDocuments}
       detail={selectedId && <DocumentView key={selectedId} id={selectedId} onDeleted={() => setSelectedId(null)} />}
       placeholder={{
         icon: "document-text-outline",

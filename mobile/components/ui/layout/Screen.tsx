@@ -9,7 +9,7 @@ import { createStyles, sizes, spacing, useIsTablet } from "@/lib/theme";
 
 import { Banner } from "../content/Banner";
 import { useToastClearance } from "../overlays/toast-store";
-import { ScreenPlacementContext } from "./placement";
+import { IsListPaneContext, ScreenPlacementContext } from "./placement";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { ScrollBody } from "./ScrollBody";
 
@@ -42,13 +42,16 @@ function OfflineBanner() {
 }
 
 export function Screen(props: ScreenProps) {
-  const { children, isScrollable = true, isWide, footer, toolbar, banner, onRefresh, ...headerProps } = props;
+  const { children, isScrollable = true, isWide, footer, toolbar, banner, onRefresh, header, ...headerProps } = props;
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
   const widthStyle = isWide ? undefined : styles.readableWidth;
   useToastClearance(footerHeight);
+  // Beside a detail pane the search field moves under the navy bar, so that all bars have one height.
+  const isListPane = use(IsListPaneContext);
+  const toolbarHeader = isListPane ? header : null;
 
   const footerView = footer ? (
     <View style={[styles.footer, { paddingBottom: bottomInset }]}>
@@ -63,9 +66,14 @@ export function Screen(props: ScreenProps) {
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader {...headerProps} contentStyle={widthStyle} />
+      <ScreenHeader {...headerProps} header={!isListPane && header} contentStyle={widthStyle} />
       {banner ?? <OfflineBanner />}
-      {toolbar ? <View style={[styles.toolbar, widthStyle]}>{toolbar}</View> : null}
+      {toolbarHeader || toolbar ? (
+        <View style={[styles.toolbar, widthStyle]}>
+          {toolbarHeader}
+          {toolbar}
+        </View>
+      ) : null}
       {isScrollable ? (
         <>
           <ScrollBody

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import { createStyles, sizes, useAppearanceStore, useIsTablet } from "@/lib/theme";
 
 import { EmptyState, type EmptyStateProps } from "../states/EmptyState";
-import { ScreenPlacementContext } from "./placement";
+import { IsListPaneContext, ScreenPlacementContext } from "./placement";
 import { Screen } from "./Screen";
 
 /** True when the area beside the sidebar is wide enough for two panes. */
@@ -23,15 +23,19 @@ interface SplitViewProps {
   detail: ReactNode;
   /** Shown in the detail pane while nothing is selected. */
   placeholder: EmptyStateProps;
+  /** Gives the whole width to the list's empty state. */
+  isListEmpty?: boolean;
 }
 
 /** List beside detail. Without room for two panes it renders only the list, whose rows should then navigate. */
-export function SplitView({ children, detail, placeholder }: SplitViewProps) {
+export function SplitView({ children, detail, placeholder, isListEmpty }: SplitViewProps) {
   const styles = useStyles();
-  const hasTwoPanes = useHasTwoPanes();
+  const hasTwoPanes = useHasTwoPanes() && !isListEmpty;
   return (
     <View style={styles.container}>
-      <View style={hasTwoPanes ? styles.listPane : styles.fill}>{children}</View>
+      <View style={hasTwoPanes ? styles.listPane : styles.fill}>
+        <IsListPaneContext value={hasTwoPanes}>{children}</IsListPaneContext>
+      </View>
       {hasTwoPanes && (
         <View style={styles.fill}>
           <ScreenPlacementContext value="pane">

@@ -4,3 +4,6 @@ import { createContext } from "react";
 export type ScreenPlacement = "stack" | "tab" | "pane";
 
 export const ScreenPlacementContext = createContext<ScreenPlacement>("stack");
+
+/** True in the list pane of a `SplitView` that shows both panes. */
+export const IsListPaneContext = createContext(false);
