@@ -1,5 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
+import { type FileStorage, type LocalFile, useDevices } from "@/lib/devices";
+import type { TableOptions } from "@/lib/imports/table-options";
+
+import { createFormData, FILE_TRANSFER_TIMEOUT_MS } from "./files";
 import { LEDGER_RESOURCES } from "./payments";
 import { api, type ApiQuery } from "./request";
 import type { Schemas } from "./types";
@@ -107,6 +111,39 @@ export function useUnmatchBankMovement(id: string) {
   return useApiMutation({
     mutationFn: () => api.post("/bank-movements/{id}/unmatch", { path: { id } }),
     invalidates: LEDGER_RESOURCES,
+  });
+}
+
+export interface StatementUpload {
+  accountId: string;
+  file: LocalFile;
+  options: TableOptions;
+}
+
+async function buildUploadRequest(files: FileStorage, { accountId, file, options }: StatementUpload) {
+  const body = await createFormData(files, { file, options: JSON.stringify(options) });
+  return { path: { id: accountId }, body, timeout: FILE_TRANSFER_TIMEOUT_MS };
+}
+
+export function useStatementPreviewQuery(upload: StatementUpload) {
+  const { files } = useDevices();
+  return useQuery({
+    queryKey: ["statement-preview", upload],
+    queryFn: async () => api.post("/bank-accounts/{id}/import/preview", await buildUploadRequest(files, upload)),
+    placeholderData: keepPreviousData,
+    // Each preview uploads the whole file.
+    staleTime: "static",
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+export function useImportStatement() {
+  const { files } = useDevices();
+  return useApiMutation({
+    mutationFn: async (upload: StatementUpload) =>
+      api.post("/bank-accounts/{id}/import", await buildUploadRequest(files, upload)),
+    invalidates: BANK_RESOURCES,
   });
 }
 

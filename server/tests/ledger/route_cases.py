@@ -1,8 +1,10 @@
 from datetime import date
 
-from tefteri.companies.roles import OFFICE_ROLES, READER_ROLES
+from tefteri.companies.roles import OFFICE_ROLES, READER_ROLES, SELLER_ROLES
+from tefteri.documents.models import Document, DocumentOrigin
 from tefteri.ledger.models import Allocation
 from tests.contacts.factories import ContactFactory
+from tests.documents.factories import create_document_draft, create_issued_document
 from tests.ledger.factories import create_document_entry, create_payment
 from tests.route_case import RouteRequest, route_case
 
@@ -69,3 +71,15 @@ def remove_allocation(membership):
     invoice = create_overdue_invoice(membership)
     create_payment(membership, invoice.contact, 100, {invoice: 100})
     return RouteRequest([Allocation.objects.get(debit_entry=invoice).id])
+
+
+@route_case("GET /documents/{id}/pdf", roles=READER_ROLES | SELLER_ROLES)
+def get_document_pdf(membership):
+    draft = create_document_draft(membership, "11.1", contact=None)
+    Document.objects.filter(id=draft.id).update(origin=DocumentOrigin.POS)
+    return RouteRequest([draft.id])
+
+
+@route_case("POST /documents/{id}/email", roles=OFFICE_ROLES)
+def send_document(membership):
+    return RouteRequest([create_issued_document(membership).id], body={"email": "customer@example.test"})
