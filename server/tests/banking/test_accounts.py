@@ -62,7 +62,8 @@ def test_movement_entered_by_hand_is_unmatched(api_client, account):
     ("overrides", "expected_error"),
     [
         ({"amount_cents": 0}, ("invalid", "amount_cents")),
-        ({"date": "2999-01-01"}, ("bank_date_in_future", "date")),
+        ({"date": "2999-01-01"}, ("bank_date_out_of_range", "date")),
+        ({"date": "0001-01-01"}, ("bank_date_out_of_range", "date")),
         ({"date": "2025-12-31"}, ("period_locked", "date")),
     ],
 )

@@ -66,7 +66,7 @@ def test_one_day_listed_newest_first_is_ordered_by_its_balances():
     [
         (f"{HEADER};ΕΜΒΑΣΜΑ;5,00", ("date", "required")),
         (f"{HEADER}31/02/2026;ΕΜΒΑΣΜΑ;5,00", ("date", "invalid_date")),
-        (f"{HEADER}02/03/2999;ΕΜΒΑΣΜΑ;5,00", ("date", "date_in_future")),
+        (f"{HEADER}02/03/2999;ΕΜΒΑΣΜΑ;5,00", ("date", "bank_date_out_of_range")),
         (f"{HEADER}02/03/2026;ΕΜΒΑΣΜΑ;", ("amount", "required")),
         (f"{HEADER}02/03/2026;ΕΜΒΑΣΜΑ;3.000", ("amount", "ambiguous_number")),
         ("Ημερομηνία;Ποσό;Πρόσημο\n02/03/2026;5,00;", ("direction", "invalid_direction")),

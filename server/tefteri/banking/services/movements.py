@@ -15,10 +15,11 @@ from tefteri.core.time import get_today
 
 # Banks book a weekend's or a holiday's movements on the next business day.
 MAX_DAYS_AHEAD = 7
+EARLIEST_MOVEMENT_DATE = datetime.date(2000, 1, 1)
 
 
-def get_latest_movement_date() -> datetime.date:
-    return get_today() + datetime.timedelta(days=MAX_DAYS_AHEAD)
+def is_plausible_date(date: datetime.date, *, today: datetime.date) -> bool:
+    return EARLIEST_MOVEMENT_DATE <= date <= today + datetime.timedelta(days=MAX_DAYS_AHEAD)
 
 
 @transaction.atomic
@@ -31,8 +32,10 @@ def create_movement(
     amount_cents: int,
     description: str,
 ) -> BankMovement:
-    if date > get_latest_movement_date():
-        raise DomainError(code="bank_date_in_future", message=f"date {date} is in the future.", field="date")
+    if not is_plausible_date(date, today=get_today()):
+        raise DomainError(
+            code="bank_date_out_of_range", message=f"date {date} is too old or in the future.", field="date"
+        )
     check_period_is_open(company=membership.company, date=date, field="date")
     movement = BankMovement.objects.create(
         id=movement_id,

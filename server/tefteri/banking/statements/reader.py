@@ -3,11 +3,12 @@
 import datetime
 from dataclasses import dataclass, replace
 
-from tefteri.banking.services.movements import get_latest_movement_date
+from tefteri.banking.services.movements import is_plausible_date
 from tefteri.banking.statements.layouts import STATEMENT_COLUMNS
 from tefteri.core.tables.columns import normalize_label
 from tefteri.core.tables.reader import ParsedRow, Table, TableOptions, read_table
 from tefteri.core.tables.values import format_cell
+from tefteri.core.time import get_today
 
 AMOUNT_KEYS = {"amount", "debit", "credit"}
 DIRECTION_SIGNS = {
@@ -49,8 +50,8 @@ def read_statement(content: bytes, options: TableOptions | None = None) -> BankS
         return BankStatement(table, [])
 
     table.rows = [row for row in table.rows if not _is_informational(table, row)]
-    latest_date = get_latest_movement_date()
-    movements = [movement for row in table.rows if (movement := _convert_row(table, row, latest_date))]
+    today = get_today()
+    movements = [movement for row in table.rows if (movement := _convert_row(table, row, today))]
     return BankStatement(table, sorted(_order_oldest_first(movements), key=lambda movement: movement.date))
 
 
@@ -70,15 +71,15 @@ def _has_summary_word(row: ParsedRow) -> bool:
     return any(word in text for word in SUMMARY_WORDS)
 
 
-def _convert_row(table: Table, row: ParsedRow, latest_date: datetime.date) -> StatementMovement | None:
+def _convert_row(table: Table, row: ParsedRow, today: datetime.date) -> StatementMovement | None:
     # The balance only serves a cross-check, so an unreadable one does not block the import.
     row.errors = [error for error in row.errors if error.column_key != "balance"]
     if row.errors:
         return None
     values = row.values
     amount_cents = _get_signed_amount(table, row)
-    if values["date"] > latest_date:
-        table.add_error(row, "date", "date_in_future")
+    if not is_plausible_date(values["date"], today=today):
+        table.add_error(row, "date", "bank_date_out_of_range")
     if normalize_label(values.get("currency", "€")) not in EURO_LABELS:
         table.add_error(row, "currency", "foreign_currency")
     if row.errors:

@@ -22,7 +22,11 @@ export default function StatementImportScreen() {
   if (file) return <StatementPreviewScreen key={file.uri} accountId={id} file={file} onPickFile={pickFile} />;
   return (
     <Screen title={t("banks.import.title")}>
-      <ImportFilePrompt title={t("banks.import.introTitle")} message={t("banks.import.introMessage")} onPickFile={pickFile} />
+      <ImportFilePrompt
+        title={t("banks.import.introTitle")}
+        message={t("banks.import.introMessage")}
+        onPickFile={pickFile}
+      />
     </Screen>
   );
 }
