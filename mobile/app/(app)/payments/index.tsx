@@ -34,7 +34,7 @@ export default function PaymentsScreen() {
 
   return (
     <Screen
-      title={t("payments.listTitle")}
+      title={t("payments.title")}
       isScrollable={false}
       actions={
         canWrite && (

@@ -1,6 +1,5 @@
 export const payments = {
-  title: "Εισπράξεις και πληρωμές",
-  listTitle: "Πληρωμές",
+  title: "Πληρωμές",
   new: "Νέα",
   newLabel: "Νέα είσπραξη ή πληρωμή",
   searchPlaceholder: "Επωνυμία ή ΑΦΜ",
