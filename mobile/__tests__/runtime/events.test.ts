@@ -42,11 +42,11 @@ test("the token is sent in the first message and not in the URL", () => {
 test("a burst of events refetches the resource once", () => {
   const { socket, invalidateQueries } = subscribe();
 
-  socket.onmessage?.({ data: '{"resource":"documents","id":"1"}' });
-  socket.onmessage?.({ data: '{"resource":"documents","id":"2"}' });
+  socket.onmessage?.({ data: '{"resource":"bank","id":"1"}' });
+  socket.onmessage?.({ data: '{"resource":"bank","id":"2"}' });
   jest.runAllTimers();
 
-  expect(invalidateQueries.mock.calls).toEqual([[{ queryKey: ["documents"] }]]);
+  expect(invalidateQueries.mock.calls).toEqual([[{ queryKey: ["bank"] }]]);
 });
 
 test("a closed socket reconnects", () => {

@@ -5,6 +5,7 @@ import { z } from "zod";
 import { useCompanyId, useSessionStore } from "@/lib/store/session";
 
 import { apiClient, isUsingNetworkAdapter } from "./client";
+import { invalidateResources } from "./invalidation";
 import { useIsOnline } from "./online";
 
 const INITIAL_RECONNECT_DELAY_MS = 1_000;
@@ -27,7 +28,7 @@ export function subscribeToEvents(queryClient: QueryClient, token: string, compa
     batchTimer = setTimeout(() => {
       batchTimer = undefined;
       if (changedResources.size > 0) {
-        changedResources.forEach((resource) => void queryClient.invalidateQueries({ queryKey: [resource] }));
+        invalidateResources(queryClient, changedResources);
         changedResources.clear();
         startBatch(Math.min(intervalMs * 2, MAX_BATCH_INTERVAL_MS));
       }

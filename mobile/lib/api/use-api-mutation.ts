@@ -1,5 +1,7 @@
 import { useMutation, type UseMutationOptions, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 
+import { invalidateResources } from "./invalidation";
+
 interface ApiMutationOptions<Data, Variables> extends UseMutationOptions<Data, Error, Variables> {
   /** Resource names, each the first element of a query key, whose queries are refetched after success. */
   invalidates?: readonly string[];
@@ -14,9 +16,7 @@ export function useApiMutation<Data, Variables = void>({
   return useMutation({
     ...options,
     onSuccess: (...successArguments) => {
-      for (const resource of invalidates) {
-        void queryClient.invalidateQueries({ queryKey: [resource] });
-      }
+      invalidateResources(queryClient, invalidates);
       return onSuccess?.(...successArguments);
     },
   });

@@ -12,6 +12,8 @@ const ROUTE_ROLES: [RegExp, Role[]][] = [
   [/^settings\/(provider|series|members|audit|export)/, ["admin"]],
   [/^(documents|contacts|products|price-lists|payments|banks|notes|warehouse)\/(.+\/)?(new|edit)$/, OFFICE_ROLES],
   [/^documents\/(previous|.+\/(credit|convert))$/, OFFICE_ROLES],
+  [/^pos\/review/, READER_ROLES],
+  [/^pos\/registers/, OFFICE_ROLES],
   [/^(imports|banks\/.+\/import)/, OFFICE_ROLES],
   [/^pos/, [...OFFICE_ROLES, "cashier"]],
   [/^(products|warehouse)/, [...READER_ROLES, "cashier"]],

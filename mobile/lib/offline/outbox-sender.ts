@@ -3,6 +3,7 @@ import { isAxiosError } from "axios";
 
 import { COMPANY_HEADER } from "@/lib/api/client";
 import { getErrorMessage, isRefusal } from "@/lib/api/errors";
+import { invalidateResources } from "@/lib/api/invalidation";
 import type { FileStorage } from "@/lib/devices";
 import { type Role, useSessionStore } from "@/lib/store/session";
 
@@ -71,9 +72,7 @@ async function sendItems(handlers: readonly OutboxHandler[], context: OutboxCont
     }
   }
 
-  for (const resource of changedResources) {
-    void context.queryClient.invalidateQueries({ queryKey: [resource] });
-  }
+  invalidateResources(context.queryClient, changedResources);
 }
 
 /** Attempts each item once, oldest first. A call waits for the previous one, so no item is sent twice at once. */

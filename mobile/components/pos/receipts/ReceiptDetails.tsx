@@ -1,0 +1,103 @@
+import { useTranslation } from "react-i18next";
+
+import {
+  Card,
+  HStack,
+  KeyValueRow,
+  Notice,
+  QrCode,
+  Row,
+  RowBlock,
+  RowGroup,
+  Section,
+  Text,
+  VStack,
+} from "@/components/ui";
+import { formatMoney, joinDetails } from "@/lib/format";
+import { formatLinePricing, formatVatRate, getQrValue, type Receipt, sumByVatCategory } from "@/lib/pos/receipt";
+
+import { ReceiptStatusBadge } from "./ReceiptStatusBadge";
+
+const QR_SIZE = 112;
+
+export function TransmissionCard({ receipt, isWaiting }: { receipt: Receipt; isWaiting: boolean }) {
+  const { t } = useTranslation();
+  const { status, mark, error_message } = receipt.document;
+  const qrValue = getQrValue(receipt);
+
+  if (status === "queued") {
+    const message = t(isWaiting ? "pos.receipt.waitingMessage" : "pos.receipt.queuedMessage");
+    return <Notice tone="warning" icon="time-outline" title={t("pos.status.queued")} message={message} />;
+  }
+  if (status === "failed") {
+    return (
+      <Notice
+        tone="danger"
+        title={t("pos.status.failed")}
+        message={`${error_message}\n${t("pos.receipt.failedMessage")}`}
+      />
+    );
+  }
+  return (
+    <Card>
+      <HStack gap="md">
+        {qrValue !== "" && <QrCode value={qrValue} label={t("pos.receipt.qrLabel")} size={QR_SIZE} />}
+        <VStack gap="sm" flex={1} align="flex-start">
+          <ReceiptStatusBadge status={status} />
+          {mark !== "" && (
+            <Text variant="captionStrong" selectable>
+              {t("pos.receipt.mark", { mark })}
+            </Text>
+          )}
+        </VStack>
+      </HStack>
+    </Card>
+  );
+}
+
+export function ReceiptContent({ receipt }: { receipt: Receipt }) {
+  const { t } = useTranslation();
+  const { document, lines, change_cents } = receipt;
+
+  return (
+    <Section
+      title={
+        document.original_label ? t("pos.receipt.returnOf", { label: document.original_label }) : t("pos.receipt.items")
+      }
+    >
+      <RowGroup>
+        {lines.map((line) => (
+          <Row
+            key={line.id}
+            title={line.description}
+            subtitle={joinDetails(
+              formatLinePricing(line),
+              line.discount_cents > 0 && t("pos.basket.discountAmount", { cents: line.discount_cents }),
+            )}
+            value={formatMoney(line.net_cents + line.vat_cents)}
+          />
+        ))}
+        <RowBlock>
+          {sumByVatCategory(lines).map(({ vatCategory, netCents, vatCents }) => (
+            <KeyValueRow
+              key={vatCategory}
+              label={t("pos.vatOnNet", { rate: formatVatRate(vatCategory), netCents })}
+              value={formatMoney(vatCents)}
+            />
+          ))}
+          <KeyValueRow isTotal label={t("common.total")} value={formatMoney(document.gross_cents)} />
+        </RowBlock>
+        <RowBlock>
+          {document.payments.map(({ method, amount_cents }) => (
+            <KeyValueRow
+              key={method}
+              label={t(`common.paymentMethods.${method}`)}
+              value={formatMoney(amount_cents + (method === "cash" ? change_cents : 0))}
+            />
+          ))}
+          <KeyValueRow label={t("pos.payment.change")} value={change_cents > 0 ? formatMoney(change_cents) : null} />
+        </RowBlock>
+      </RowGroup>
+    </Section>
+  );
+}
