@@ -3,9 +3,11 @@ import which from "which";
 
 import { APP_URL, USES_DEV_STACK } from "./test/support/addresses";
 
+// The headless shell comes first because it starts and draws with about half the CPU time.
+const CHROMIUM_COMMANDS = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
+
 const chromiumPath =
-  process.env.CHROMIUM_PATH ??
-  ["chromium", "chromium-browser", "google-chrome"].map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  process.env.CHROMIUM_PATH ?? CHROMIUM_COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
 if (!chromiumPath) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
 
 export default defineConfig({
