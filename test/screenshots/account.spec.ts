@@ -87,6 +87,7 @@ test("invitation", async ({ page, account }) => {
 test("export", async ({ page }) => {
   await openApp(page, await signInToDemo(), "/settings/export");
   await page.getByRole("button", { name: /Δημιουργία πλήρους εξαγωγής|Νέα πλήρης εξαγωγή/ }).click();
+  await expect(page.getByRole("progressbar", { name: "Η εξαγωγή ετοιμάζεται" })).toBeVisible();
   await captureScreen(page, "settings-export-running");
   await expect(page.getByText("Η εξαγωγή είναι έτοιμη")).toBeVisible({ timeout: 120_000 });
   await captureScreen(page, "settings-export");

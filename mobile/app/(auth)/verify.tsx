@@ -1,12 +1,13 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { CodeInput } from "@/components/auth/CodeInput";
 import { ResendCodeButton } from "@/components/auth/ResendCodeButton";
 import { Button, Notice, Screen, Text, VStack } from "@/components/ui";
 import { useSignIn } from "@/lib/api/account";
-import { getErrorMessage, hasErrorCode, isRefusal } from "@/lib/api/errors";
+import { getErrorMessage, hasErrorCode, isNetworkError } from "@/lib/api/errors";
 import { SIGN_IN_CODE_LENGTH } from "@/lib/forms/account";
 import { sizes } from "@/lib/theme";
 
@@ -22,7 +23,7 @@ export default function VerifyScreen() {
 
   // A refused code is cleared for the next attempt. After a connection failure it stays, to be sent again.
   const submitCode = (completeCode: string) =>
-    signIn.mutate({ email, code: completeCode }, { onError: (error) => isRefusal(error) && setCode("") });
+    signIn.mutate({ email, code: completeCode }, { onError: (error) => !isNetworkError(error) && setCode("") });
 
   function changeCode(newCode: string) {
     if (signIn.isPending || newCode === code) return;
@@ -43,7 +44,7 @@ export default function VerifyScreen() {
         />
       }
     >
-      <VStack gap="xl" style={{ width: "100%", maxWidth: sizes.dialogWidth, alignSelf: "center" }}>
+      <VStack gap="xl" style={styles.content}>
         <VStack gap="xs">
           <Text role="heading" variant="heading">
             {t("auth.checkEmail")}
@@ -63,3 +64,5 @@ export default function VerifyScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { width: "100%", maxWidth: sizes.dialogWidth, alignSelf: "center" } });

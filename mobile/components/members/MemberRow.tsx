@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { ActionSheet, Badge, confirmAction, Row, SelectSheet, showErrorToast, showToast } from "@/components/ui";
+import { ActionSheet, confirmAction, Row, SelectSheet, showErrorToast, showToast } from "@/components/ui";
 import { useCompanyQuery } from "@/lib/api/companies";
 import { useChangeMemberRole, useRemoveMember, useTransferOwnership } from "@/lib/api/members";
 import type { Schemas } from "@/lib/api/types";
-import { getInitials } from "@/lib/format";
+import { getInitials, joinDetails } from "@/lib/format";
 import { useDisclosure } from "@/lib/hooks/use-disclosure";
 import { type Role, useSessionStore } from "@/lib/store/session";
 
@@ -41,18 +41,12 @@ export function MemberRow({ member }: { member: Schemas["Member"] }) {
   return (
     <>
       <Row
-        tile={{ text: getInitials(name), tone: "info" }}
+        tile={{ text: getInitials(name), tone: member.is_owner ? "accent" : "info" }}
         title={isCurrentUser ? t("settings.members.you", { name }) : name}
-        subtitle={member.display_name ? member.email : undefined}
-        numberOfLines={1}
-        accessory={
-          member.is_owner ? (
-            <Badge tone="accent" icon="key" label={t("companies.owner")} />
-          ) : (
-            <Badge label={t(`common.roles.${member.role}`)} />
-          )
-        }
-        hasChevron={!member.is_owner}
+        subtitle={joinDetails(
+          member.is_owner ? t("companies.owner") : t(`common.roles.${member.role}`),
+          member.display_name && member.email,
+        )}
         onPress={member.is_owner ? undefined : actionSheet.open}
       />
       <ActionSheet

@@ -40,7 +40,11 @@ export function useUpdateProfile() {
 }
 
 export function useSessionsQuery() {
-  return useCursorQuery({ queryKey: ["sessions"], fetchPage: (cursor) => api.get("/sessions", { query: { cursor } }) });
+  return useCursorQuery({
+    queryKey: ["sessions"],
+    fetchPage: (cursor) => api.get("/sessions", { query: { cursor } }),
+    staleTime: 0,
+  });
 }
 
 export function useRevokeSession() {

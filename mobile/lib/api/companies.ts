@@ -21,6 +21,7 @@ export function useCompaniesQuery() {
   return useCursorQuery({
     queryKey: ["company", "list"],
     fetchPage: (cursor) => api.get("/companies", { query: { cursor } }),
+    staleTime: 0,
   });
 }
 
@@ -82,5 +83,6 @@ export function useAuditEntriesQuery() {
   return useCursorQuery({
     queryKey: ["audit-entries"],
     fetchPage: (cursor) => api.get("/audit-entries", { query: { cursor } }),
+    staleTime: 0,
   });
 }

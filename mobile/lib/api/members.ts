@@ -5,6 +5,7 @@ import { useCursorQuery } from "./use-cursor-query";
 
 /** Invitations are shown above another list, so they are loaded as one page of the largest size. */
 const INVITATION_PAGE_SIZE = 200;
+const RECEIVED_INVITATION_INTERVAL_MS = 15_000;
 
 export function useMembersQuery() {
   return useCursorQuery({ queryKey: ["members"], fetchPage: (cursor) => api.get("/members", { query: { cursor } }) });
@@ -61,6 +62,9 @@ export function useReceivedInvitationsQuery() {
   return useCursorQuery({
     queryKey: ["company", "received-invitations"],
     fetchPage: (cursor) => api.get("/received-invitations", { query: { cursor, page_size: INVITATION_PAGE_SIZE } }),
+    // Live events belong to a company, and the user is not yet a member of the inviting one.
+    staleTime: 0,
+    refetchInterval: RECEIVED_INVITATION_INTERVAL_MS,
   });
 }
 

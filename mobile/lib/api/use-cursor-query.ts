@@ -17,6 +17,9 @@ interface CursorQueryOptions<Row> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined, signal: AbortSignal): Promise<CursorPage<Row>>;
   enabled?: boolean;
+  /** Pass 0 for a list that no live event refreshes. */
+  staleTime?: number;
+  refetchInterval?: number;
 }
 
 function flattenPages<Row>({ pages }: InfiniteData<CursorPage<Row>>): Row[] {
@@ -24,7 +27,11 @@ function flattenPages<Row>({ pages }: InfiniteData<CursorPage<Row>>): Row[] {
 }
 
 /** `data` holds the rows of all loaded pages. The previous rows stay visible while a changed `queryKey` loads. */
-export function useCursorQuery<Row>({ queryKey, fetchPage, enabled }: CursorQueryOptions<Row>): CursorQueryResult<Row> {
+export function useCursorQuery<Row>({
+  queryKey,
+  fetchPage,
+  ...options
+}: CursorQueryOptions<Row>): CursorQueryResult<Row> {
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
@@ -32,6 +39,6 @@ export function useCursorQuery<Row>({ queryKey, fetchPage, enabled }: CursorQuer
     getNextPageParam: (page) => page.next,
     select: flattenPages<Row>,
     placeholderData: keepPreviousData,
-    enabled,
+    ...options,
   });
 }

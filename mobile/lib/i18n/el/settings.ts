@@ -103,7 +103,7 @@ export const settings = {
   devices: {
     title: "Συνδεδεμένες συσκευές",
     unnamed: "Συσκευή χωρίς όνομα",
-    current: "Αυτή",
+    current: "Τρέχουσα",
     lastUsed: "Τελευταία χρήση: {{day}}",
     revokeTitle: "Αποσύνδεση της συσκευής;",
     revokeMessage: "Η συσκευή «{{name}}» θα χάσει αμέσως την πρόσβαση στον λογαριασμό σας.",
