@@ -9,7 +9,7 @@ import {
   IconButton,
   KeyValueRow,
   Notice,
-  QueryView,
+  QueryScreen,
   Row,
   RowBlock,
   RowGroup,
@@ -144,33 +144,28 @@ export function ContactDetailScreen({ contactId, onDeleted }: ContactDetailScree
   const { t } = useTranslation();
   const canWrite = useCanWrite();
   const contactQuery = useContactQuery(contactId);
-  const contact = contactQuery.data;
 
   return (
-    <Screen
-      title={contact?.name ?? t("contacts.detailTitle")}
-      actions={contact && canWrite && <HeaderActions contact={contact} onDeleted={onDeleted} />}
-      header={
-        contact && (
-          <HeroFigure
-            label={getBalanceLabel(contact.balance_cents)}
-            value={formatMoney(Math.abs(contact.balance_cents))}
-            caption={t(`contacts.kinds.${contact.kind}`)}
-          />
-        )
-      }
-      onRefresh={contactQuery.refetch}
-    >
-      <QueryView query={contactQuery}>
-        {(contact) => (
-          <>
-            {contact.is_archived && <Notice icon="archive-outline" message={t("records.archivedNotice")} />}
-            <ContactActionTiles contact={contact} />
-            <ContactDetails contact={contact} />
-            <ContactDocuments contactId={contact.id} />
-          </>
-        )}
-      </QueryView>
-    </Screen>
+    <QueryScreen title={t("contacts.detailTitle")} query={contactQuery} hasHero>
+      {(contact) => (
+        <Screen
+          title={contact.name}
+          actions={canWrite && <HeaderActions contact={contact} onDeleted={onDeleted} />}
+          header={
+            <HeroFigure
+              label={getBalanceLabel(contact.balance_cents)}
+              value={formatMoney(Math.abs(contact.balance_cents))}
+              caption={t(`contacts.kinds.${contact.kind}`)}
+            />
+          }
+          onRefresh={contactQuery.refetch}
+        >
+          {contact.is_archived && <Notice icon="archive-outline" message={t("records.archivedNotice")} />}
+          <ContactActionTiles contact={contact} />
+          <ContactDetails contact={contact} />
+          <ContactDocuments contactId={contact.id} />
+        </Screen>
+      )}
+    </QueryScreen>
   );
 }

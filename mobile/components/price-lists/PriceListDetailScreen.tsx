@@ -10,6 +10,7 @@ import {
   EmptyState,
   QueryList,
   Row,
+  runAfterDismissal,
   Screen,
   showToast,
   Text,
@@ -122,7 +123,7 @@ export function PriceListDetailScreen({ priceListId, onDeleted }: PriceListDetai
         isOpen={productPicker.isOpen}
         onClose={productPicker.close}
         priceListId={priceListId}
-        onSelect={(product) => setEditedItem(toEditedPrice(product))}
+        onSelect={(product) => runAfterDismissal(() => setEditedItem(toEditedPrice(product)))}
       />
       {editedItem && <ListPriceSheet priceListId={priceListId} item={editedItem} onClose={() => setEditedItem(null)} />}
     </Screen>

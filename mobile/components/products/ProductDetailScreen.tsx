@@ -9,7 +9,7 @@ import {
   IconButton,
   KeyValueRow,
   Notice,
-  QueryView,
+  QueryScreen,
   Screen,
   Section,
 } from "@/components/ui";
@@ -106,26 +106,23 @@ export function ProductDetailScreen({ productId, onDeleted }: ProductDetailScree
   const { t } = useTranslation();
   const canWrite = useCanWrite();
   const productQuery = useProductQuery(productId);
-  const product = productQuery.data;
 
   return (
-    <Screen
-      title={product?.name ?? t("products.detailTitle")}
-      actions={product && canWrite && <HeaderActions product={product} onDeleted={onDeleted} />}
-      header={product && <ProductFigure product={product} />}
-      onRefresh={productQuery.refetch}
-    >
-      <QueryView query={productQuery}>
-        {(product) => (
-          <>
-            {product.is_archived && <Notice icon="archive-outline" message={t("records.archivedNotice")} />}
-            {product.track_stock && <ProductStockActions product={product} />}
-            {product.track_stock && <ProductStockLevels product={product} />}
-            <ProductDetails product={product} />
-            {product.track_stock && <ProductMovements product={product} />}
-          </>
-        )}
-      </QueryView>
-    </Screen>
+    <QueryScreen title={t("products.detailTitle")} query={productQuery} hasHero>
+      {(product) => (
+        <Screen
+          title={product.name}
+          actions={canWrite && <HeaderActions product={product} onDeleted={onDeleted} />}
+          header={<ProductFigure product={product} />}
+          onRefresh={productQuery.refetch}
+        >
+          {product.is_archived && <Notice icon="archive-outline" message={t("records.archivedNotice")} />}
+          {product.track_stock && <ProductStockActions product={product} />}
+          {product.track_stock && <ProductStockLevels product={product} />}
+          <ProductDetails product={product} />
+          {product.track_stock && <ProductMovements product={product} />}
+        </Screen>
+      )}
+    </QueryScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 
-import { QueryFallback, Screen, type QueryState } from "@/components/ui";
+import { QueryScreen, type QueryState } from "@/components/ui";
 
 interface RecordQueryScreenProps<Data> {
   title: string;
@@ -14,10 +14,9 @@ export function RecordQueryScreen<Data>({ title, query, children }: RecordQueryS
   const [hasLoaded, setHasLoaded] = useState(false);
   if (!hasLoaded && query.data !== undefined && query.fetchStatus !== "fetching") setHasLoaded(true);
 
-  if (hasLoaded && query.data !== undefined) return children(query.data);
   return (
-    <Screen title={title} leading="close">
-      <QueryFallback query={query} />
-    </Screen>
+    <QueryScreen title={title} leading="close" query={hasLoaded ? query : { ...query, data: undefined }}>
+      {children}
+    </QueryScreen>
   );
 }

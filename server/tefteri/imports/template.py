@@ -10,7 +10,7 @@ XLSX_CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml
 MIN_COLUMN_WIDTH = 14
 REQUIRED_COLUMN_WIDTH = 36
 # The text format keeps the leading zeros of codes and tax IDs.
-NUMBER_FORMATS = {ValueType.TEXT: "@", ValueType.CODE: "@", ValueType.AMOUNT: "#,##0.00"}
+NUMBER_FORMATS = {ValueType.TEXT: "@", ValueType.CODE: "@", ValueType.DIGITS: "@", ValueType.AMOUNT: "#,##0.00"}
 
 
 def build_template(columns: Sequence[Column]) -> bytes:

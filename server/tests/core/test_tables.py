@@ -17,6 +17,7 @@ from tests.imports.factories import build_xlsx
 COLUMNS = [
     Column("name", "Περιγραφή", aliases=("Όνομα",), is_required=True),
     Column("code", "Κωδικός", ValueType.CODE),
+    Column("barcode", "Barcode", ValueType.DIGITS),
     Column("amount", "Ποσό", ValueType.AMOUNT),
     Column("quantity", "Ποσότητα", ValueType.QUANTITY),
     Column("rate", "ΦΠΑ", ValueType.PERCENT),
@@ -58,6 +59,7 @@ def test_encodings_give_the_same_result(encoding):
         CLEAN_TEXT.replace("1234,50", "1.234,50 €"),
         CLEAN_TEXT.replace("Περιγραφή;Κωδικός;Ποσό", "ΟΝΟΜΑ;κωδικος;Ποσό (€)"),
         "Παντοπωλείο Ελιά, Αθήνα\nΛίστα ειδών\n\n" + CLEAN_TEXT,
+        CLEAN_TEXT.replace("Ποσό\n", "Ποσό\n-----;---;---\n"),
         "sep=;\n" + CLEAN_TEXT,
         CLEAN_TEXT + "Περιγραφή;Κωδικός;Ποσό\nΣύνολο;;1247,40\n",
         'Περιγραφή,Κωδικός,Ποσό\nΦέτα ΠΟΠ,0010,12.90\n"Άλας, ψιλό",B-2,"1,234.50"\n',
@@ -69,6 +71,15 @@ def test_saved_forms_give_the_same_result(text):
 
 def test_single_column_keeps_its_commas():
     assert read_values("Περιγραφή\nΆλας, ψιλό\nΝερό 1,5L\n") == [{"name": "Άλας, ψιλό"}, {"name": "Νερό 1,5L"}]
+
+
+@pytest.mark.parametrize("text", ["9 520 000 000 011", "9.520.000.000.011", "9520000000011,00"])
+def test_digits_lose_their_number_format(text):
+    assert read_values(f"Περιγραφή;Barcode\nΦέτα;{text}\n")[0]["barcode"] == "9520000000011"
+
+
+def test_code_keeps_its_dots():
+    assert read_values("Περιγραφή;Κωδικός\nΦέτα;10.001.002\n")[0]["code"] == "10.001.002"
 
 
 def test_greek_amounts_use_the_dot_for_thousands():

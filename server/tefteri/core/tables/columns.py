@@ -18,6 +18,7 @@ _parenthesized = re.compile(r"\(.*?\)|\[.*?\]")
 class ValueType(Enum):
     TEXT = auto()  # str
     CODE = auto()  # str; a number that a spreadsheet shortened to scientific notation is an error
+    DIGITS = auto()  # str; a CODE that loses the thousands separators or zero decimals of a number format
     AMOUNT = auto()  # int, in cents
     QUANTITY = auto()  # Decimal with at most 3 decimals
     INTEGER = auto()  # int

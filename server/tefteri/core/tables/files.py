@@ -51,7 +51,7 @@ WORKBOOK_ERRORS = (
 
 _text_formula = re.compile(r'="(.*)"', re.DOTALL)
 _escaped_formula = re.compile(r"'(?=[=+\-@]|\d+$)")
-_invisible_characters = re.compile("[\x00-\x08\x0e-\x1b\x7f\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
+_invisible_characters = re.compile("[\x00-\x08\x0e-\x1b\x7f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
 
 
 def read_rows(content: bytes, columns: Sequence[Column]) -> list[TableRow]:

@@ -93,7 +93,7 @@ def read_table(content: bytes, columns: Sequence[Column], options: TableOptions 
     """Read a CSV or XLSX file as `columns`.
 
     A file that cannot be read raises a `DomainError`. An invalid cell is recorded in its row's `errors`.
-    Titles above the header, empty rows, repeated headers and total rows are skipped.
+    Titles above the header, empty rows, rules of dashes, repeated headers and total rows are skipped.
     """
     options = options or TableOptions()
     file_rows = read_rows(content, columns)
@@ -132,8 +132,8 @@ def _find_header(rows: Sequence[TableRow], columns: Sequence[Column], row_number
 
 
 def _is_decoration(row: TableRow, header: TableRow) -> bool:
-    first_cell = next(cell for cell in row.cells if cell != "")
-    return row.cells == header.cells or normalize_label(format_cell(first_cell)) in TOTAL_ROW_LABELS
+    first_label = next(filter(None, (normalize_label(format_cell(cell)) for cell in row.cells)), None)
+    return first_label is None or first_label in TOTAL_ROW_LABELS or row.cells == header.cells
 
 
 def _parse_row(table: Table, row: ParsedRow, mapped_columns: Sequence[tuple[Column, int]]) -> None:

@@ -40,6 +40,7 @@ _number_patterns = {
     DecimalMark.DOT: re.compile(r"(?=.*[0-9])([0-9]*|[1-9][0-9]{0,2}(,[0-9]{3})+)(\.[0-9]*)?"),
 }
 _scientific_notation = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+", re.IGNORECASE)
+_formatted_integer = re.compile(r"(?P<integer>[1-9][0-9]{0,2}([ .,][0-9]{3})+|[0-9]+)([.,]00?)?")
 _day_first_date = re.compile(r"(?P<day>\d{1,2})[/.-](?P<month>\d{1,2})[/.-](?P<year>\d{4}|\d{2})([ T,].*)?")
 _year_first_date = re.compile(r"(?P<year>\d{4})[/.-]?(?P<month>\d{1,2})[/.-]?(?P<day>\d{1,2})([ T].*)?")
 
@@ -72,7 +73,7 @@ def parse_cell(cell: Cell, column: Column, decimal_mark: DecimalMark | None) -> 
     if cell in SPREADSHEET_ERRORS:
         raise CellValueError("spreadsheet_error")
     match column.value_type:
-        case ValueType.TEXT | ValueType.CODE:
+        case ValueType.TEXT | ValueType.CODE | ValueType.DIGITS:
             return _parse_text(format_cell(cell), column)
         case ValueType.AMOUNT:
             return int(_check_number(_parse_number(cell, decimal_mark) * 100, 0, MAX_AMOUNT_CENTS))
@@ -89,8 +90,10 @@ def parse_cell(cell: Cell, column: Column, decimal_mark: DecimalMark | None) -> 
 def _parse_text(text: str, column: Column) -> str:
     if len(text) > column.max_length:
         raise CellValueError("too_long")
-    if column.value_type is ValueType.CODE and _scientific_notation.fullmatch(text):
+    if column.value_type is not ValueType.TEXT and _scientific_notation.fullmatch(text):
         raise CellValueError("scientific_notation")
+    if column.value_type is ValueType.DIGITS and (match := _formatted_integer.fullmatch(text)):
+        return re.sub(r"\D", "", match["integer"])
     return unicodedata.normalize("NFC", text)
 
 

@@ -47,7 +47,7 @@ PRODUCT_COLUMNS = [
     Column("vat_rate", "ΦΠΑ %", ValueType.PERCENT, ("Συντελεστής ΦΠΑ", "Ποσοστό ΦΠΑ", "VAT")),
     Column("stock_quantity", "Απόθεμα", ValueType.QUANTITY, ("Αρχικό απόθεμα", "Υπόλοιπο", "Ποσότητα", "Stock")),
     Column("unit", "Μονάδα", aliases=("Μονάδα μέτρησης", "Μ.Μ."), max_length=30),
-    Column("barcode", "Barcode", ValueType.CODE, ("EAN", "Γραμμωτός κώδικας"), max_length=50),
+    Column("barcode", "Barcode", ValueType.DIGITS, ("EAN", "Γραμμωτός κώδικας"), max_length=50),
     Column("category", "Κατηγορία", aliases=("Ομάδα", "Κατηγορία είδους"), max_length=60),
     Column("cost_cents", "Κόστος", ValueType.AMOUNT, ("Τιμή κόστους", "Τιμή αγοράς", "Κόστος χωρίς ΦΠΑ", "Cost")),
     Column("low_stock_level", "Ελάχιστο απόθεμα", ValueType.QUANTITY, ("Όριο ασφαλείας", "Απόθεμα ασφαλείας")),
