@@ -30,6 +30,7 @@ export default defineConfig({
   projects: [
     { name: "e2e", testDir: "test/e2e" },
     { name: "screenshots", testDir: "test/screenshots", timeout: 300_000 },
+    { name: "benchmark", testDir: "test/benchmark", timeout: 600_000 },
   ],
   webServer: USES_DEV_STACK
     ? undefined
