@@ -6,6 +6,8 @@ from tefteri.tax.codes import INTERNAL_TRANSFER_PURPOSE, RETURN_PURPOSE
 from tefteri.tax.document_types import DOCUMENT_TYPES
 
 FINAL_STATUSES = (DocumentStatus.ISSUED, DocumentStatus.TRANSMITTED)
+# The lines of any other document may still be replaced, so nothing may refer to them.
+LINKABLE_STATUSES = (*FINAL_STATUSES, DocumentStatus.CANCELLED)
 SUPPLEMENTARY_TYPES = ("1.6", "2.4")
 
 _SALES_OF_GOODS = ("1.1", "1.2", "1.3", "11.1")
@@ -50,4 +52,6 @@ def is_prorated_credit(document: Document) -> bool:
     That holds for the original's own credit type. A 5.2 on an invoice, whose type is 5.1, is a rebate with no cap.
     """
     original = document.related_document
-    return original is not None and DOCUMENT_TYPES[original.document_type].credit_type == document.document_type
+    if original is None or original.status not in LINKABLE_STATUSES:
+        return False
+    return DOCUMENT_TYPES[original.document_type].credit_type == document.document_type

@@ -14,7 +14,12 @@ from tefteri.documents.actions import (
     get_cancellation_method,
 )
 from tefteri.documents.aggregate import DocumentAggregate
-from tefteri.documents.conversions import FINAL_STATUSES, get_conversion_types, get_supplementary_type
+from tefteri.documents.conversions import (
+    FINAL_STATUSES,
+    LINKABLE_STATUSES,
+    get_conversion_types,
+    get_supplementary_type,
+)
 from tefteri.documents.models import (
     Document,
     DocumentEvent,
@@ -33,6 +38,7 @@ from tefteri.documents.remainders import (
     get_returnable_quantities,
     get_source_lines,
     get_tax_remainders,
+    has_creditable_amount,
 )
 from tefteri.documents.selectors import NEWEST_FIRST, get_following_documents, is_cancellation_pending
 from tefteri.ledger.selectors import Settlement, get_document_settlements
@@ -103,8 +109,7 @@ def get_document_detail(aggregate: DocumentAggregate, *, role: str) -> DocumentD
     facts = DocumentFacts(
         transmission_status=transmission.status if transmission else None,
         is_cancellation_pending=document.status == DocumentStatus.TRANSMITTED and is_cancellation_pending(document),
-        is_creditable=document.type_rules.credit_type is not None
-        and any(remainder.creditable_amounts.gross_cents for remainder in remainders.values()),
+        is_creditable=document.type_rules.credit_type is not None and has_creditable_amount(remainders),
         is_convertible=bool(get_conversion_types(document))
         and any(remainder.convertible_quantity for remainder in remainders.values()),
         has_open_amount=settlement is not None and settlement.open_cents > 0,
@@ -150,7 +155,7 @@ def _get_linked_documents(aggregate: DocumentAggregate) -> list[LinkedDocument]:
     if document.related_document:
         sources[document.related_document.id] = document.related_document
     links = [LinkedDocument(DocumentRelation.SOURCE, source) for source in sources.values()]
-    if document.status in (*FINAL_STATUSES, DocumentStatus.CANCELLED):
+    if document.status in LINKABLE_STATUSES:
         followers = get_following_documents(document).order_by("created_at")[:MAX_LINKED_DOCUMENT_COUNT]
         links += [LinkedDocument(DocumentRelation.FOLLOWER, follower) for follower in followers]
     return links

@@ -1,6 +1,6 @@
 """What later documents have left of a line or a tax. The figures are final only under the source's lock."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
@@ -8,6 +8,7 @@ from uuid import UUID
 from django.db.models import Q, QuerySet, Sum
 
 from tefteri.documents.aggregate import get_shipment
+from tefteri.documents.conversions import LINKABLE_STATUSES
 from tefteri.documents.models import Document, DocumentLine, DocumentStatus, DocumentTax, LineLink, TransitState
 from tefteri.tax.totals import LineAmounts
 
@@ -27,8 +28,9 @@ class TaxRemainder:
 
 
 def get_source_lines() -> QuerySet[DocumentLine]:
-    """Return lines with what `get_goods_line` and `get_returnable_quantities` read."""
-    return DocumentLine.objects.select_related("document__shipment", "goods_line__document__shipment")
+    """Return the lines that others may refer to, with what `get_goods_line` and `get_returnable_quantities` read."""
+    lines = DocumentLine.objects.filter(document__status__in=LINKABLE_STATUSES)
+    return lines.select_related("document__shipment", "goods_line__document__shipment")
 
 
 def get_goods_line(line: DocumentLine) -> DocumentLine | None:
@@ -72,6 +74,10 @@ def get_line_remainders(
             creditable_amounts=LineAmounts(line.net_cents - net_cents, line.vat_cents - vat_cents),
         )
     return remainders
+
+
+def has_creditable_amount(remainders: Mapping[UUID, LineRemainder]) -> bool:
+    return any(remainder.creditable_amounts.gross_cents for remainder in remainders.values())
 
 
 def get_returned_quantities(

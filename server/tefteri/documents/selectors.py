@@ -16,6 +16,7 @@ from tefteri.documents.models import (
     TransmissionStatus,
 )
 
+UNSETTLED_STATUSES = (DocumentStatus.QUEUED, DocumentStatus.FAILED)
 NEWEST_FIRST = ("-issue_date", "-listed_at", "-id")
 # An optional series code and a number, as in "ΤΠ 144", "τπ-144" or "144".
 _LABEL_PATTERN = re.compile(r"(?P<series_code>.*[^0-9])?(?P<number>[0-9]{1,9})")
@@ -62,12 +63,13 @@ def get_following_documents(document: Document) -> QuerySet[Document]:
 
 def is_cancellation_pending(document: Document) -> bool:
     if document.type_rules.credit_type:
-        return document.dependent_documents.filter(cancels_original=True, is_void=False).exists()
+        return document.dependent_documents.filter(cancels_original=True, status__in=UNSETTLED_STATUSES).exists()
     cancellations = document.transmissions.filter(operation=TransmissionOperation.CANCELLATION)
     return cancellations.filter(status=TransmissionStatus.PENDING).exists()
 
 
 def has_unsettled_documents(*, company: Company, through_date: date) -> bool:
     """Tell whether a document dated up to `through_date` is queued or failed, which forbids locking that period."""
-    statuses = [DocumentStatus.QUEUED, DocumentStatus.FAILED]
-    return Document.objects.filter(company=company, status__in=statuses, issue_date__lte=through_date).exists()
+    return Document.objects.filter(
+        company=company, status__in=UNSETTLED_STATUSES, issue_date__lte=through_date
+    ).exists()

@@ -12,10 +12,12 @@ from tests.documents.helpers import (
     catch_errors,
     create_converted_document,
     credit_document,
+    edit_document,
     get_balance_cents,
     get_reported_net_cents,
     get_url,
     request_cancellation,
+    resubmit_document,
 )
 from tests.inventory.factories import create_stocked_product, get_stock_quantity, get_transit_quantity
 
@@ -134,3 +136,16 @@ def test_note_that_is_being_cancelled_cannot_be_invoiced(membership, company):
     errors = catch_errors(create_converted_document, membership, note, "1.1")
 
     assert errors == [("original_cancelled", "related_document_id")]
+
+
+def test_reduced_cancellation_credit_leaves_the_invoice_transmitted(membership):
+    invoice = create_transmitted_document(membership, lines=[build_line(quantity=3)])
+    request_cancellation(membership, invoice)
+    credit = invoice.dependent_documents.get()
+    transmit(credit, build_rejection())
+
+    edit_document(membership, credit, lines=[build_line(quantity=1)])
+    resubmit_document(membership, credit)
+    transmit(invoice)
+
+    assert invoice.status == "transmitted"

@@ -13,6 +13,7 @@ from tests.documents.factories import (
     build_line,
     build_rejection,
     create_document_draft,
+    create_failed_document,
     create_issued_document,
     create_transmitted_document,
     issue_draft,
@@ -21,6 +22,7 @@ from tests.documents.factories import (
 from tests.documents.helpers import (
     catch_errors,
     credit_document,
+    edit_document,
     get_balance_cents,
     get_open_cents,
     get_url,
@@ -220,3 +222,18 @@ def test_remainder_shows_what_is_left(api_client, membership, company):
 
     assert (Decimal(line["creditable_quantity"]), Decimal(line["returnable_quantity"])) == (2, 3)
     assert (line["creditable_net_cents"], line["creditable_vat_cents"]) == (2000, 480)
+
+
+def test_queued_invoice_cannot_be_credited(membership):
+    errors = catch_errors(credit_document, membership, create_issued_document(membership))
+
+    assert errors == [("document_state_invalid", None)]
+
+
+def test_credit_draft_does_not_stop_the_correction_of_its_original(membership):
+    invoice = create_failed_document(membership)
+    create_document_draft(membership, "5.1", related_document_id=invoice.id)
+
+    edit_document(membership, invoice, lines=[build_line(quantity=2)])
+
+    assert invoice.gross_cents == 2480

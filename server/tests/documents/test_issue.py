@@ -194,3 +194,11 @@ def test_query_counts_do_not_grow_with_lines(api_client, membership, company, li
         api_client.post(f"{get_url()}/{draft['id']}/issue")
 
     assert (len(create_queries), len(issue_queries)) == (7, 22)
+
+
+def test_control_characters_and_markup_stay_text_in_the_xml(api_client, membership):
+    note = create_issued_document(membership, "9.3", lines=[build_line(description="<b>Α&Β</b>\x0b")])
+
+    root = etree.fromstring(api_client.get(get_url(note, "xml")).content)
+
+    assert root.findtext(".//{*}itemDescr").strip() == "<b>Α&Β</b>"

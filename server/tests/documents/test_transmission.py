@@ -224,3 +224,11 @@ def test_admin_cannot_enter_the_mark_of_another_document(api_client, membership)
 
 def test_known_outcome_cannot_be_resolved(api_client, invoice):
     assert api_client.post(get_url(invoice, "resolve"), {"mark": FIRST_MARK}).status_code == 409
+
+
+def test_unexpected_error_does_not_block_later_documents(membership, invoice):
+    later_invoice = create_issued_document(membership)
+
+    transmit(later_invoice, ValueError("defect"))
+
+    assert (later_invoice.status, invoice.transmissions.get().error_code) == ("transmitted", "unavailable")

@@ -8,9 +8,10 @@ from tefteri.companies.records import create_idempotently
 from tefteri.core.errors import DomainError
 from tefteri.documents.aggregate import get_document, insert_aggregate
 from tefteri.documents.content import DocumentContent, LineContent, PaymentContent
+from tefteri.documents.conversions import FINAL_STATUSES
 from tefteri.documents.errors import DocumentStateError
 from tefteri.documents.models import Document, DocumentOrigin, Series
-from tefteri.documents.remainders import get_line_remainders
+from tefteri.documents.remainders import get_line_remainders, has_creditable_amount
 from tefteri.documents.services.issue import post_prepared_document, prepare_document
 from tefteri.tax.codes import PaymentMethod
 
@@ -41,7 +42,7 @@ def issue_credit(
     def create(new_id: UUID) -> Document:
         original = get_document(company=company, document_id=original_id)
         credit_type = original.type_rules.credit_type
-        if credit_type is None:
+        if credit_type is None or original.status not in FINAL_STATUSES:
             raise DocumentStateError(original, "credit")
         is_full = quantities is None and rebates_cents is None
         content = DocumentContent(
@@ -75,7 +76,7 @@ def _build_lines(quantities: Mapping[UUID, Decimal], rebates_cents: Mapping[UUID
 
 def _build_remaining_lines(original: Document) -> list[LineContent]:
     remainders = get_line_remainders(list(original.lines.all()))
-    if not any(remainder.creditable_amounts.gross_cents for remainder in remainders.values()):
+    if not has_creditable_amount(remainders):
         raise DomainError(code="nothing_to_credit", message=f"Document {original.label} is fully credited.")
     quantities = {line_id: item.creditable_quantity for line_id, item in remainders.items() if item.creditable_quantity}
     return _build_lines(quantities, {})

@@ -2,8 +2,9 @@
 
 from tefteri.accounts.models import User
 from tefteri.documents.aggregate import get_shipment
-from tefteri.documents.history import record_document_event
+from tefteri.documents.history import publish_document_change, record_document_event
 from tefteri.documents.models import Document, DocumentEventKind, DocumentStatus, TransitState, TransmissionStatus
+from tefteri.documents.remainders import get_line_remainders, has_creditable_amount
 from tefteri.documents.services.shipments import end_transit
 from tefteri.documents.summaries.services import remove_document_from_summaries
 from tefteri.inventory.services import reverse_document_movements
@@ -34,6 +35,10 @@ def void_document(document: Document, *, user: User | None, cancellation_mark: s
 
 def mark_cancelled_by_credit(original: Document, *, credit: Document) -> None:
     """Both documents stay in the books, where they sum to zero."""
+    if has_creditable_amount(get_line_remainders(list(original.lines.all()))):
+        # The credit was reduced in a correction, or an earlier credit was voided meanwhile.
+        publish_document_change(original)
+        return
     shipment = get_shipment(original)
     if shipment and shipment.transit_state == TransitState.IN_TRANSIT:
         end_transit(original, TransitState.RETURNED, user=None)

@@ -111,6 +111,10 @@ def send_claim(claim: Claim) -> Acceptance | str | ProviderError:
         return claim.provider.submit_document(submission) if submission else _send_operation(claim)
     except ProviderError as error:
         return error
+    except Exception as error:
+        # A defect that one document triggers must not hold the company's claim, and so its whole queue.
+        logger.exception("Transmission %s raised an unexpected error.", claim.transmission.id)
+        return ProviderUnavailableError(type(error).__name__, may_have_arrived=True)
 
 
 def _prepare_submission(document: Document) -> ProviderDocument:
