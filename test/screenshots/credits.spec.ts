@@ -46,10 +46,10 @@ test("document of a previous program", async ({ page, account }) => {
 
 test("series", async ({ page, account }) => {
   await openApp(page, await signInToDemo(), "/settings/series");
-  await expect(page.getByText("Σειρά ΤΠ", { exact: true })).toBeVisible();
+  await expect(page.getByText("Σειρά ΤΠ ·")).toBeVisible();
   await captureScreen(page, "series");
 
-  await page.getByText("Σειρά ΤΠ", { exact: true }).click();
+  await page.getByText("Σειρά ΤΠ ·").click();
   await captureScreen(page, "series-used", { phoneOnly: true });
 
   await openApp(page, account, "/settings/series");

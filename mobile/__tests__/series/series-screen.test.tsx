@@ -62,7 +62,7 @@ test("shows a taken code at its field", async () => {
 test("a used series has no field for its starting number", async () => {
   await renderSeriesScreen([USED_SERIES]);
 
-  await fireEvent.press(await screen.findByText("Σειρά ΤΠ"));
+  await fireEvent.press(await screen.findByText(/^Σειρά ΤΠ/));
 
   expect(screen.getByText(/^Η σειρά έχει χρησιμοποιηθεί/)).toBeOnTheScreen();
   expect(screen.queryByLabelText("Πρώτος αριθμός")).toBeNull();
@@ -71,7 +71,7 @@ test("a used series has no field for its starting number", async () => {
 test("a register's series cannot be opened", async () => {
   await renderSeriesScreen([{ ...USED_SERIES, code: "Τ1", kind: "device", is_default: false }]);
 
-  await screen.findByText("Σειρά Τ1");
+  await screen.findByText(/^Σειρά Τ1/);
 
   expect(screen.queryByRole("button", { name: /Σειρά Τ1/ })).toBeNull();
 });

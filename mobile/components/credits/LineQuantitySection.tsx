@@ -33,6 +33,7 @@ const LineQuantityRow = memo(function LineQuantityRow({
   return (
     <Row
       title={line.description}
+      numberOfLines={4}
       titleColor={hasQuantity(quantity) ? undefined : "textSecondary"}
       subtitle={joinDetails(
         t("credits.selection.limit", { quantity: formatQuantityWithUnit(limit, line) }),

@@ -40,3 +40,9 @@ export function sortSeries(seriesList: readonly Series[]): Series[] {
     (first, second) => getRank(first) - getRank(second) || Number(second.is_default) - Number(first.is_default),
   );
 }
+
+export function hasSiblings({ id, document_type }: Series, seriesList: readonly Series[]): boolean {
+  return seriesList.some(
+    (other) => other.id !== id && other.kind === "standard" && other.document_type === document_type,
+  );
+}

@@ -5,8 +5,7 @@ import { SeriesRow } from "@/components/series/SeriesRow";
 import { SeriesSheet } from "@/components/series/SeriesSheet";
 import { Button, EmptyState, QueryList, Screen, Text } from "@/components/ui";
 import { useSeriesQuery, type Series } from "@/lib/api/series";
-import { sortSeries } from "@/lib/series/series-form";
-import { getDocumentType } from "@/lib/tax";
+import { hasSiblings, sortSeries } from "@/lib/series/series-form";
 
 export default function SeriesScreen() {
   const { t } = useTranslation();
@@ -22,10 +21,14 @@ export default function SeriesScreen() {
     >
       <QueryList
         query={{ ...seriesQuery, data: seriesList }}
-        getSectionTitle={(series) =>
-          series.kind === "standard" ? getDocumentType(series.document_type).name : t("series.registerSeries")
-        }
-        renderItem={(series) => <SeriesRow series={series} onPress={() => setSheet({ series })} />}
+        getSectionTitle={(series) => t(series.kind === "standard" ? "series.standardSeries" : "series.registerSeries")}
+        renderItem={(series) => (
+          <SeriesRow
+            series={series}
+            hasSiblings={hasSiblings(series, seriesList ?? [])}
+            onPress={() => setSheet({ series })}
+          />
+        )}
         emptyState={
           <EmptyState icon="list-outline" title={t("series.emptyTitle")} message={t("series.emptyMessage")} />
         }
