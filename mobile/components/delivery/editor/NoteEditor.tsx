@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { SaveStatus } from "@/components/documents/editor/SaveStatus";
 import { RejectionNotice } from "@/components/documents/RejectionNotice";
 import { Button, FormError, Screen, SelectField, showToast, TextField, useUnsavedChangesGuard } from "@/components/ui";
 import { WarehouseField } from "@/components/warehouse/WarehouseField";
@@ -79,6 +80,7 @@ export function NoteEditor({ initialDraft, storedDocument }: NoteEditorProps) {
     <Screen
       title={isRejected ? getDocumentLabel(storedDocument) : rules.name}
       leading="close"
+      actions={<SaveStatus state={saver.saveState} />}
       footer={
         <Button label={t(isRejected ? "delivery.editor.resend" : "delivery.editor.issue")} onPress={submitNote} />
       }

@@ -1,4 +1,4 @@
-import { useFieldArray, useFormContext, useFormState } from "react-hook-form";
+import { useController, useFieldArray, useFormContext, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,7 +7,7 @@ import {
   Button,
   HStack,
   IconButton,
-  QuantityField,
+  QuantityInput,
   RowBlock,
   RowGroup,
   Section,
@@ -22,9 +22,24 @@ import { useDisclosure } from "@/lib/hooks/use-disclosure";
 import { getUnitSymbol } from "@/lib/products/product-labels";
 import { sizes, spacing } from "@/lib/theme";
 
+function ErrorText({ message }: { message: string | undefined }) {
+  if (!message) {
+    return null;
+  }
+  return (
+    <Text role="alert" variant="caption" color="danger">
+      {message}
+    </Text>
+  );
+}
+
 function LineFields({ line, index, onRemove }: { line: NoteLine; index: number; onRemove: () => void }) {
   const { t } = useTranslation();
   const { control } = useFormContext<NoteValues>();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name: `lines.${index}.quantity` });
   const { description } = line;
   return (
     <RowBlock>
@@ -42,9 +57,11 @@ function LineFields({ line, index, onRemove }: { line: NoteLine; index: number; 
           )}
         </VStack>
         <View style={styles.quantity}>
-          <QuantityField
-            control={control}
-            name={`lines.${index}.quantity`}
+          <QuantityInput
+            ref={ref}
+            value={value}
+            onChange={onChange}
+            onBlur={onBlur}
             label={t("delivery.editor.quantityLabel")}
             aria-label={t("delivery.editor.quantity", { description })}
             suffix={getUnitSymbol(line)}
@@ -59,6 +76,7 @@ function LineFields({ line, index, onRemove }: { line: NoteLine; index: number; 
           />
         </View>
       </HStack>
+      <ErrorText message={fieldState.error?.message} />
     </RowBlock>
   );
 }
@@ -69,7 +87,6 @@ export function NoteLinesField({ warehouseId }: { warehouseId: string | null }) 
   const { control } = useFormContext<NoteValues>();
   const { fields, append, remove } = useFieldArray({ control, name: "lines" });
   const linesError = useFormState({ control }).errors.lines;
-  const errorMessage = linesError?.root?.message ?? linesError?.message;
 
   function addProduct({ id, code, name, unit, unit_name: unitName }: Product): void {
     const line = createNoteLine({ product_id: id, product_code: code, description: name, unit, unit_name: unitName });
@@ -92,11 +109,7 @@ export function NoteLinesField({ warehouseId }: { warehouseId: string | null }) 
         disabled={fields.length >= MAX_LINE_COUNT}
         onPress={picker.open}
       />
-      {errorMessage ? (
-        <Text role="alert" variant="caption" color="danger">
-          {errorMessage}
-        </Text>
-      ) : null}
+      <ErrorText message={linesError?.root?.message ?? linesError?.message} />
       <ProductPicker
         isOpen={picker.isOpen}
         onClose={picker.close}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { Button, confirmDiscardChanges, Row, RowGroup, Sheet, SwitchRow } from "@/components/ui";
+import { formatAddress } from "@/lib/delivery/labels";
 import {
   buildShipmentInput,
   createShipmentSchema,
@@ -92,7 +93,7 @@ export function ShipmentSection(props: ShipmentSectionProps) {
             subtitle={joinDetails(
               MOVEMENT_PURPOSES[shipment.movement_purpose ?? 0]?.label,
               shipment.vehicle_number,
-              shipment.delivery_address.city,
+              formatAddress(shipment.delivery_address),
             )}
             error={error}
             onPress={sheet.open}

@@ -17,14 +17,7 @@ export function ProofFrame({ kind, children }: { kind: ImageKind; children?: Rea
 export function ProofImage({ kind, uri, label }: { kind: ImageKind; uri: string; label: string }) {
   return (
     <ProofFrame kind={kind}>
-      <Image
-        accessible
-        role="img"
-        aria-label={label}
-        source={{ uri }}
-        resizeMode="contain"
-        style={StyleSheet.absoluteFill}
-      />
+      <Image accessible aria-label={label} source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
     </ProofFrame>
   );
 }
