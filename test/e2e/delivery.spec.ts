@@ -141,3 +141,31 @@ test("a note that the office issues reaches the driver's open list", async ({ pa
   ]);
   await driverPage.close();
 });
+
+test("an order becomes a note and then an invoice, and its goods leave the stock once", async ({ page, account }) => {
+  const customer = await createCustomer(account);
+  const product = await account.api.post("/products", {
+    code: "3050",
+    name: "Καφές φίλτρου",
+    vat_category: 1,
+    wholesale_price_cents: 1000,
+    track_stock: true,
+    opening_stock: "10",
+  });
+  const lines = [{ product_id: product.id, quantity: "3", unit_price_cents: 900 }];
+  const order = await account.api.post("/documents", { document_type: "order", contact_id: customer.id, lines });
+  await account.api.post(`/documents/${order.id}/issue`);
+  await openApp(page, account, `/documents/${order.id}/convert?type=9.3`);
+
+  await page.getByRole("button", { name: "Συνέχεια" }).click();
+  await page.getByLabel("Αριθμός κυκλοφορίας").fill("ΙΚΑ-1234");
+  await page.getByRole("button", { name: "Έκδοση" }).click();
+  await page.getByRole("button", { name: "Τιμολόγηση" }).click();
+  await page.getByRole("button", { name: "Συνέχεια" }).click();
+  await page.getByRole("button", { name: "Έκδοση" }).click();
+
+  await expect
+    .poll(async () => (await account.api.get("/documents?document_type=1.1")).results)
+    .toMatchObject([{ status: "transmitted", net_cents: 2700 }]);
+  expect(Number((await account.api.get(`/products/${product.id}`)).stock_quantity)).toBe(7);
+});

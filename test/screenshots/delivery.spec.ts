@@ -48,7 +48,7 @@ test("driver without a camera or a connection", async ({ page }) => {
 
 test("office", async ({ page }) => {
   await openApp(page, await signInToDemo(), "/deliveries");
-  await expect(page.getByText("Καφέ Ακρόπολη")).toBeVisible();
+  await expect(page.getByText("Μεζεδοπωλείο Η Αυλή")).toBeVisible();
   await captureScreen(page, "delivery-office-list");
 
   await page.getByRole("button", { name: "Μεζεδοπωλείο Η Αυλή" }).click();

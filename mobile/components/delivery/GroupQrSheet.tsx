@@ -83,7 +83,15 @@ export function GroupQrSheet({ isOpen, onClose, notes }: GroupQrSheetProps) {
       <GroupQr notes={notes} />
       <RowGroup>
         {notes.map((note) => (
-          <Row key={note.id} title={note.label} hint={describeMark(note)} />
+          <Row
+            key={note.id}
+            title={note.label}
+            accessory={
+              <Text variant="caption" color="textSecondary" isTabular>
+                {describeMark(note)}
+              </Text>
+            }
+          />
         ))}
       </RowGroup>
     </Sheet>

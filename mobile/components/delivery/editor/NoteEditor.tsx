@@ -59,7 +59,10 @@ export function NoteEditor({ initialDraft, storedDocument }: NoteEditorProps) {
     [initialDraft, subscribe],
   );
   const saver = useDraftSaver(draft, storedDocument);
-  const allowLeaving = useUnsavedChangesGuard(saver.hasUnsavedChanges);
+  const allowLeaving = useUnsavedChangesGuard(
+    saver.hasUnsavedChanges,
+    saver.isAutosaved ? saver.trySaveDraft : undefined,
+  );
   const issueDocument = useIssueDocument();
   const retryDocument = useRetryDocument();
   const series = (useSeriesQuery().data ?? []).filter((item) => item.document_type === rules.code && !item.is_archived);

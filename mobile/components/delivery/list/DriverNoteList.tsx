@@ -1,7 +1,18 @@
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
-import { Button, Columns, EmptyState, QueryList, Screen, Section, showToast, VStack } from "@/components/ui";
-import { useAssignedNotesQuery } from "@/lib/api/notes";
+import {
+  Button,
+  Columns,
+  EmptyState,
+  IconButton,
+  QueryList,
+  Screen,
+  Section,
+  showToast,
+  VStack,
+} from "@/components/ui";
+import { type NoteSummary, useAssignedNotesQuery } from "@/lib/api/notes";
 import { applyQueuedItems, isOpen, useDeliveryItems } from "@/lib/delivery/status";
 import { useDeliveryActions } from "@/lib/delivery/use-delivery-actions";
 import { type NoteSelection, useNoteSelection } from "@/lib/delivery/use-note-selection";
@@ -50,11 +61,33 @@ function SelectionActions({ selection: { selectedNotes } }: { selection: NoteSel
   );
 }
 
+/** Below this width, in points of unscaled text, a labelled button would squeeze the recipient's name. */
+const MIN_WIDTH_FOR_LABEL = 360;
+
+function DeliverButton({ note }: { note: NoteSummary }) {
+  const { t } = useTranslation();
+  const { beginDelivery } = useDeliveryActions();
+  const { width, fontScale } = useWindowDimensions();
+  const label = t("delivery.actions.deliverNote", { label: note.label });
+  const onPress = () => beginDelivery(note);
+  if (width / fontScale < MIN_WIDTH_FOR_LABEL) {
+    return <IconButton icon="camera" color="accentText" label={label} onPress={onPress} />;
+  }
+  return (
+    <Button
+      variant="secondary"
+      size="small"
+      label={t("delivery.actions.deliver")}
+      accessibilityLabel={label}
+      onPress={onPress}
+    />
+  );
+}
+
 export function DriverNoteList({ activeNoteId, onOpenNote }: NoteListProps) {
   const { t } = useTranslation();
   const notesQuery = useAssignedNotesQuery();
   const queuedItems = useDeliveryItems();
-  const { beginDelivery } = useDeliveryActions();
   const notes = notesQuery.data
     ?.map((note) => applyQueuedItems(note, queuedItems))
     .sort((first, second) => Number(isOpen(second)) - Number(isOpen(first)));
@@ -82,17 +115,7 @@ export function DriverNoteList({ activeNoteId, onOpenNote }: NoteListProps) {
             selection={selection}
             isHighlighted={note.id === activeNoteId}
             onPress={() => onOpenNote(note.id)}
-            trailing={
-              isOpen(note) && (
-                <Button
-                  variant="secondary"
-                  size="small"
-                  label={t("delivery.actions.deliver")}
-                  accessibilityLabel={t("delivery.actions.deliverNote", { label: note.label })}
-                  onPress={() => beginDelivery(note)}
-                />
-              )
-            }
+            trailing={isOpen(note) && <DeliverButton note={note} />}
           />
         )}
         emptyState={
