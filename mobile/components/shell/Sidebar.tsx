@@ -1,11 +1,11 @@
 import { usePathname, useRouter } from "expo-router";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Icon, Logo, Text, Touchable, type IconName } from "@/components/ui";
+import { Icon, Logo, Text, Touchable } from "@/components/ui";
 import {
-  DESTINATIONS,
   findDestination,
   getDestinationPath,
   getSidebarDestinations,
@@ -14,8 +14,10 @@ import {
 import type { SessionCompany } from "@/lib/store/session";
 import { createStyles, sizes, spacing, useAppearanceStore } from "@/lib/theme";
 
+import { DestinationIcon } from "./DestinationIcon";
+
 interface SidebarItemProps {
-  icon: IconName;
+  icon: ReactNode;
   label: string;
   accessibilityLabel?: string;
   isActive?: boolean;
@@ -34,7 +36,7 @@ function SidebarItem({ icon, label, accessibilityLabel = label, isActive, onPres
       onPress={onPress}
       style={[styles.item, isActive && styles.activeItem]}
     >
-      <Icon name={icon} color={color} />
+      {icon}
       {!isCollapsed && (
         <Text variant={isActive ? "bodyStrong" : "body"} color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -72,7 +74,13 @@ export function Sidebar({ company }: { company: SessionCompany }) {
           {getSidebarDestinations(company.role).map((name) => (
             <SidebarItem
               key={name}
-              icon={DESTINATIONS[name][name === activeName ? "activeIcon" : "icon"]}
+              icon={
+                <DestinationIcon
+                  name={name}
+                  isActive={name === activeName}
+                  color={name === activeName ? "accentText" : "text"}
+                />
+              }
               label={t(`navigation.${name}`)}
               isActive={name === activeName}
               onPress={() => openDestination(name)}
@@ -81,13 +89,13 @@ export function Sidebar({ company }: { company: SessionCompany }) {
         </ScrollView>
         <View style={styles.footer}>
           <SidebarItem
-            icon="swap-horizontal-outline"
+            icon={<Icon name="swap-horizontal-outline" />}
             label={company.name}
             accessibilityLabel={t("navigation.switchCompany")}
             onPress={() => router.navigate("/companies")}
           />
           <SidebarItem
-            icon={isCollapsed ? "chevron-forward" : "chevron-back"}
+            icon={<Icon name={isCollapsed ? "chevron-forward" : "chevron-back"} />}
             label={t(isCollapsed ? "navigation.expandSidebar" : "navigation.collapseSidebar")}
             onPress={toggleSidebar}
           />

@@ -3,10 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Icon, Text, Touchable } from "@/components/ui";
+import { Text, Touchable } from "@/components/ui";
 import { DESTINATIONS, getDestinationPath, TABS_BY_ROLE } from "@/lib/navigation/destinations";
 import { useRole } from "@/lib/store/session";
 import { createStyles, sizes, spacing, useIsTablet } from "@/lib/theme";
+
+import { DestinationIcon } from "./DestinationIcon";
 
 export function TabBar({ activeRouteName }: { activeRouteName: string | undefined }) {
   const { t } = useTranslation();
@@ -37,7 +39,7 @@ export function TabBar({ activeRouteName }: { activeRouteName: string | undefine
             style={styles.tab}
           >
             {isActive && <View style={styles.indicator} />}
-            <Icon name={DESTINATIONS[name][isActive ? "activeIcon" : "icon"]} color={color} size={sizes.iconLarge} />
+            <DestinationIcon name={name} isActive={isActive} color={color} size={sizes.iconLarge} />
             <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {label}
             </Text>

@@ -1,5 +1,4 @@
-import { useSyncExternalStore } from "react";
-import { Appearance, StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import type { ImageStyle, TextStyle, ViewStyle } from "react-native";
 
 import { darkColors, lightColors, type Colors } from "./colors";
@@ -14,16 +13,10 @@ export interface Theme {
 const lightTheme: Theme = { colors: lightColors, isDark: false };
 const darkTheme: Theme = { colors: darkColors, isDark: true };
 
-function subscribeToAppearance(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
-
 export function useTheme(): Theme {
-  // An external store guarantees that all components of one render read the same scheme.
-  const systemScheme = useSyncExternalStore(subscribeToAppearance, () => Appearance.getColorScheme());
-  const preference = useAppearanceStore((state) => state.themePreference);
-  const scheme = preference === "system" ? systemScheme : preference;
+  const scheme = useAppearanceStore(({ themePreference, systemScheme }) =>
+    themePreference === "system" ? systemScheme : themePreference,
+  );
   return scheme === "dark" ? darkTheme : lightTheme;
 }
 

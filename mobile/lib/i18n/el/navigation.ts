@@ -31,6 +31,8 @@ export const navigation = {
     finance: "Οικονομικά",
     account: "Λογαριασμός",
   },
+  waitingSales_one: "1 πώληση σε αναμονή",
+  waitingSales_other: "{{count}} πωλήσεις σε αναμονή",
   switchCompany: "Αλλαγή εταιρείας",
   collapseSidebar: "Σύμπτυξη μενού",
   expandSidebar: "Ανάπτυξη μενού",
