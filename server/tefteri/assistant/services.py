@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from dataclasses import asdict, replace
 from datetime import date, timedelta
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -9,10 +10,10 @@ from django.utils import timezone
 from tefteri.assistant.models import AnswerStatus, AssistantMessage, AssistantQuery
 from tefteri.assistant.parsing.parser import ParsedQuestion, build_arguments, parse_question
 from tefteri.assistant.parsing.period_expressions import TimeExpression
-from tefteri.assistant.parsing.records import Record, RecordIndex
+from tefteri.assistant.parsing.records import Record
 from tefteri.assistant.queries.periodic import apply_default_period
 from tefteri.assistant.replies import MAX_CHOICE_COUNT, build_reply
-from tefteri.assistant.selectors import get_messages, get_visible_records
+from tefteri.assistant.selectors import get_messages, get_record_index
 from tefteri.companies.models import Membership
 from tefteri.companies.records import create_idempotently
 from tefteri.core.errors import NotFoundError
@@ -66,15 +67,19 @@ def ask_question(
     if message_id and (message := get_messages(membership).filter(id=message_id).first()):
         return retry_message(message, membership) if message.status == AnswerStatus.UNAVAILABLE else message
 
-    index = RecordIndex(lambda: get_visible_records(membership))
+    load_index = cache(lambda: get_record_index(membership))
     selected_ids = [str(record_id) for record_id in record_ids]
     selected_records = (
-        {record.id: record for record in index.records if record.id in selected_ids} if record_ids else {}
+        {record.id: record for record in load_index().records if record.id in selected_ids} if record_ids else {}
     )
     if len(selected_records) != len(set(selected_ids)):
         raise NotFoundError(field="record_ids")
     asked_question = parse_question(
-        text, index=index, today=get_today(), previous=get_previous_question(membership), selected_ids=selected_ids
+        text,
+        load_index=load_index,
+        today=get_today(),
+        previous=get_previous_question(membership),
+        selected_ids=selected_ids,
     )
     question = apply_default_period(asked_question, membership.company)
     fields = build_reply_fields(membership, text, question)

@@ -18,4 +18,5 @@ RECORDS = [
 
 
 def parse_text(text, *, extra_records=(), **options):
-    return parse_question(text, index=RecordIndex(lambda: [*RECORDS, *extra_records]), **{"today": TODAY, **options})
+    index = RecordIndex([*RECORDS, *extra_records])
+    return parse_question(text, load_index=lambda: index, **{"today": TODAY, **options})

@@ -176,3 +176,11 @@ def test_ambiguous_name_is_answered_after_choice(ask, invoice, company):
     reply = ask("υπόλοιπο Παπαδόπουλου", record_ids=[choices["Παπαδοπούλου Ελένη"]])
 
     assert (reply["arguments"]["contact_name"], get_facts(reply)) == ("Παπαδοπούλου Ελένη", {"Υπόλοιπο": "0,00 €"})
+
+
+def test_renamed_contact_is_found_by_new_name(ask, invoice):
+    ask("υπόλοιπο Παπαδόπουλου")
+    invoice.contact.name = "Γεωργίου Α.Ε."
+    invoice.contact.save(update_fields=["name"])
+
+    assert ask("υπόλοιπο Γεωργίου")["arguments"]["contact_name"] == "Γεωργίου Α.Ε."

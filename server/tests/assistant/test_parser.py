@@ -9,7 +9,7 @@ from hypothesis import strategies as st
 from tefteri.assistant.models import AssistantQuery
 from tefteri.assistant.parsing.parser import build_arguments, parse_question
 from tefteri.assistant.parsing.period_expressions import PATTERNS
-from tefteri.assistant.parsing.records import Record, RecordIndex
+from tefteri.assistant.parsing.records import Record
 from tefteri.assistant.parsing.vocabulary import load_rule_set, read_data_file, split_entries
 from tefteri.reports.periods import Period
 from tests.assistant.sample_data import TODAY, parse_text
@@ -142,9 +142,9 @@ def test_follow_up_without_previous_question_is_unsupported():
 
 
 def test_question_without_names_loads_no_records():
-    index = RecordIndex(lambda: pytest.fail("The records were loaded."))
+    question = parse_question("Τι πούλησα χθες;", load_index=lambda: pytest.fail("The index was loaded."), today=TODAY)
 
-    assert parse_question("Τι πούλησα αυτόν τον μήνα;", index=index, today=TODAY).query == "sales_for_period"
+    assert question.query == "sales_for_period"
 
 
 def test_rules_and_patterns_name_only_defined_concepts():

@@ -1,6 +1,6 @@
 """Chooses the query. Every word must be accounted for, so a question is refused sooner than answered in part."""
 
-from collections.abc import Collection
+from collections.abc import Callable, Collection
 from dataclasses import dataclass, replace
 from datetime import date
 from itertools import pairwise
@@ -204,7 +204,7 @@ def interpret_missing_record(tokens: list[Token], context: Context) -> ParsedQue
 def parse_question(
     text: str,
     *,
-    index: RecordIndex,
+    load_index: Callable[[], RecordIndex],
     today: date,
     previous: ParsedQuestion | None = None,
     selected_ids: Collection[str] = (),
@@ -215,13 +215,13 @@ def parse_question(
     typo_candidates = {token for token in merge_phrases(split_tokens(text)) if token.concept == UNKNOWN}
     tokens = merge_phrases(
         [
-            correct_typo(token) if token in typo_candidates and not index.find_known_keys(token.key) else token
+            correct_typo(token) if token in typo_candidates and not load_index().find_known_keys(token.key) else token
             for token in split_tokens(text)
         ]
     )
     return (
         interpret_tokens(tokens, [], context)
-        or interpret_with_records(tokens, index, context)
+        or interpret_with_records(tokens, load_index(), context)
         or interpret_missing_record(tokens, context)
         or ParsedQuestion(UNSUPPORTED)
     )

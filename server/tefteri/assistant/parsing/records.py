@@ -2,9 +2,7 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Callable
 from dataclasses import dataclass
-from functools import cached_property
 from typing import NamedTuple
 
 from rapidfuzz import process
@@ -53,42 +51,31 @@ def get_stems(key: str) -> set[str]:
     return {key} | {key[:length] for length in stem_lengths if key[length:] in endings}
 
 
+def build_name_keys(names: list[str]) -> list[tuple[str, ...]]:
+    """Return the phonetic keys of each name's words. Each distinct word is converted once."""
+    lines = normalize_text("\n".join(name.replace("\n", " ") for name in names)).split("\n")
+    name_words = [NAME_WORD_PATTERN.findall(line) for line in lines[: len(names)]]
+    words = list(set().union(*name_words))
+    keys_by_word = dict(zip(words, build_phonetic_keys(words), strict=True))
+    return [tuple({keys_by_word[word] for word in words}) for words in name_words]
+
+
 class RecordIndex:
-    """The company's records by word and by code. `load_records` runs only if a question needs it."""
+    """The company's records by word and by code."""
 
-    def __init__(self, load_records: Callable[[], list[Record]]) -> None:
-        self.load_records = load_records
+    def __init__(self, records: list[Record]) -> None:
+        self.records = records
+        self.record_keys = build_name_keys([record.name for record in records])
+        self.record_indexes_by_key: dict[str, list[int]] = {}
+        for record_index, keys in enumerate(self.record_keys):
+            for key in keys:
+                self.record_indexes_by_key.setdefault(key, []).append(record_index)
+        self.name_keys = set(self.record_indexes_by_key)
 
-    @cached_property
-    def records(self) -> list[Record]:
-        return self.load_records()
-
-    @cached_property
-    def name_chunks(self) -> list[list[str]]:
-        return [record.name.split() for record in self.records]
-
-    @cached_property
-    def keys_by_chunk(self) -> dict[str, list[str]]:
-        """The phonetic keys of each distinct space-separated part of a name."""
-        chunks = list(set().union(*self.name_chunks))
-        chunk_words = [NAME_WORD_PATTERN.findall(text) for text in normalize_text("\n".join(chunks)).split("\n")]
-        words = list(set().union(*chunk_words))
-        keys_by_word = dict(zip(words, build_phonetic_keys(words), strict=True))
-        return {
-            chunk: [keys_by_word[word] for word in words] for chunk, words in zip(chunks, chunk_words, strict=False)
-        }
-
-    @cached_property
-    def name_keys(self) -> set[str]:
-        return set().union(*self.keys_by_chunk.values())
-
-    @cached_property
-    def products_by_code_key(self) -> dict[str, list[Record]]:
-        products = [record for record in self.records if record.kind == "product"]
-        products_by_code_key = defaultdict(list)
+        products = [record for record in records if record.kind == "product"]
+        self.products_by_code_key: dict[str, tuple[Record, ...]] = {}
         for code_key, product in zip(build_code_keys([product.code for product in products]), products, strict=False):
-            products_by_code_key[code_key].append(product)
-        return products_by_code_key
+            self.products_by_code_key[code_key] = (*self.products_by_code_key.get(code_key, ()), product)
 
     def find_inflected_keys(self, key: str) -> set[str]:
         """Return the name words that differ from `key` only in their ending."""
@@ -125,14 +112,17 @@ class RecordIndex:
         """A name is mentioned by any of its words that the vocabulary lacks, or else by all of its words."""
         keys_by_index = {index: keys for index, token in enumerate(tokens) if (keys := self.find_token_keys(token))}
         anchor_keys = set().union(*(keys for index, keys in keys_by_index.items() if is_name_anchor(tokens[index])))
-        anchor_chunks = {chunk for chunk, keys in self.keys_by_chunk.items() if not anchor_keys.isdisjoint(keys)}
-        records_by_mention = defaultdict(list)
-        for record, chunks in zip(self.records, self.name_chunks, strict=True):
-            if anchor_chunks.isdisjoint(chunks):
-                continue
-            name_keys = [key for chunk in chunks for key in self.keys_by_chunk[chunk]]
-            for token_indexes in match_name(name_keys, tokens, keys_by_index):
-                records_by_mention[token_indexes, record.kind].append(record)
+        question_keys = frozenset().union(*keys_by_index.values())
+        # Records that share the same words with the question match alike, and thousands can share one word.
+        records_by_shared_keys = defaultdict(list)
+        for record_index in sorted(set().union(*(self.record_indexes_by_key[key] for key in anchor_keys))):
+            record, keys = self.records[record_index], self.record_keys[record_index]
+            records_by_shared_keys[question_keys.intersection(keys), len(keys), record.kind].append(record)
+
+        records_by_mention: dict[tuple[frozenset[int], str], list[Record]] = defaultdict(list)
+        for (shared_keys, key_count, kind), records in records_by_shared_keys.items():
+            for token_indexes in match_name(shared_keys, key_count, tokens, keys_by_index):
+                records_by_mention[token_indexes, kind] += records
         return [Mention(indexes, kind, tuple(records)) for (indexes, kind), records in records_by_mention.items()]
 
     def find_code_mentions(self, tokens: list[Token]) -> list[Mention]:
@@ -144,7 +134,7 @@ class RecordIndex:
                     continue
                 [code_key] = build_code_keys(["".join(token.text for token in run)])
                 if products := self.products_by_code_key.get(code_key):
-                    mentions.append(Mention(frozenset(range(start, stop)), "product", tuple(products), is_code=True))
+                    mentions.append(Mention(frozenset(range(start, stop)), "product", products, is_code=True))
         return mentions
 
 
@@ -152,11 +142,13 @@ def is_name_anchor(token: Token) -> bool:
     return token.concept not in (FILLER, "legal_form", "number", "and", "to", "what")
 
 
-def match_name(name_keys: list[str], tokens: list[Token], keys_by_index: dict[int, set[str]]) -> list[frozenset[int]]:
-    """Return each run of adjacent tokens that stands for words of the name."""
+def match_name(
+    shared_keys: frozenset[str], key_count: int, tokens: list[Token], keys_by_index: dict[int, set[str]]
+) -> list[frozenset[int]]:
+    """Return each run of adjacent tokens that stands for words of a name that has `key_count` words."""
     runs: list[list[int]] = []
     for index, token_keys in keys_by_index.items():
-        if token_keys.isdisjoint(name_keys):
+        if token_keys.isdisjoint(shared_keys):
             continue
         is_adjacent = bool(runs) and all(
             token.concept in (FILLER, "until") for token in tokens[runs[-1][-1] + 1 : index]
@@ -168,5 +160,5 @@ def match_name(name_keys: list[str], tokens: list[Token], keys_by_index: dict[in
         frozenset(index for index in range(run[0], run[-1] + 1) if tokens[index].concept != FILLER)
         for run in runs
         if any(tokens[index].concept == UNKNOWN for index in run)
-        or {tokens[index].key for index in run} == set(name_keys)
+        or len({tokens[index].key for index in run}) == key_count
     ]
