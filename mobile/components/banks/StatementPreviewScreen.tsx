@@ -122,7 +122,7 @@ export function StatementPreviewScreen({ accountId, file, onPickFile }: Statemen
         preview && (
           <HeroFigure
             label={file.name}
-            value={t("banks.import.newCount", { count: preview.new_count })}
+            value={isValid ? t("banks.import.newCount", { count: preview.new_count }) : t("banks.import.needsReview")}
             caption={preview.layout ? t(`banks.import.layouts.${preview.layout}`) : t("banks.import.unknownLayout")}
           />
         )

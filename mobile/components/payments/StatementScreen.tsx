@@ -3,7 +3,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
-  Badge,
   Button,
   Card,
   ChipRow,
@@ -29,10 +28,9 @@ type Statement = Schemas["Statement"];
 
 function StatementHero({ name, statement, period }: { name: string; statement: Statement; period?: Period }) {
   const { t } = useTranslation();
-  const { closing_cents, receivable } = statement;
+  const { closing_cents } = statement;
   const debtKey = closing_cents > 0 ? "owesYou" : "youOwe";
   const isPast = period !== undefined && period.dateTo < getToday();
-  const overdueLabel = t("payments.overdueTotal", { cents: receivable.overdue_cents });
   return (
     <HeroFigure
       label={name}
@@ -41,9 +39,6 @@ function StatementHero({ name, statement, period }: { name: string; statement: S
         t(`payments.statement.${closing_cents === 0 ? "settled" : debtKey}`),
         isPast && t("payments.statement.asOf", { date: period.dateTo }),
       )}
-      accessory={
-        !isPast && receivable.overdue_cents > 0 && <Badge label={overdueLabel} tone="danger" icon="alert-circle" />
-      }
     />
   );
 }
@@ -84,7 +79,7 @@ export function StatementScreen({ contact }: { contact: Contact }) {
   const rowsQuery = useStatementRowsQuery(contact.id, periodQuery);
   const statement = statementQuery.data;
   const overdueCents = statement?.receivable.overdue_cents ?? 0;
-  const { tiles, sheets } = useStatementActions({ contact, period: periodQuery, overdueCents });
+  const { controls, sheets } = useStatementActions({ contact, period: periodQuery, overdueCents });
 
   return (
     <Screen
@@ -117,7 +112,7 @@ export function StatementScreen({ contact }: { contact: Contact }) {
         getKey={(row) => row.entry.id}
         header={
           <>
-            {tiles}
+            {controls}
             {statement && <StatementSummary statement={statement} />}
           </>
         }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { ActionTiles } from "@/components/ui";
+import { ActionTiles, Notice } from "@/components/ui";
 import type { Contact } from "@/lib/api/contacts";
 import { useShareDownload } from "@/lib/api/files";
 import { type StatementPeriod, useEmailReminder, useEmailStatement } from "@/lib/api/payments";
@@ -15,7 +15,7 @@ interface StatementActionsProps {
   overdueCents: number;
 }
 
-/** Returns the tiles apart from their sheets, because a list remounts its header when it becomes empty. */
+/** Returns the controls apart from their sheets, because a list remounts its header when it becomes empty. */
 export function useStatementActions({ contact, period, overdueCents }: StatementActionsProps) {
   const { t } = useTranslation();
   const canWrite = useCanWrite();
@@ -34,20 +34,27 @@ export function useStatementActions({ contact, period, overdueCents }: Statement
     });
   }
 
-  const tiles = (
-    <ActionTiles
-      actions={[
-        { label: t("payments.statement.pdf"), icon: "document-outline", onPress: () => shareFile("pdf") },
-        { label: t("payments.statement.csv"), icon: "grid-outline", onPress: () => shareFile("csv") },
-        canWrite && { label: t("payments.statement.email"), icon: "mail-outline", onPress: emailSheet.open },
-        canWrite &&
-          overdueCents > 0 && {
-            label: t("payments.statement.reminder"),
-            icon: "notifications-outline",
-            onPress: reminderSheet.open,
-          },
-      ]}
-    />
+  const controls = (
+    <>
+      <ActionTiles
+        actions={[
+          { label: t("payments.statement.pdf"), icon: "document-outline", onPress: () => shareFile("pdf") },
+          { label: t("payments.statement.csv"), icon: "grid-outline", onPress: () => shareFile("csv") },
+          canWrite && { label: t("payments.statement.email"), icon: "mail-outline", onPress: emailSheet.open },
+        ]}
+      />
+      {overdueCents > 0 && (
+        <Notice
+          tone="danger"
+          title={t("payments.overdueTotal", { cents: overdueCents })}
+          action={
+            canWrite
+              ? { label: t("payments.statement.reminder"), icon: "notifications-outline", onPress: reminderSheet.open }
+              : undefined
+          }
+        />
+      )}
+    </>
   );
   const sheets = (
     <>
@@ -55,7 +62,7 @@ export function useStatementActions({ contact, period, overdueCents }: Statement
         <EmailSheet
           title={t("payments.statement.emailTitle")}
           subtitle={contact.name}
-          defaultEmail={contact.email ?? ""}
+          defaultEmail={contact.email}
           onSend={emailStatement.mutateAsync}
           onClose={emailSheet.close}
         />
@@ -64,12 +71,12 @@ export function useStatementActions({ contact, period, overdueCents }: Statement
         <EmailSheet
           title={t("payments.statement.reminderTitle")}
           subtitle={t("payments.overdueTotal", { cents: overdueCents })}
-          defaultEmail={contact.email ?? ""}
+          defaultEmail={contact.email}
           onSend={emailReminder.mutateAsync}
           onClose={reminderSheet.close}
         />
       )}
     </>
   );
-  return { tiles, sheets };
+  return { controls, sheets };
 }

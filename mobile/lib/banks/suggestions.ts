@@ -13,11 +13,16 @@ export function getSuggestedContactName({ payment, allocations }: MatchSuggestio
   return getContactName(payment ?? allocations[0]?.entry ?? { contact_name: null });
 }
 
-/** Names the payment or the documents, with the amount where it is not the movement's whole remainder. */
+/** Names the payment or the documents, with the amount when the suggestion is not an exact one. */
 export function describeSuggestion({ payment, allocations, reasons }: MatchSuggestion): string {
   if (payment) return t("banks.match.recordedPayment", { date: payment.date });
   const names = allocations.map(({ entry }) => getEntryName(entry)).join(", ");
-  return joinDetails(names, !reasons.includes("amount") && formatMoney(sumAmounts(allocations)));
+  if (reasons.includes("amount")) return names;
+  const leavesEntryOpen = allocations.some(({ entry, amount_cents }) => amount_cents < Math.abs(entry.open_cents));
+  return joinDetails(
+    names,
+    leavesEntryOpen ? t("payments.statuses.partly_paid") : formatMoney(sumAmounts(allocations)),
+  );
 }
 
 export function describeReasons({ reasons }: MatchSuggestion): string {

@@ -97,6 +97,7 @@ export const banks = {
     unknownLayout: "Άλλη μορφή: ελέγξτε τις στήλες",
     newCount_one: "{{count}} νέα κίνηση",
     newCount_other: "{{count}} νέες κινήσεις",
+    needsReview: "Θέλει έλεγχο",
     duplicateCount: "Υπάρχουν ήδη",
     lockedCount: "Σε κλειδωμένη περίοδο, παραλείπονται",
     incoming: "Εισερχόμενα",

@@ -6,7 +6,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
-from rapidfuzz import fuzz
+from rapidfuzz import fuzz, process
 
 from tefteri.core.search import normalize_search_text
 
@@ -88,12 +88,7 @@ class NameIndex:
 
     def find_contacts(self, text: str) -> set[UUID]:
         """Return the contacts whose names `text` holds most completely."""
-        found_words = {
-            name_word
-            for word in split_name_words(text)
-            for name_word in self._words_by_prefix.get(word[:MIN_WORD_LENGTH], ())
-            if _is_same_word(word, name_word)
-        }
+        found_words = {name_word for word in split_name_words(text) for name_word in self._find_similar_words(word)}
         found_counts: defaultdict[UUID, int] = defaultdict(int)
         for word in found_words:
             for contact_id in self._contacts_by_word[word]:
@@ -106,7 +101,13 @@ class NameIndex:
         highest_count = max(counts.values(), default=0)
         return {contact_id for contact_id, count in counts.items() if count == highest_count}
 
-
-def _is_same_word(word: str, name_word: str) -> bool:
-    is_truncation = len(word) >= MIN_TRUNCATED_WORD_LENGTH and name_word.startswith(word)
-    return is_truncation or fuzz.ratio(word, name_word) >= MIN_WORD_SIMILARITY
+    def _find_similar_words(self, word: str) -> list[str]:
+        candidates = self._words_by_prefix.get(word[:MIN_WORD_LENGTH], set())
+        if word in candidates:
+            return [word]
+        similar = process.extract(
+            word, list(candidates), scorer=fuzz.ratio, score_cutoff=MIN_WORD_SIMILARITY, limit=None
+        )
+        may_be_truncated = len(word) >= MIN_TRUNCATED_WORD_LENGTH
+        completions = [candidate for candidate in candidates if may_be_truncated and candidate.startswith(word)]
+        return [*(match[0] for match in similar), *completions]

@@ -9,8 +9,9 @@ from reportlab.pdfbase.ttfonts import TTFont
 
 REGULAR_FONT = "Inter-Regular"
 BOLD_FONT = "Inter-SemiBold"
+# asciiReadable would embed all of ASCII in every file, used or not.
 for font_name in (REGULAR_FONT, BOLD_FONT):
-    registerFont(TTFont(font_name, Path(__file__).parent / "fonts" / f"{font_name}.ttf"))
+    registerFont(TTFont(font_name, Path(__file__).parent / "fonts" / f"{font_name}.ttf", asciiReadable=False))
 
 # Lengths are in points.
 PAGE_WIDTH, PAGE_HEIGHT = A4
