@@ -18,10 +18,14 @@ from tefteri.ledger import selectors, serializers, services
 from tefteri.ledger.models import RECEIVABLE_PAYMENT_KINDS, Allocation, LedgerEntry, Payment, Side
 
 
-def filter_by_contact(queryset: QuerySet[Any], query: dict[str, Any]) -> QuerySet[Any]:
+def filter_rows(queryset: QuerySet[Any], query: dict[str, Any], *, text_field: str) -> QuerySet[Any]:
+    """Apply `contact_id` and `search`, which matches the contact or the row's own `text_field`."""
     if "contact_id" in query:
         queryset = queryset.filter(contact_id=query["contact_id"])
-    return filter_by_search_text(queryset, query.get("search", ""), field="contact__search_text")
+    if search := query.get("search"):
+        rows_by_text = queryset.filter(**{f"{text_field}__icontains": search})
+        return rows_by_text | filter_by_search_text(queryset, search, field="contact__search_text")
+    return queryset
 
 
 class PaymentViewSet(CompanyViewSet):
@@ -35,7 +39,9 @@ class PaymentViewSet(CompanyViewSet):
     def list(self, request: Request) -> Response:
         """List the payments that have a contact. Anonymous retail payments belong to their receipts."""
         query = self.validate_query(serializers.PaymentQuerySerializer)
-        payments = filter_by_contact(selectors.get_contact_payments(company_id=self.company.id), query)
+        payments = filter_rows(
+            selectors.get_contact_payments(company_id=self.company.id), query, text_field="reference"
+        )
         if "side" in query:
             is_receivable = Q(kind__in=RECEIVABLE_PAYMENT_KINDS)
             payments = payments.filter(is_receivable if query["side"] == Side.RECEIVABLE else ~is_receivable)
@@ -82,7 +88,8 @@ class OpenEntryViewSet(CompanyViewSet):
         """List the entries that are not fully allocated, earliest due date first."""
         query = self.validate_query(serializers.OpenEntryQuerySerializer)
         get_entries = selectors.get_overdue_entries if query.get("is_overdue") else selectors.get_open_entries
-        entries = filter_by_contact(get_entries(company_id=self.company.id, side=query.get("side")), query)
+        entries = get_entries(company_id=self.company.id, side=query.get("side"))
+        entries = filter_rows(entries, query, text_field="label")
         if query.get("is_debit") is not None:
             entries = entries.filter(Q(open_cents__gt=0) if query["is_debit"] else Q(open_cents__lt=0))
         page = self.paginate_queryset(entries.select_related("contact", "payment").order_by("due_date", "created_at"))

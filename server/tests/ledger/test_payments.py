@@ -205,12 +205,13 @@ def test_payment_list_is_searched_by_contact_in_two_queries(api_client, membersh
     [
         ({}, [100, -400, -300, 200]),
         ({"side": "payable"}, [-400]),
+        ({"search": "τπ 77"}, [200]),
         ({"is_debit": "false"}, [-400, -300]),
         ({"is_overdue": "true", "side": "receivable"}, [100]),
     ],
 )
 def test_open_entries_are_filtered_and_ordered_by_due_date(api_client, contact, query, expected_amounts):
-    create_document_entry(contact, 200, due_date=get_today())
+    create_document_entry(contact, 200, due_date=get_today(), label="ΤΠ 77")
     create_document_entry(contact, 100, date=datetime.date(2026, 1, 1))
     create_document_entry(contact, -300, date=datetime.date(2026, 3, 1))
     create_document_entry(contact, -400, date=datetime.date(2026, 2, 1), side=Side.PAYABLE)

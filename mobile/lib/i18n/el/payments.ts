@@ -2,7 +2,7 @@ export const payments = {
   title: "Πληρωμές",
   new: "Νέα",
   newLabel: "Νέα είσπραξη ή πληρωμή",
-  searchPlaceholder: "Επωνυμία ή ΑΦΜ",
+  searchPlaceholder: "Επωνυμία, ΑΦΜ ή αριθμός",
   retailCustomer: "Πελάτης λιανικής",
   sideLabel: "Πελάτες ή προμηθευτές",
   sides: { receivable: "Πελάτες", payable: "Προμηθευτές" },
