@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { ACCOUNT, buildMovement, buildSuggestion, PAYMENT } from "@/__tests__/payments/fixtures";
 import { createErrorReply, createFakeDevices, createPage, renderScreen } from "@/__tests__/support";
@@ -84,12 +84,11 @@ test("one tap confirms a suggestion for the amount that the user saw", async () 
 
   await pressButton(/^Επιβεβαίωση: Παπαδόπουλος/);
 
-  await waitFor(() =>
-    expect(api.getRequests(MATCH_ROUTE)[0]?.body).toEqual({
-      allocations: [{ entry_id: "entry-ΤΠ 1", amount_cents: 5000 }],
-      expected_remaining_cents: 5000,
-    }),
-  );
+  await screen.findByText("Η κίνηση αντιστοιχίστηκε");
+  expect(api.getRequests(MATCH_ROUTE)[0]?.body).toEqual({
+    allocations: [{ entry_id: "entry-ΤΠ 1", amount_cents: 5000 }],
+    expected_remaining_cents: 5000,
+  });
 });
 
 test("confirming all leaves out uncertain suggestions", async () => {
@@ -116,11 +115,12 @@ test("an accountant sees movements without suggestions or import", async () => {
 test("a recorded payment is linked by its ID", async () => {
   const { api } = await renderMovement(buildMovement("1"));
 
-  await pressButton(/^Καταχωρισμένες πληρωμές/);
+  await pressButton(/Καταχωρισμένες πληρωμές/);
   await fireEvent.press(await screen.findByRole("checkbox", { name: /Παπαδόπουλος/ }));
   await pressButton(/^Αντιστοίχιση 50,00/);
 
-  await waitFor(() => expect(api.getRequests(MATCH_ROUTE)[0]?.body.payment_ids).toEqual([PAYMENT.id]));
+  await screen.findByText("Η κίνηση αντιστοιχίστηκε");
+  expect(api.getRequests(MATCH_ROUTE)[0]?.body.payment_ids).toEqual([PAYMENT.id]);
 });
 
 test("unmatching warns that it reverses the payment that the match recorded", async () => {
@@ -128,7 +128,7 @@ test("unmatching warns that it reverses the payment that the match recorded", as
     buildMovement("1", { status: "matched", matches: [{ payment: PAYMENT, created_payment: true }] }),
   );
 
-  void pressButton("Αναίρεση αντιστοίχισης");
+  await pressButton("Αναίρεση αντιστοίχισης");
 
   expect(await screen.findByText(/θα αντιλογιστεί/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createPage, renderScreen } from "@/__tests__/support";
 import ContactStatementScreen from "@/app/(app)/contacts/[id]/statement";
@@ -66,22 +66,22 @@ test("an unallocated payment is applied up to the document's open amount", async
   await fireEvent.press(await screen.findByRole("checkbox", { name: /ΤΠ 1/ }));
   await pressButton(/^Αντιστοίχιση 30,00/);
 
-  await waitFor(() =>
-    expect(api.getRequests("POST /ledger-entries/{id}/allocate")[0]?.body).toEqual({
-      allocations: [{ entry_id: INVOICE.id, amount_cents: 3000 }],
-    }),
-  );
+  await screen.findByText("Η αντιστοίχιση έγινε");
+  expect(api.getRequests("POST /ledger-entries/{id}/allocate")[0]?.body).toEqual({
+    allocations: [{ entry_id: INVOICE.id, amount_cents: 3000 }],
+  });
 });
 
 test("a reversal is sent only after its confirmation", async () => {
   const { api } = await renderPayment();
 
-  void pressButton("Αντιλογισμός");
+  await pressButton("Αντιλογισμός");
   await screen.findByText("Αντιλογισμός της κίνησης;");
   expect(api.getRequests("POST /payments/{id}/reverse")).toHaveLength(0);
   await pressButton("Αντιλογισμός");
 
-  await waitFor(() => expect(api.getRequests("POST /payments/{id}/reverse")).toHaveLength(1));
+  await screen.findByText("Έγινε αντιλογισμός");
+  expect(api.getRequests("POST /payments/{id}/reverse")).toHaveLength(1);
 });
 
 test("an accountant cannot reverse a payment", async () => {
@@ -105,7 +105,6 @@ test("a reminder goes to the contact's address by default", async () => {
   await pressButton("Υπενθύμιση");
   await pressButton("Αποστολή");
 
-  await waitFor(() =>
-    expect(api.getRequests("POST /contacts/{id}/reminder")[0]?.body).toEqual({ email: CONTACT.email, message: "" }),
-  );
+  await screen.findByText("Το email στάλθηκε");
+  expect(api.getRequests("POST /contacts/{id}/reminder")[0]?.body).toEqual({ email: CONTACT.email, message: "" });
 });
