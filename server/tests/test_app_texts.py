@@ -21,7 +21,7 @@ FRAMEWORK_CODES = """
 def read_error_texts():
     """Return (code, text) for each entry of the app's error tables."""
     source = "".join(path.read_text() for path in (TEXT_DIRECTORY / "errors").glob("*.ts"))
-    return re.findall(r'^  (\w+):\s+"(.*)",$', source, re.MULTILINE)
+    return re.findall(r"""^  (\w+):\s+["'](.*)["'],$""", source, re.MULTILINE)
 
 
 def find_strings(node):

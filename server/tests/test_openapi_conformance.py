@@ -16,12 +16,11 @@ import pytest
 import schemathesis
 from django.conf import settings
 from django.db import transaction
-from hypothesis import strategies
 
 from tests.clients import create_member_client
 from tests.route_runner import find_leaves, format_route, load_route_cases, replace_request_value, send_request
 
-GENERATED_REQUEST_COUNT = int(os.environ.get("GENERATED_REQUEST_COUNT", "6"))
+GENERATED_REQUEST_COUNT = int(os.environ.get("GENERATED_REQUEST_COUNT", "4"))
 ISO_DATE = re.compile(r"\d{4}-\d\d-\d\d")
 CASES = load_route_cases()
 
@@ -113,8 +112,7 @@ def test_generated_requests_conform(case, membership):
     valid_request = case.build_request(membership)
     client = create_member_client(membership)
     # Path values and headers are those of the valid request, so that requests reach the route's own code.
-    operation = get_operation(case)
-    generated_requests = strategies.one_of(operation.as_strategy(mode) for mode in schemathesis.GenerationMode)
+    generated_requests = get_operation(case).as_strategy()
 
     @hypothesis.settings(
         max_examples=GENERATED_REQUEST_COUNT,

@@ -5,6 +5,7 @@ from django.db import transaction
 from rest_framework.test import APIClient
 
 from tefteri.companies.models import Role
+from tests.accounts.factories import UserFactory
 from tests.clients import create_member_client
 from tests.companies.factories import MembershipFactory, get_owner_membership
 from tests.route_case import PUBLIC, SIGNED_IN
@@ -52,32 +53,19 @@ def test_route_succeeds_for_each_allowed_role(case, company, membership):
             transaction.set_rollback(True)
 
 
-@pytest.mark.parametrize("case", [case for case in COMPANY_CASES if set(case.roles) != set(Role)], ids=str)
-def test_route_is_forbidden_for_other_roles(case, membership, create_role_client):
-    request = case.build_request(membership)
-    other_roles = set(Role) - set(case.roles)
-
-    statuses = {role: send_request(create_role_client(role), case, request)[0].status_code for role in other_roles}
-
-    assert statuses == dict.fromkeys(other_roles, 403)
-
-
 @pytest.mark.parametrize("case", PRIVATE_CASES, ids=str)
-def test_route_requires_a_token(case, membership):
-    client = APIClient(headers={"X-Company-Id": str(membership.company_id)})
+def test_route_refuses_every_other_caller(case, membership, create_role_client):
+    request = case.build_request(membership)
+    callers = {"no token": (APIClient(headers={"X-Company-Id": str(membership.company_id)}), 401)}
+    if case.roles != SIGNED_IN:
+        outsider = MembershipFactory.build(company=membership.company, user=UserFactory())
+        callers["no membership"] = (create_member_client(outsider), 404)
+        callers |= {role: (create_role_client(role), 403) for role in set(Role) - set(case.roles)}
 
-    response, _ = send_request(client, case, case.build_request(membership))
+    for caller_name, (client, expected_status) in callers.items():
+        response, body = send_request(client, case, request)
 
-    assert response.status_code == 401
-
-
-@pytest.mark.parametrize("case", COMPANY_CASES, ids=str)
-def test_route_refuses_a_company_header_without_membership(case, membership, other_company):
-    outsider = MembershipFactory.build(company=membership.company, user=other_company.owner)
-
-    response, _ = send_request(create_member_client(outsider), case, case.build_request(membership))
-
-    assert response.status_code == 404
+        assert response.status_code == expected_status, f"{caller_name}: {body}"
 
 
 @pytest.mark.parametrize("case", PRIVATE_CASES, ids=str)

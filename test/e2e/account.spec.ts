@@ -69,16 +69,16 @@ test("switching company shows nothing of the previous one", async ({ page, accou
   await account.api.put("/plan", { plan: "enterprise" });
   await account.api.post("/companies", { tax_id: createTaxId(), name: "Δεύτερη Ο.Ε.", address: ADDRESS });
   await openApp(page, account, "/menu");
-  await clickButton(page, /^Επαφές/);
+  await page.getByText("Πελάτες και προμηθευτές").click();
   await expect(page.getByText("Πελάτης της πρώτης")).toBeVisible();
   await clickButton(page, "Πίσω");
 
   await clickButton(page, /Αλλαγή εταιρείας/);
   await clickButton(page, /Δεύτερη Ο\.Ε\./);
   await page.getByRole("tab", { name: "Μενού" }).click();
-  await clickButton(page, /^Επαφές/);
+  await page.getByText("Πελάτες και προμηθευτές").click();
 
-  await expect(page.getByText("Δεν έχετε επαφές")).toBeVisible();
+  await expect(page.getByText("Καμία επαφή ακόμη")).toBeVisible();
   await expect(page.getByText("Πελάτης της πρώτης")).toHaveCount(0);
 });
 

@@ -17,19 +17,25 @@ from django.utils import timezone
 
 from tefteri.accounts.models import User
 from tefteri.banking.selectors import get_printed_bank_accounts
-from tefteri.companies.models import Company, EncryptedCredentials, get_company_directory
+from tefteri.companies.models import Company, get_company_directory
 from tefteri.core.csv_export import CsvCell, write_csv_rows
 from tefteri.documents.aggregate import load_aggregate
 from tefteri.documents.models import Document, DocumentOrigin
 from tefteri.documents.pdf.rendering import render_document_pdf
 from tefteri.documents.transmission.payloads import build_provider_document
 from tefteri.privacy.company_data import get_company_querysets, list_stored_files
-from tefteri.privacy.models import CompanyExport
 from tefteri.privacy.tax_records import TAX_RECORD_HEADER, get_tax_record_rows
 from tefteri.provider.document_xml import build_document_xml
 
 EXPORT_SUBDIRECTORY = "exports"
-EXCLUDED_MODELS = (EncryptedCredentials, CompanyExport)
+# Secrets, members' private conversations, derived figures and the export jobs themselves.
+EXCLUDED_MODELS = {
+    "companies.EncryptedCredentials",
+    "assistant.AssistantMessage",
+    "summaries.DailyTotal",
+    "summaries.ReportLine",
+    "privacy.CompanyExport",
+}
 TABLES_PERCENT = 10
 DOCUMENTS_PERCENT = 85
 
@@ -51,7 +57,7 @@ def write_tables(archive: ZipFile, company: Company) -> None:
     with connection.cursor() as cursor:
         cursor.execute("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ")
     for queryset in get_company_querysets(company.id):
-        if queryset.model not in EXCLUDED_MODELS:
+        if queryset.model._meta.label not in EXCLUDED_MODELS:
             write_table(archive, queryset, get_exported_columns(queryset.model))
     write_table(archive, User.objects.filter(memberships__company=company), ["id", "email", "display_name"])
     with archive.open("tax-records.csv", "w", force_zip64=True) as csv_file:

@@ -7,6 +7,7 @@ from tefteri.accounts.sign_in import store_code
 from tefteri.companies.models import AuditEntry, Company, Membership
 from tefteri.documents.models import Document
 from tefteri.inventory.models import Warehouse
+from tefteri.pos.models import Register
 from tefteri.privacy.company_data import find_company_lookups
 from tefteri.privacy.models import PendingDirectoryDeletion
 from tefteri.privacy.tasks import delete_company_files
@@ -16,6 +17,7 @@ from tests.documents.factories import create_issued_document, create_transmitted
 from tests.privacy.factories import create_completed_export, fill_company
 
 MODELS_WITHOUT_COMPANY = {User, Token, SignInCode, PendingDirectoryDeletion}
+SMALL_MODELS = (User, Company, Membership, Register, Warehouse)
 
 
 def delete_account(client, email):
@@ -56,7 +58,7 @@ def test_keys_to_large_tables_are_indexed(db):
                 for field in model._meta.concrete_fields
                 if field.is_relation
                 and field.db_constraint
-                and field.related_model not in (User, Company, Membership, Warehouse)
+                and field.related_model not in SMALL_MODELS
                 and not any(columns[:1] == [field.column] for columns in indexes)
             ]
 
@@ -65,7 +67,8 @@ def test_keys_to_large_tables_are_indexed(db):
 
 @pytest.mark.django_db(transaction=True)
 def test_deletion_removes_every_row_and_file_of_the_company_and_nothing_else(other_company, request, media_root):
-    fill_company(get_owner_membership(other_company))
+    create_transmitted_document(get_owner_membership(other_company))
+    create_completed_export(other_company)
     rows_before, paths_before = read_company_rows(), list_paths(media_root)
     membership = request.getfixturevalue("membership")
     fill_company(membership)

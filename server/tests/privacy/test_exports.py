@@ -51,10 +51,13 @@ def test_archive_has_rows_of_every_company_table(api_client, membership):
     assert {name for name in connection.introspection.table_names() if f"tables/{name}.csv" not in filled_tables} == {
         "accounts_signincode",
         "accounts_token",
+        "assistant_assistantmessage",
         "companies_encryptedcredentials",
         "django_migrations",
         "privacy_companyexport",
         "privacy_pendingdirectorydeletion",
+        "summaries_dailytotal",
+        "summaries_reportline",
     }
 
 
