@@ -22,6 +22,7 @@ export function ContactRow({ contact, onPress, isHighlighted }: ContactRowProps)
       subtitle={details || contact.phone || t(`contacts.kinds.${kind}`)}
       value={balanceCents === 0 ? undefined : formatMoney(Math.abs(balanceCents))}
       detail={balanceCents === 0 ? undefined : getBalanceLabel(balanceCents)}
+      hasChevron={false}
       isHighlighted={isHighlighted}
       onPress={onPress}
     />

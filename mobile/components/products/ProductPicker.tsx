@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AddRow } from "@/components/records/AddRow";
 import { RecordFormSheet } from "@/components/records/RecordForm";
 import { EmptyState, QueryList, Row, RowGroup, Sheet } from "@/components/ui";
+import { StockRow } from "@/components/warehouse/StockRow";
 import { useProductsQuery, type Product } from "@/lib/api/products";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
 import { useDisclosure } from "@/lib/hooks/use-disclosure";
@@ -27,7 +28,7 @@ interface ProductPickerProps {
   warehouseId?: string | null;
   /** Shows prices with VAT. The default is without. */
   isVatIncluded?: boolean;
-  /** Lists only the products that track stock. */
+  /** Lists only the products that track stock, with quantities in place of prices. */
   isStockTracked?: boolean;
 }
 
@@ -99,9 +100,13 @@ function OpenProductPicker(props: ProductPickerProps) {
       <QueryList
         query={productsQuery}
         header={canWrite ? actionRows : null}
-        renderItem={(product) => (
-          <ProductRow product={product} isVatIncluded={isVatIncluded} onPress={() => selectProduct(product)} />
-        )}
+        renderItem={(product) =>
+          isStockTracked ? (
+            <StockRow product={product} onPress={() => selectProduct(product)} />
+          ) : (
+            <ProductRow product={product} isVatIncluded={isVatIncluded} onPress={() => selectProduct(product)} />
+          )
+        }
         isFiltered={search !== ""}
         emptyState={<EmptyState icon="pricetag-outline" title={t("products.emptyTitle")} />}
       />

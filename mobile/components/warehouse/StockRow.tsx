@@ -7,7 +7,7 @@ import { formatQuantityWithUnit, getStockStatus, isZeroQuantity } from "@/lib/pr
 
 interface StockRowProps {
   product: Product;
-  isHighlighted: boolean;
+  isHighlighted?: boolean;
   onPress: () => void;
 }
 

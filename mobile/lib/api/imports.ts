@@ -3,6 +3,7 @@ import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tansta
 import { useDevices, type LocalFile } from "@/lib/devices";
 
 import { createFormData, FILE_TRANSFER_TIMEOUT_MS } from "./files";
+import { invalidateResources } from "./invalidation";
 import { api } from "./request";
 import type { Schemas } from "./types";
 
@@ -52,9 +53,7 @@ export function useImportJobQuery(id: string) {
     queryKey: ["imports", "job", id],
     queryFn: async () => {
       const job = await api.get("/imports/{id}", { path: { id } });
-      if (job.status === "succeeded") {
-        for (const resource of IMPORTED_RESOURCES) void queryClient.invalidateQueries({ queryKey: [resource] });
-      }
+      if (job.status === "succeeded") invalidateResources(queryClient, IMPORTED_RESOURCES);
       return job;
     },
     refetchInterval: ({ state }) => state.data?.status === "queued" && PROGRESS_POLL_INTERVAL_MS,

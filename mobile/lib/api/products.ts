@@ -8,7 +8,7 @@ import { useCursorQuery } from "./use-cursor-query";
 export type Product = Schemas["Product"];
 export type ProductFilters = Omit<ApiQuery<"/products">, "cursor">;
 
-// 100 IDs make a request line of about 4 kB, which is gunicorn's default limit.
+// Keeps the request line under gunicorn's default limit of 4,094 bytes.
 const MAX_IDS_PER_REQUEST = 80;
 
 export function useProductsQuery(filters: ProductFilters, { enabled = true } = {}) {

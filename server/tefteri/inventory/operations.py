@@ -78,9 +78,9 @@ def post_opening_stock(
     post_stock_movements(company=company, changes=changes, reason=MovementReason.OPENING, created_by_id=created_by_id)
 
 
-def check_untracked_product_has_no_stock(*, product: Product) -> None:
+def check_product_has_no_stock(*, product: Product) -> None:
     """Sales of an untracked product post no movements, so a level that it kept would be wrong from then on."""
-    if not product.track_stock and get_nonzero_levels().filter(product=product).exists():
+    if get_nonzero_levels().filter(product=product).exists():
         message = f"Product {product.id} has stock, so track_stock must stay on."
         raise DomainError(code="product_has_stock", message=message, field="track_stock")
 

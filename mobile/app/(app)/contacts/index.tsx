@@ -27,6 +27,7 @@ export default function ContactListScreen() {
   const search = useDebouncedValue(searchText.trim());
   const contactsQuery = useContactsQuery({ search, ...FILTERS[filterName] });
   const { selectedId, openRecord, clearSelection } = useRecordSelection("/contacts");
+  const isFiltered = search !== "" || filterName !== "all";
 
   function clearFilters() {
     setSearchText("");
@@ -35,6 +36,7 @@ export default function ContactListScreen() {
 
   return (
     <SplitView
+      isListEmpty={!isFiltered && !contactsQuery.isPlaceholderData && contactsQuery.data?.length === 0}
       detail={selectedId && <ContactDetailScreen key={selectedId} contactId={selectedId} onDeleted={clearSelection} />}
       placeholder={{ icon: "people-outline", title: t("contacts.selectTitle"), message: t("contacts.selectMessage") }}
     >
@@ -67,7 +69,7 @@ export default function ContactListScreen() {
               onPress={() => openRecord(contact.id)}
             />
           )}
-          isFiltered={search !== "" || filterName !== "all"}
+          isFiltered={isFiltered}
           onClearFilters={clearFilters}
           emptyState={<RecordListEmptyState kind="contacts" />}
         />

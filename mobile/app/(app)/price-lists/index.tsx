@@ -23,6 +23,7 @@ export default function PriceListsScreen() {
 
   return (
     <SplitView
+      isListEmpty={priceListsQuery.data?.length === 0}
       detail={
         selectedId && <PriceListDetailScreen key={selectedId} priceListId={selectedId} onDeleted={clearSelection} />
       }

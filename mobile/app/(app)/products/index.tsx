@@ -56,6 +56,7 @@ export default function ProductListScreen() {
   const search = useDebouncedValue(searchText.trim());
   const productsQuery = useProductsQuery({ search, ...filters });
   const { selectedId, openRecord, clearSelection } = useRecordSelection("/products");
+  const isFiltered = search !== "" || Object.values(filters).some(Boolean);
 
   function clearFilters() {
     setSearchText("");
@@ -64,6 +65,7 @@ export default function ProductListScreen() {
 
   return (
     <SplitView
+      isListEmpty={!isFiltered && !productsQuery.isPlaceholderData && productsQuery.data?.length === 0}
       detail={selectedId && <ProductDetailScreen key={selectedId} productId={selectedId} onDeleted={clearSelection} />}
       placeholder={{ icon: "pricetag-outline", title: t("products.selectTitle"), message: t("products.selectMessage") }}
     >
@@ -83,7 +85,7 @@ export default function ProductListScreen() {
               onPress={() => openRecord(product.id)}
             />
           )}
-          isFiltered={search !== "" || Object.values(filters).some(Boolean)}
+          isFiltered={isFiltered}
           onClearFilters={clearFilters}
           emptyState={<RecordListEmptyState kind="products" />}
         />

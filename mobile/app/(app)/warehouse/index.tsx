@@ -21,6 +21,7 @@ export default function StockListScreen() {
   const search = useDebouncedValue(searchText.trim());
   const productsQuery = useProductsQuery({ search, is_stock_tracked: true, ...filters });
   const { selectedId, openRecord, clearSelection } = useRecordSelection("/products");
+  const isFiltered = search !== "" || Object.values(filters).some(Boolean);
 
   function clearFilters() {
     setSearchText("");
@@ -45,6 +46,7 @@ export default function StockListScreen() {
 
   return (
     <SplitView
+      isListEmpty={!isFiltered && !productsQuery.isPlaceholderData && productsQuery.data?.length === 0}
       detail={selectedId && <ProductDetailScreen key={selectedId} productId={selectedId} onDeleted={clearSelection} />}
       placeholder={{ icon: "cube-outline", title: t("products.selectTitle"), message: t("products.selectMessage") }}
     >
@@ -64,7 +66,7 @@ export default function StockListScreen() {
               onPress={() => openRecord(product.id)}
             />
           )}
-          isFiltered={search !== "" || Object.values(filters).some(Boolean)}
+          isFiltered={isFiltered}
           onClearFilters={clearFilters}
           emptyState={
             <EmptyState

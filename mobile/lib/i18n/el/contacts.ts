@@ -17,7 +17,7 @@ export const contacts = {
   bothKindsShort: "Και τα δύο",
   filters: { all: "Όλες", customer: "Πελάτες", supplier: "Προμηθευτές", withBalance: "Με υπόλοιπο" },
   taxIdValue: "ΑΦΜ {{taxId}}",
-  balance: { label: "Υπόλοιπο", receivable: "Σας οφείλει", payable: "Του οφείλετε" },
+  balance: { label: "Υπόλοιπο", receivable: "Σας οφείλει", payable: "Οφείλετε" },
   paymentTerms_zero: "Άμεση εξόφληση",
   paymentTerms_one: "1 ημέρα",
   paymentTerms_other: "{{count}} ημέρες",

@@ -30,7 +30,7 @@ export const imports = {
   counts: { created: "Νέες εγγραφές", updated: "Ενημερώσεις", unchanged: "Χωρίς αλλαγή" },
   actions: { update: "Ενημέρωση", unchanged: "Χωρίς αλλαγή" },
   contactKind: "Το αρχείο περιέχει",
-  contactKindHint: "Σε προμηθευτή, το θετικό υπόλοιπο σημαίνει ότι του οφείλετε.",
+  contactKindHint: "Σε προμηθευτή, το θετικό υπόλοιπο σημαίνει ότι οφείλετε εσείς.",
   stockWarehouse: "Αποθήκη για το αρχικό απόθεμα",
   samples: "Δείγμα",
   samplesFootnote: {
@@ -55,7 +55,7 @@ export const imports = {
   errors: {
     title_one: "1 σφάλμα στο αρχείο",
     title_other: "{{formattedCount}} σφάλματα στο αρχείο",
-    message: "Δεν θα εισαχθεί τίποτα μέχρι να διορθωθούν. Ελέγξτε τις στήλες ή διορθώστε το αρχείο.",
+    message: "Η εισαγωγή γίνεται μόνο χωρίς σφάλματα. Ελέγξτε τις στήλες ή διορθώστε το αρχείο.",
     location: "Γραμμή {{number}}, στήλη «{{column}}»",
     value: "Τιμή: {{value}}",
     showMore: "Περισσότερα σφάλματα",

@@ -24,7 +24,7 @@ from tefteri.catalog.services.products import create_product, delete_product, up
 from tefteri.companies.api import CompanyViewSet
 from tefteri.companies.records import create_idempotently
 from tefteri.companies.roles import OFFICE_ROLES, READER_ROLES, SELLER_ROLES
-from tefteri.inventory.operations import check_untracked_product_has_no_stock, post_opening_stock
+from tefteri.inventory.operations import check_product_has_no_stock, post_opening_stock
 from tefteri.inventory.selectors import (
     annotate_stock_quantity,
     filter_in_transit,
@@ -94,11 +94,12 @@ class ProductViewSet(CompanyViewSet):
     @extend_schema(request=ProductUpdateSerializer)
     @transaction.atomic
     def partial_update(self, request: Request, pk: UUID) -> Response:
-        product_id = self.get_object().id
+        was_tracked = self.get_object().track_stock
         fields = self.validate_body(ProductUpdateSerializer, partial=True)
-        product = update_product(company=self.company, product_id=product_id, fields=fields)
-        check_untracked_product_has_no_stock(product=product)
-        return Response(self.serialize_product(product_id))
+        product = update_product(company=self.company, product_id=pk, fields=fields)
+        if was_tracked and not product.track_stock:
+            check_product_has_no_stock(product=product)
+        return Response(self.serialize_product(pk))
 
     def destroy(self, request: Request, pk: UUID) -> Response:
         delete_product(product=self.get_object())
