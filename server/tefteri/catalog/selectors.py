@@ -6,7 +6,7 @@ from django.db.models import BigIntegerField, OuterRef, QuerySet, Subquery, Valu
 
 from tefteri.catalog.models import PriceList, PriceListItem, Product
 from tefteri.companies.models import Company
-from tefteri.core.search import filter_by_search_text
+from tefteri.core.search import search_by_name
 
 
 def search_products(
@@ -20,7 +20,7 @@ def search_products(
     is_stock_tracked: bool = False,
     is_archived: bool = False,
 ) -> QuerySet[Product]:
-    """Return the matching products by name. With `ids`, `is_archived` is ignored."""
+    """Return the matching products, best match first. With `ids`, `is_archived` is ignored."""
     products = Product.objects.filter(company=company)
     products = products.filter(is_archived=is_archived) if ids is None else products.filter(id__in=ids)
     if kind:
@@ -31,7 +31,7 @@ def search_products(
         products = products.filter(barcode=barcode)
     if is_stock_tracked:
         products = products.filter(track_stock=True)
-    return filter_by_search_text(products, search).order_by("name", "id")
+    return search_by_name(products, search)
 
 
 def annotate_list_price(products: QuerySet[Any], *, price_list: PriceList | None) -> QuerySet[Any]:

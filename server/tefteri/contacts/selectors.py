@@ -4,7 +4,7 @@ from django.db.models import QuerySet
 
 from tefteri.companies.models import Company
 from tefteri.contacts.models import Contact, ContactKind
-from tefteri.core.search import filter_by_search_text
+from tefteri.core.search import search_by_name
 
 
 def search_contacts(
@@ -17,7 +17,7 @@ def search_contacts(
     has_balance: bool = False,
     is_archived: bool = False,
 ) -> QuerySet[Contact]:
-    """Return the matching contacts by name. A contact of kind `both` matches every `kind`."""
+    """Return the matching contacts, best match first. A contact of kind `both` matches every `kind`."""
     contacts = Contact.objects.filter(company=company, is_archived=is_archived)
     if kind:
         contacts = contacts.filter(kind__in=[kind, ContactKind.BOTH])
@@ -27,4 +27,4 @@ def search_contacts(
         contacts = contacts.filter(price_list_id=price_list_id)
     if has_balance:
         contacts = contacts.exclude(balance_cents=0)
-    return filter_by_search_text(contacts, search).order_by("name", "id")
+    return search_by_name(contacts, search)

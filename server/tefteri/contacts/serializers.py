@@ -30,13 +30,14 @@ class ContactSerializer(serializers.Serializer[Any]):
 
 
 ADDRESS_COLUMNS = {name: str(field.source) for name, field in AddressSerializer().fields.items()}
-CONTACT_COLUMNS = [*(name for name in ContactSerializer().fields if name != "address"), *ADDRESS_COLUMNS.values()]
+FLAT_COLUMNS = [name for name in ContactSerializer().fields if name != "address"]
+CONTACT_COLUMNS = [*FLAT_COLUMNS, *ADDRESS_COLUMNS.values()]
 
 
 def serialize_contact_row(row: dict[str, Any]) -> dict[str, Any]:
     """Give a `.values(*CONTACT_COLUMNS)` row the shape of `ContactSerializer`, at a fraction of its cost."""
-    row["address"] = {name: row.pop(column) for name, column in ADDRESS_COLUMNS.items()}
-    return row
+    address = {name: row[column] for name, column in ADDRESS_COLUMNS.items()}
+    return {name: row[name] for name in FLAT_COLUMNS} | {"address": address}
 
 
 class ContactUpdateSerializer(serializers.Serializer[Any]):

@@ -38,7 +38,7 @@ class ContactViewSet(CompanyViewSet):
     @extend_schema(parameters=[ContactQuerySerializer])
     def list(self, request: Request) -> Response:
         contacts = search_contacts(company=self.company, **self.validate_query(ContactQuerySerializer))
-        rows = self.paginate_queryset(contacts.values(*CONTACT_COLUMNS)) or []
+        rows = self.paginate_queryset(contacts.values(*CONTACT_COLUMNS, "search_rank")) or []
         return self.get_paginated_response([serialize_contact_row(row) for row in rows])
 
     def retrieve(self, request: Request, pk: UUID) -> Response:

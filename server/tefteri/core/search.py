@@ -6,11 +6,11 @@ query in Python. Both apply the same steps with the same constants.
 
 import re
 import unicodedata
-from typing import Any, TypeVar
+from typing import Any, TypeVar, cast
 
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
-from django.db.models import Func, QuerySet, Value
+from django.db.models import Case, Func, QuerySet, Value, When
 from django.db.models.functions import Concat
 
 GREEK_HOMOGLYPHS = "ΑΒΕΖΗΙΚΜΝΟΡΤΥΧ"
@@ -18,6 +18,7 @@ LATIN_HOMOGLYPHS = "ABEZHIKMNOPTYX"
 # Combining accents, apostrophes, and the separators of codes and abbreviations ("A-100", "Α.Ε.").
 IGNORED_CHARACTERS_PATTERN = r"[\u0300-\u036f\u0027\u2019./-]"
 MAX_SEARCH_TERM_COUNT = 8
+TRIGRAM_LENGTH = 3
 
 _HOMOGLYPH_TABLE = str.maketrans(GREEK_HOMOGLYPHS, LATIN_HOMOGLYPHS)
 _ignored_characters = re.compile(IGNORED_CHARACTERS_PATTERN)
@@ -63,7 +64,24 @@ def build_search_index(name: str) -> GinIndex:
 
 def filter_by_search_text(queryset: QuerySetT, text: str, *, field: str = "search_text") -> QuerySetT:
     """Keep the rows whose `field` contains every term of `text`, in any order. Blank text keeps every row."""
-    terms = normalize_search_text(text.replace("\x00", " ")).split()[:MAX_SEARCH_TERM_COUNT]
-    for term in terms:
+    for term in _split_terms(text):
         queryset = queryset.filter(**{f"{field}__contains": term})
     return queryset
+
+
+def search_by_name(queryset: QuerySetT, text: str) -> QuerySetT:
+    """Filter by `text` and order by `search_rank`, then name. Rows whose `search_text` starts with `text` rank first.
+
+    Ranking also keeps PostgreSQL on the trigram index. Ordered by name alone, it would walk the name index from its
+    start, past most of the table for a name late in the alphabet. Terms too short for a trigram are not ranked.
+    """
+    terms = _split_terms(text)
+    matches = filter_by_search_text(queryset, text)
+    if not any(len(term) >= TRIGRAM_LENGTH for term in terms):
+        return cast(QuerySetT, matches.annotate(search_rank=Value(0)).order_by("name", "id"))
+    rank = Case(When(search_text__startswith=" ".join(terms), then=0), default=1)
+    return cast(QuerySetT, matches.annotate(search_rank=rank).order_by("search_rank", "name", "id"))
+
+
+def _split_terms(text: str) -> list[str]:
+    return normalize_search_text(text.replace("\x00", " ")).split()[:MAX_SEARCH_TERM_COUNT]

@@ -38,7 +38,9 @@ def filter_in_transit(products: QuerySet[Any], *, company: Company) -> QuerySet[
 def get_low_stock_products(*, company: Company) -> QuerySet[Any]:
     """Return the active products that are low in stock, by name, with `stock_quantity`."""
     products = Product.objects.filter(company=company, is_archived=False)
-    return filter_low_stock(annotate_stock_quantity(products)).order_by("name", "id")
+    # One join is cheaper than `annotate_stock_quantity`'s subquery per product when every product is read.
+    products = products.annotate(stock_quantity=Sum("stock_levels__quantity", default=0))
+    return filter_low_stock(products).order_by("name", "id")
 
 
 def get_product_stock_levels(*, product_id: UUID) -> QuerySet[StockLevel]:

@@ -119,6 +119,16 @@ def test_list_filters(api_client, company, query, expected):
     assert list_names(api_client, **query) == expected
 
 
+def test_names_that_start_with_the_search_come_first_across_pages(api_client, company):
+    for name in ["Αφοί Παπαδάκη", "Παπαδόπουλος", "Παπαδάκης"]:
+        ContactFactory(company=company, name=name)
+
+    first_page = api_client.get(URL, {"search": "παπαδ", "page_size": 2}).json()
+
+    assert [contact["name"] for contact in first_page["results"]] == ["Παπαδάκης", "Παπαδόπουλος"]
+    assert list_names(api_client, search="παπαδ", cursor=first_page["next"]) == ["Αφοί Παπαδάκη"]
+
+
 @pytest.mark.parametrize("contact_count", [1, 60])
 def test_search_runs_two_queries(api_client, company, contact_count, django_assert_num_queries):
     ContactFactory.create_batch(contact_count, company=company)

@@ -64,7 +64,7 @@ class ProductViewSet(CompanyViewSet):
         if is_in_transit:
             products = filter_in_transit(products, company=self.company)
         products = annotate_list_price(products, price_list=price_list)
-        rows = self.paginate_queryset(products.values(*PRODUCT_COLUMNS)) or []
+        rows = self.paginate_queryset(products.values(*PRODUCT_COLUMNS, "search_rank")) or []
         return self.get_paginated_response(ProductSerializer(map(self.hide_cost, rows), many=True).data)
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
