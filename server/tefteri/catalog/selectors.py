@@ -34,7 +34,7 @@ def search_products(
     return search_by_name(products, search)
 
 
-def annotate_list_price(products: QuerySet[Any], *, price_list: PriceList | None) -> QuerySet[Any]:
+def annotate_list_price(products: QuerySet[Product], *, price_list: PriceList | None) -> QuerySet[Any]:
     """Add `list_price_cents`: the product's override in `price_list`, or None."""
     if price_list is None:
         return products.annotate(list_price_cents=Value(None, BigIntegerField()))

@@ -30,7 +30,7 @@ class ContactSerializer(serializers.Serializer[Any]):
 
 
 ADDRESS_COLUMNS = {name: str(field.source) for name, field in AddressSerializer().fields.items()}
-FLAT_COLUMNS = [name for name in ContactSerializer().fields if name != "address"]
+FLAT_COLUMNS = [name for name in ContactSerializer().get_fields() if name != "address"]
 CONTACT_COLUMNS = [*FLAT_COLUMNS, *ADDRESS_COLUMNS.values()]
 
 

@@ -6,7 +6,7 @@ query in Python. Both apply the same steps with the same constants.
 
 import re
 import unicodedata
-from typing import Any, TypeVar, cast
+from typing import Any, TypeVar
 
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
@@ -78,9 +78,9 @@ def search_by_name(queryset: QuerySetT, text: str) -> QuerySetT:
     terms = _split_terms(text)
     matches = filter_by_search_text(queryset, text)
     if not any(len(term) >= TRIGRAM_LENGTH for term in terms):
-        return cast(QuerySetT, matches.annotate(search_rank=Value(0)).order_by("name", "id"))
+        return matches.annotate(search_rank=Value(0)).order_by("name", "id")
     rank = Case(When(search_text__startswith=" ".join(terms), then=0), default=1)
-    return cast(QuerySetT, matches.annotate(search_rank=rank).order_by("search_rank", "name", "id"))
+    return matches.annotate(search_rank=rank).order_by("search_rank", "name", "id")
 
 
 def _split_terms(text: str) -> list[str]:

@@ -106,7 +106,8 @@ class PriceListViewSet(CompanyViewSet):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     def get_counted_queryset(self) -> QuerySet[Any]:
-        return self.get_queryset().annotate(
+        price_lists: QuerySet[PriceList] = self.get_queryset()
+        return price_lists.annotate(
             item_count=count_per_price_list(PriceListItem.objects.all()),
             contact_count=count_per_price_list(Contact.objects.filter(is_archived=False)),
         )

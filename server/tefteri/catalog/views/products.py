@@ -6,7 +6,6 @@ from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
-from rest_framework.generics import get_object_or_404
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -24,6 +23,7 @@ from tefteri.catalog.services.products import create_product, delete_product, up
 from tefteri.companies.api import CompanyViewSet
 from tefteri.companies.records import create_idempotently
 from tefteri.companies.roles import OFFICE_ROLES, READER_ROLES, SELLER_ROLES
+from tefteri.core.errors import NotFoundError
 from tefteri.inventory.operations import check_product_has_no_stock, post_opening_stock
 from tefteri.inventory.selectors import (
     annotate_stock_quantity,
@@ -33,7 +33,7 @@ from tefteri.inventory.selectors import (
 )
 
 PRODUCT_READER_ROLES = READER_ROLES | SELLER_ROLES
-PRODUCT_COLUMNS = list(ProductSerializer().fields)
+PRODUCT_COLUMNS = list(ProductSerializer().get_fields())
 
 
 class ProductViewSet(CompanyViewSet):
@@ -118,7 +118,9 @@ class ProductViewSet(CompanyViewSet):
 
     def serialize_product(self, product_id: UUID) -> dict[str, Any]:
         products = annotate_list_price(annotate_stock_quantity(self.get_queryset()), price_list=None)
-        row = get_object_or_404(products.values(*PRODUCT_COLUMNS), id=product_id)
+        row = products.filter(id=product_id).values(*PRODUCT_COLUMNS).first()
+        if row is None:
+            raise NotFoundError
         return ProductSerializer(self.hide_cost(row)).data
 
     def hide_cost(self, row: dict[str, Any]) -> dict[str, Any]:

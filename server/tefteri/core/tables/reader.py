@@ -69,7 +69,7 @@ class Table:
 
     def add_error(self, row: ParsedRow, column_key: str | None, code: str) -> None:
         """Record an error in `row`, with the text of the offending cell. Importers report their own rules with it."""
-        cell = row.source.get_cell(self.mapping[column_key]) if column_key in self.mapping else ""
+        cell = row.source.get_cell(self.mapping[column_key]) if column_key and column_key in self.mapping else ""
         row.errors.append(CellError(row.number, column_key, code, format_cell(cell)[:MAX_ERROR_VALUE_LENGTH]))
 
     def check_is_valid(self) -> None:

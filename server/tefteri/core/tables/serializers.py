@@ -40,7 +40,7 @@ def parse_table_options(data: Any) -> TableOptions:
     return TableOptions(**serializer.validated_data)
 
 
-def read_uploaded_file(file: UploadedFile) -> bytes:
+def read_uploaded_file(file: "UploadedFile[bytes]") -> bytes:
     if (file.size or 0) > MAX_IMPORT_BYTES:
         raise build_file_too_large_error(MAX_IMPORT_BYTES)
     return bytes(file.read())

@@ -58,7 +58,7 @@ def format_cell(cell: Cell) -> str:
 
 def detect_decimal_mark(cells: Iterable[Cell]) -> DecimalMark | None:
     """Return the decimal mark that the cells prove, or None if they prove neither or both."""
-    proven_marks = set()
+    proven_marks: set[DecimalMark] = set()
     for text in {cell for cell in cells if isinstance(cell, str)}:
         readings = _read_number(text)
         if len(readings) == 1:

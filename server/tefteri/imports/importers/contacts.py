@@ -145,7 +145,7 @@ def _match_rows(rows: Sequence[ParsedRow], contacts: Iterable[Contact]) -> dict[
 
 
 def _plan_row(
-    company: Company, row: ParsedRow, contact: Contact | None, options: ImportOptions, posted_ids: set[UUID | None]
+    company: Company, row: ParsedRow, contact: Contact | None, options: ImportOptions, posted_ids: set[UUID]
 ) -> PlannedRecord[Contact]:
     fields = dict(row.values)
     row_kind = fields.get("kind", options.contact_kind)

@@ -152,7 +152,7 @@ def _resolve_vat_rate(table: Table, row: ParsedRow) -> None:
 def _report_duplicate_rows(table: Table) -> None:
     seen_values = set()
     for row in table.rows:
-        identifying_keys = [key for key in ("code", "barcode") if key in row.values] or ["name"]
+        identifying_keys: list[str] = [key for key in ("code", "barcode") if key in row.values] or ["name"]
         for key in identifying_keys:
             value = row.values.get(key)
             if value is not None and (key, value) in seen_values:
