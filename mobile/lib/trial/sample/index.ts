@@ -1,0 +1,5 @@
+import { createEmptyState, type TrialState } from "../state";
+
+export function createSampleState(): TrialState {
+  return createEmptyState();
+}
