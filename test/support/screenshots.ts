@@ -22,9 +22,15 @@ const TABLET_VARIANTS = [
 
 type Variant = (typeof PHONE_VARIANTS)[number] | (typeof TABLET_VARIANTS)[number];
 
-async function captureVariant(page: Page, screenName: string, { name, width, height, colorScheme }: Variant) {
-  await page.setViewportSize({ width, height });
+/** Waits two frames, because Chromium drops the change event if a resize reads the new scheme first. */
+async function setColorScheme(page: Page, colorScheme: "light" | "dark") {
   await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+}
+
+async function captureVariant(page: Page, screenName: string, { name, width, height, colorScheme }: Variant) {
+  await setColorScheme(page, colorScheme);
+  await page.setViewportSize({ width, height });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   const image = await page.screenshot({ animations: "disabled" });
   await mkdir(path.join(OUTPUT_DIRECTORY, name), { recursive: true });
@@ -58,6 +64,6 @@ export async function captureScreen(page: Page, screenName: string, { phoneOnly 
     captures.push(await captureVariant(page, screenName, variant));
   }
   await writeContactSheet(screenName, captures.slice(0, PHONE_VARIANTS.length + 1));
+  await setColorScheme(page, "light");
   await page.setViewportSize(originalViewport);
-  await page.emulateMedia({ colorScheme: "light" });
 }
