@@ -29,7 +29,7 @@ export function getServerCommands(stack: Stack, apiOptions: string): Concurrentl
   const celery = ".venv/bin/celery --app config.celery --quiet";
   const serverCommands = {
     api: `.venv/bin/uvicorn config.asgi:application --port ${apiPort} --lifespan off --log-level warning ${apiOptions}`,
-    worker: `${celery} worker --pool threads --concurrency 8 --without-mingle --without-gossip`,
+    worker: `${celery} worker --queues celery,bulk --pool threads --concurrency 8 --without-mingle --without-gossip`,
     scheduler: `${celery} beat --schedule "${schedulePath}"`,
   };
   return [

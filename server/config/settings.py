@@ -153,6 +153,11 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_TIMEZONE = TIME_ZONE
+# These tasks compute for a long time. A worker process of their own keeps them from delaying transmissions.
+CELERY_TASK_ROUTES = {
+    "tefteri.imports.tasks.run_import_job": {"queue": "bulk"},
+    "tefteri.privacy.tasks.build_company_export": {"queue": "bulk"},
+}
 CELERY_BEAT_SCHEDULE = {
     "enqueue-abandoned-operations": {"task": "tefteri.pos.tasks.enqueue_abandoned_operations", "schedule": 30},
     "maintain-exports": {"task": "tefteri.privacy.tasks.maintain_exports", "schedule": 60},

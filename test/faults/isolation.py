@@ -12,7 +12,7 @@ import httpx
 from faults.workload import create_shop
 from harness.companies import create_admin, create_client
 from harness.operations import Register, measure_time_to_mark, start_product_import
-from harness.processes import API_PORT, HOST, PROVIDER_URL, create_worker
+from harness.processes import API_PORT, HOST, PROVIDER_URL, create_bulk_worker, create_worker
 
 PROXY_PORT = API_PORT + 7
 SLOW_COMPANY_NAME = "slow-shop"
@@ -57,7 +57,11 @@ def find_isolation_problems() -> list[str]:
         medians[condition] = statistics.median(measure_time_to_mark(shop.client, requests) for requests in sales)
         print(f"Receipt to MARK {condition}: {medians[condition] * 1000:.0f} ms")
 
-    with run_delaying_proxy() as proxy_url, create_worker("worker-isolation", {"PROVIDER_URL": proxy_url}):
+    with (
+        run_delaying_proxy() as proxy_url,
+        create_worker("worker-isolation", {"PROVIDER_URL": proxy_url}),
+        create_bulk_worker(),
+    ):
         measure_median("with no other load")
         for _ in range(SLOW_RECEIPT_COUNT):
             slow_shop.client.send(slow_register.build_cash_sale(slow_shop.product_ids[:1]))

@@ -91,9 +91,15 @@ def create_api(name: str, port: int, *, worker_count: int) -> Service:
 
 
 def create_worker(name: str, environment: Mapping[str, str] | None = None) -> Service:
-    options = ["--pool=threads", "--concurrency=8", "--without-mingle", "--without-gossip", f"--hostname={name}"]
-    command = [sys.executable, "-m", "celery", "--app=config.celery", "worker", *options]
-    return Service(name, command, environment=environment)
+    return Service(name, build_worker_command(name, "--pool=threads", "--concurrency=8"), environment=environment)
+
+
+def create_bulk_worker() -> Service:
+    return Service("bulk-worker", build_worker_command("bulk", "--queues=bulk", "--concurrency=2"))
+
+
+def build_worker_command(name: str, *options: str) -> list[str]:
+    return [sys.executable, "-m", "celery", "--app=config.celery", "worker", f"--hostname={name}", *options]
 
 
 def create_scheduler() -> Service:
