@@ -12525,6 +12525,10 @@ components:
           $ref: '#/components/schemas/VatRegime'
         allow_negative_stock:
           type: boolean
+        stock_warehouse_id:
+          type: string
+          format: uuid
+          description: The register's warehouse, or the default one.
         has_card_gateway:
           type: boolean
         next_numbers:
@@ -12548,6 +12552,7 @@ components:
       - next_numbers
       - register
       - server_time
+      - stock_warehouse_id
       - vat_regime
     RegisterSettingsRequest:
       type: object

@@ -1,5 +1,5 @@
 import { captureScreen, expect, openApp, signInToDemo, test } from "../support";
-import { tapButton } from "../support/pos";
+import { COFFEE, openPayment, tapButton } from "../support/pos";
 
 test("selling", async ({ page, context }) => {
   await openApp(page, await signInToDemo(), "/pos");
@@ -53,7 +53,7 @@ test("selling", async ({ page, context }) => {
 test("history and shifts", async ({ page }) => {
   const account = await signInToDemo();
   await openApp(page, account, "/pos/receipts");
-  await expect(page.getByText("Διαβιβάστηκε").first()).toBeVisible();
+  await expect(page.getByText("Διαβιβάστηκε").filter({ visible: true }).first()).toBeVisible();
   await captureScreen(page, "pos-receipts");
 
   await page.goto("/pos/shift");
@@ -108,4 +108,22 @@ test("a new company", async ({ page, account }) => {
   await page.goto("/pos/review");
   await expect(page.getByText("Έλλειμμα αποθέματος")).toBeVisible();
   await captureScreen(page, "pos-review");
+});
+
+test("linking a terminal and turning the basket into an invoice", async ({ page, account }) => {
+  await account.api.post("/products", COFFEE);
+  await openApp(page, account, "/pos");
+  await openPayment(page, "Κάρτα");
+  await tapButton(page, "Σύνδεση τερματικού");
+  await page.getByRole("textbox", { name: /Αναγνωριστικό τερματικού/ }).fill(String(Date.now()).slice(-8));
+  await tapButton(page, "Αποθήκευση");
+  await expect(page.getByRole("button", { name: /^Χρέωση/ })).toBeVisible();
+  await captureScreen(page, "pos-payment-terminal");
+
+  await tapButton(page, "Πίσω");
+  await tapButton(page, "Ενέργειες καλαθιού");
+  await tapButton(page, /^Μετατροπή σε τιμολόγιο/);
+  await expect(page).toHaveURL(/\/documents\/.+\/edit/);
+  await expect(page.getByText(/^7,49/).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, "pos-invoice", { phoneOnly: true });
 });

@@ -27,6 +27,7 @@ export const PROFILE: RegisterProfile = {
   },
   vat_regime: "normal",
   allow_negative_stock: false,
+  stock_warehouse_id: "warehouse-1",
   has_card_gateway: true,
   next_numbers: { "11.1": 1, "11.2": 1 },
   best_seller_ids: [],

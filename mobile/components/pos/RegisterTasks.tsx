@@ -19,7 +19,7 @@ export function RegisterTasks({ companyId }: { companyId: string }) {
   const isOnline = useIsOnline();
   const hasUnknownSale = useTill((till) => till.frozenSales.some(({ outcome }) => outcome === "unknown"));
   useProductSnapshotQuery();
-  useStockSnapshotQuery(profile?.register);
+  useStockSnapshotQuery(profile);
 
   useEffect(() => {
     recoverCashCheckout(companyId).catch((error: unknown) => console.warn("Could not load the till.", error));

@@ -140,15 +140,14 @@ export function useProductSnapshotQuery() {
   });
 }
 
-export function useStockSnapshotQuery(register: Schemas["Register"] | undefined) {
-  const warehouseKey = register?.warehouse_id ?? "default";
+export function useStockSnapshotQuery(profile: RegisterProfile | undefined) {
   return useSnapshotQuery<StockSnapshot>({
-    queryKey: ["stock", "register-snapshot", warehouseKey],
-    enabled: register !== undefined,
-    getFileName: () => `stock-${warehouseKey}`,
+    queryKey: ["stock", "register-snapshot", profile?.stock_warehouse_id],
+    enabled: profile !== undefined,
+    getFileName: () => `stock-${profile?.stock_warehouse_id}`,
     async fetchSnapshot(previous) {
       const changes = await api.get("/pos/registers/{id}/stock", {
-        path: { id: register?.id ?? "" },
+        path: { id: profile?.register.id ?? "" },
         query: { updated_since: previous?.updatedSince },
       });
       if (previous && Object.keys(changes.quantities).length === 0) return previous;

@@ -31,7 +31,7 @@ export function useCheckout(profile: RegisterProfile) {
   const companyId = useCompanyId() ?? "";
   const userId = useSessionStore((state) => state.user?.id ?? "");
   const products = useProductSnapshotQuery().data?.products;
-  const stock = useStockSnapshotQuery(profile.register).data;
+  const stock = useStockSnapshotQuery(profile).data;
 
   function getStockLimit(productId: string): string | null {
     const isLimited = !profile.allow_negative_stock && products?.find(({ id }) => id === productId)?.track_stock;

@@ -1,5 +1,7 @@
 import { useRouter } from "expo-router";
+import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInputInstance } from "react-native";
 
 import { Input, Notice } from "@/components/ui";
 import { useIsOnline } from "@/lib/api/online";
@@ -13,6 +15,7 @@ interface ElectronicPanelProps {
   isPaying: boolean;
   approvalCode: string;
   approvalCodeError?: string;
+  approvalCodeRef: Ref<TextInputInstance>;
   onChangeApprovalCode: (approvalCode: string) => void;
 }
 
@@ -21,7 +24,17 @@ export function usesGateway(profile: RegisterProfile, method: "card" | "iris"): 
 }
 
 /** Says how the card or IRIS amount is taken, and asks for the code of a payment taken outside the gateway. */
-export function ElectronicPanel({ profile, method, amountCents, isPaying, ...codeProps }: ElectronicPanelProps) {
+export function ElectronicPanel(props: ElectronicPanelProps) {
+  const {
+    profile,
+    method,
+    amountCents,
+    isPaying,
+    approvalCode,
+    approvalCodeError,
+    approvalCodeRef,
+    onChangeApprovalCode,
+  } = props;
   const { t } = useTranslation();
   const router = useRouter();
   const isOnline = useIsOnline();
@@ -59,10 +72,11 @@ export function ElectronicPanel({ profile, method, amountCents, isPaying, ...cod
         }
       />
       <Input
+        ref={approvalCodeRef}
         label={t("pos.payment.approvalCode")}
-        value={codeProps.approvalCode}
-        error={codeProps.approvalCodeError}
-        onChangeText={codeProps.onChangeApprovalCode}
+        value={approvalCode}
+        error={approvalCodeError}
+        onChangeText={onChangeApprovalCode}
         autoCapitalize="characters"
         autoCorrect={false}
         maxLength={100}

@@ -1,6 +1,7 @@
 import { Redirect } from "expo-router";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInputInstance } from "react-native";
 
 import { Button, Columns, HeroFigure, Screen, SegmentedControl, Text } from "@/components/ui";
 import { useIsOnline } from "@/lib/api/online";
@@ -31,6 +32,7 @@ export function PaymentScreen({ profile, initialMode }: { profile: RegisterProfi
   const [splitCashText, setSplitCashText] = useState("");
   const [approvalCode, setApprovalCode] = useState("");
   const [isCodeRequested, setIsCodeRequested] = useState(false);
+  const approvalCodeRef = useRef<TextInputInstance>(null);
 
   const totalCents = getBasketTotals(lines).grossCents;
   const tenderedCents = getTenderedCents(cashEntry);
@@ -43,7 +45,10 @@ export function PaymentScreen({ profile, initialMode }: { profile: RegisterProfi
 
   function pay() {
     if (mode === "cash") return payWithCash(tenderedCents);
-    if (isOnline && isCodeMissing) return setIsCodeRequested(true);
+    if (isOnline && isCodeMissing) {
+      setIsCodeRequested(true);
+      return approvalCodeRef.current?.focus();
+    }
     return payWithCard({ method, amount_cents: electronicCents, approval_code: isCharged ? "" : approvalCode.trim() });
   }
 
@@ -103,6 +108,7 @@ export function PaymentScreen({ profile, initialMode }: { profile: RegisterProfi
           amountCents={electronicCents}
           isPaying={isPaying}
           approvalCode={approvalCode}
+          approvalCodeRef={approvalCodeRef}
           approvalCodeError={isCodeRequested && isCodeMissing ? t("errors.approval_code_required") : undefined}
           onChangeApprovalCode={setApprovalCode}
         />

@@ -50,6 +50,7 @@ class RegisterProfileSerializer(serializers.Serializer[Any]):
     issuer = RegisterIssuerSerializer(source="register.company")
     vat_regime = serializers.ChoiceField(source="register.company.vat_regime", choices=VatRegime.choices)
     allow_negative_stock = serializers.BooleanField(source="register.company.allow_negative_stock")
+    stock_warehouse_id = serializers.UUIDField(help_text="The register's warehouse, or the default one.")
     has_card_gateway = serializers.BooleanField()
     next_numbers = serializers.DictField(child=serializers.IntegerField(), help_text="By document type.")
     best_seller_ids = serializers.ListField(child=serializers.UUIDField())

@@ -35,6 +35,7 @@ class RegisterViewSet(ListModelMixin, CompanyViewSet):
         register = set_up_register(company=self.company, **self.validate_body(RegisterSetupSerializer))
         profile = {
             "register": register,
+            "stock_warehouse_id": get_register_warehouse_id(register),
             "has_card_gateway": is_gateway_configured(),
             "next_numbers": catalog.get_next_device_numbers(register),
             "best_seller_ids": catalog.get_best_seller_ids(self.company),
