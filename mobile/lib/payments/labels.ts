@@ -12,7 +12,7 @@ export function getPaymentKind(side: Side, isIncoming: boolean): PaymentKind {
 }
 
 /** False for an open payment or credit, which reduces a debt. */
-export function isDebt(entry: LedgerEntry): boolean {
+export function isDebt(entry: Pick<LedgerEntry, "amount_cents" | "side">): boolean {
   return entry.amount_cents > 0 === (entry.side === "receivable");
 }
 

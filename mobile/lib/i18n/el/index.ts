@@ -25,6 +25,7 @@ import { search } from "./search";
 import { series } from "./series";
 import { settings } from "./settings";
 import { trial } from "./trial";
+import { trialBooks } from "./trialBooks";
 import { ui } from "./ui";
 import { validation } from "./validation";
 import { warehouse } from "./warehouse";
@@ -57,6 +58,7 @@ export const el = {
   series,
   settings,
   trial,
+  trialBooks,
   ui,
   validation,
   warehouse,

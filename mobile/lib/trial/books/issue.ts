@@ -1,0 +1,166 @@
+import type { Schemas } from "@/lib/api/types";
+import { getDocumentLabel } from "@/lib/documents/labels";
+import { addDaysToDate, toAthensDate } from "@/lib/format";
+import {
+  compareQuantities,
+  EXEMPT_VAT_CATEGORY,
+  INTERNAL_TRANSFER_PURPOSE,
+  isCountryAllowed,
+  isValidTaxId,
+} from "@/lib/tax";
+
+import { TrialError } from "../handler";
+import { createId, getRecord } from "../records";
+import type { TrialState } from "../state";
+import { negateQuantity, postStock } from "../stock";
+import { addEntry, allocateEntries, findDocumentEntry, payEntry } from "./ledger";
+import { findLine, getGoodsDirection, getRemainingLine, getRules, hasMovedGoods } from "./links";
+import type { TrialDocument, TrialLine } from "./state";
+
+const COUNTRY_ERROR_CODES: Record<string, string> = {
+  greek: "contact_must_be_greek",
+  eu: "contact_must_be_in_eu",
+  non_eu: "contact_must_be_outside_eu",
+};
+
+export interface IssueOptions {
+  now?: Date;
+  /** The number that a register gave to its sale. */
+  number?: number;
+  payments?: Schemas["DocumentPayment"][];
+  /** False for the sample's history, whose stock levels are given. */
+  movesStock?: boolean;
+}
+
+function checkCounterparty(document: TrialDocument): void {
+  const rules = getRules(document);
+  const party = document.counterparty;
+  const options = { field: "contact_id" };
+  if (!party) {
+    const isInternal = document.shipment?.movement_purpose === INTERNAL_TRANSFER_PURPOSE;
+    if (rules.counterparty !== "optional" && !isInternal) throw new TrialError("contact_required", options);
+    if (document.payment_method === "credit") throw new TrialError("credit_requires_contact", options);
+  } else if (!isCountryAllowed(rules, party.country)) {
+    throw new TrialError(COUNTRY_ERROR_CODES[rules.counterparty] ?? "invalid", options);
+  } else if (rules.sendsCounterparty && !isValidTaxId(party.tax_id, party.country)) {
+    throw new TrialError("contact_tax_id_invalid", options);
+  }
+}
+
+function checkLine(state: TrialState, line: TrialLine, index: number): void {
+  if (line.net_cents < 0) throw new TrialError("discount_exceeds_value", { field: `lines.${index}.discount_cents` });
+  if (line.vat_category === EXEMPT_VAT_CATEGORY && line.exemption_code === null) {
+    throw new TrialError("exemption_code_required", { field: `lines.${index}.exemption_code` });
+  }
+  const source = line.link === "conversion" ? findLine(state, line.source_line_id) : undefined;
+  const remainingQuantity = source && getRemainingLine(state, source.line).convertible_quantity;
+  if (remainingQuantity && compareQuantities(line.quantity, remainingQuantity) > 0) {
+    const params = { remaining_quantity: remainingQuantity };
+    throw new TrialError("conversion_quantity_exceeded", { field: `lines.${index}.quantity`, params });
+  }
+}
+
+/** Checks the common mistakes. The rules that only AADE cares about are left to a real account. */
+function checkDocument(state: TrialState, document: TrialDocument): void {
+  const rules = getRules(document);
+  if (rules.requiresOriginal && !document.related_document_id) {
+    throw new TrialError("original_required", { field: "related_document_id" });
+  }
+  checkCounterparty(document);
+  if (document.lines.length === 0) throw new TrialError("lines_required", { field: "lines" });
+  document.lines.forEach((line, index) => checkLine(state, line, index));
+  if (rules.hasPayment && document.gross_cents <= 0) throw new TrialError("total_is_zero", { field: "lines" });
+}
+
+function takeNumber(state: TrialState, document: TrialDocument, givenNumber?: number): void {
+  const { document_type } = document;
+  let series = state.series.find((row) =>
+    document.series_id ? row.id === document.series_id : row.is_default && row.document_type === document_type,
+  );
+  if (!series) {
+    const code = getRules(document).seriesCode;
+    const flags = { is_default: true, is_archived: false, is_used: false };
+    series = {
+      id: createId(state),
+      document_type,
+      code,
+      kind: "standard",
+      starting_number: 1,
+      next_number: 1,
+      ...flags,
+    };
+    state.series.push(series);
+  }
+  document.series_id = series.id;
+  document.series_code = series.code;
+  document.number = givenNumber ?? series.next_number;
+  series.next_number = Math.max(series.next_number, document.number + 1);
+  series.is_used = true;
+}
+
+/** Goods move once along order, delivery note and invoice, and come back only with a credit of moved goods. */
+function moveGoods(state: TrialState, document: TrialDocument): void {
+  const direction = getGoodsDirection(document);
+  const changes = document.lines.flatMap((line, index) => {
+    const moves = line.link !== "rebate" && hasMovedGoods(state, line.source_line_id) === (line.link === "credit");
+    if (!line.product_id || !direction || !moves) return [];
+    const quantity = direction > 0 ? line.quantity : negateQuantity(line.quantity);
+    return [
+      { productId: line.product_id, quantity, warehouseId: document.warehouse_id, field: `lines.${index}.quantity` },
+    ];
+  });
+  const outboundReason = document.shipment ? "transit" : "sale";
+  const tradeReason = direction < 0 ? outboundReason : "purchase";
+  const reason = document.sign < 0 ? "return" : tradeReason;
+  postStock(state, changes, { reason, documentId: document.id, createdAt: document.listed_at });
+}
+
+function postToLedger(state: TrialState, document: TrialDocument): void {
+  const rules = getRules(document);
+  if (!rules.balanceSign || !document.contact_id) return;
+  const entry = addEntry(state, {
+    contact_id: document.contact_id,
+    kind: "document",
+    side: rules.side === "expense" ? "payable" : "receivable",
+    date: document.issue_date,
+    due_date: document.due_date ?? document.issue_date,
+    amount_cents: rules.balanceSign * document.gross_cents,
+    document_id: document.id,
+    label: document.external_number || getDocumentLabel(document),
+    description: rules.name,
+  });
+  for (const { method, amount_cents } of document.payments) {
+    if (method !== "credit" && rules.group !== "card_receipt") {
+      payEntry(state, entry, { method, amount_cents, date: entry.date, document_id: document.id });
+    }
+  }
+  const originalEntry = rules.isCredit && findDocumentEntry(state, document.related_document_id);
+  if (originalEntry) allocateEntries(state, entry, originalEntry);
+}
+
+/** Numbers and posts a draft. Nothing is transmitted, so its status is "issued" and it has no MARK. */
+export function issueDocument(state: TrialState, document: TrialDocument, options: IssueOptions = {}): TrialDocument {
+  if (document.number !== null) return document;
+  const { now = new Date(), movesStock = true } = options;
+  const rules = getRules(document);
+  const method = document.payment_method;
+  checkDocument(state, document);
+
+  takeNumber(state, document, options.number);
+  document.status = "issued";
+  document.issued_at = document.listed_at = now.toISOString();
+  if (!rules.isRecorded) document.issue_date = toAthensDate(now);
+  if (method === "credit" && document.contact_id) {
+    const termsDays = rules.isCredit ? 0 : getRecord(state.contacts, document.contact_id).payment_terms_days;
+    document.due_date ??= addDaysToDate(document.issue_date, termsDays);
+  }
+  if (document.shipment?.movement_purpose) {
+    document.shipment.dispatch_date ??= document.issue_date;
+    document.shipment.transit_state = "in_transit";
+  }
+  document.payments =
+    options.payments ?? (method ? [{ method, amount_cents: document.gross_cents, reference: "" }] : []);
+  if (movesStock) moveGoods(state, document);
+  postToLedger(state, document);
+  return document;
+}
