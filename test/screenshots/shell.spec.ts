@@ -17,3 +17,15 @@ test("unknown address", async ({ page, account }) => {
   await expect(page.getByRole("heading", { name: "Η σελίδα δεν βρέθηκε" })).toBeVisible();
   await captureScreen(page, "shell-not-found");
 });
+
+test("tablet sidebar", async ({ page, account }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openApp(page, account, "/documents");
+  for (const name of ["Επαφές", "Είδη", "Βοηθός", "Αναφορές", "Παραστατικά"]) {
+    await page.getByRole("tab", { name }).click();
+    await expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
+    await expect(page.getByRole("button", { name: "Πίσω" })).toBeHidden();
+  }
+  await page.getByRole("button", { name: "Σύμπτυξη μενού" }).click();
+  await captureScreen(page, "shell-collapsed-sidebar");
+});

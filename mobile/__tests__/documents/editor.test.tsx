@@ -167,6 +167,25 @@ test("after a create whose reply was lost, the latest content is sent as an upda
   expect(api.getRequests("PUT /documents/{id}")[0]?.body.lines).toMatchObject([{ quantity: "2" }]);
 });
 
+test("closing the editor saves the pending change", async () => {
+  const { api, getPathname } = await renderNewDocument();
+  await addProduct();
+
+  await pressButton("Κλείσιμο");
+
+  await waitFor(() => expect(getPathname()).toBe("/"));
+  expect(api.getRequests("POST /documents")).toHaveLength(1);
+});
+
+test("issuing an empty editor names what is missing and creates no draft", async () => {
+  const { api } = await renderNewDocument();
+
+  await pressButton("Έκδοση");
+
+  expect(await screen.findByText("Προσθέστε τουλάχιστον μία γραμμή.")).toBeOnTheScreen();
+  expect(api.getRequests("POST /documents")).toEqual([]);
+});
+
 test("closing a draft that cannot be saved asks first", async () => {
   await renderNewDocument("", { "POST /documents": () => NETWORK_FAILURE });
   await addProduct();

@@ -66,6 +66,25 @@ test("missing credentials lead an admin to the provider settings", async () => {
   expect(getPathname()).toBe("/settings/provider");
 });
 
+test("a delayed transmission can be retried now", async () => {
+  const document = buildQueuedDocument({ error_code: "unavailable" }, ["retry_now"]);
+  const { api } = await renderDocument(document, { "POST /documents/{id}/retry": document });
+
+  await pressButton("Επανάληψη τώρα");
+
+  await waitFor(() => expect(api.getRequests("POST /documents/{id}/retry")).toHaveLength(1));
+});
+
+test("an email goes to the customer's address by default", async () => {
+  const { api } = await renderDocument(buildDocument(), { "POST /documents/{id}/email": null });
+
+  await pressButton("Περισσότερες ενέργειες");
+  await pressButton("Αποστολή με email");
+  await pressButton(/^Αποστολή$/);
+
+  await waitFor(() => expect(api.getRequests("POST /documents/{id}/email")[0]?.body.email).toBe("cafe@example.test"));
+});
+
 test("an admin settles an unknown outcome by entering the MARK", async () => {
   const { api } = await renderDocument(buildQueuedDocument({ status: "needs_review" }, ["resolve"]), {
     "POST /documents/{id}/resolve": buildDocument(),

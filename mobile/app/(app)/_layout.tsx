@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { RouteGuard } from "@/components/shell/RouteGuard";
 import { Sidebar } from "@/components/shell/Sidebar";
+import { IsPushedTabContext } from "@/components/ui";
 import { useSessionStore } from "@/lib/store/session";
 import { useIsTablet } from "@/lib/theme";
 
@@ -20,7 +21,11 @@ export default function AppLayout() {
       <View style={styles.content}>
         <Stack
           screenOptions={{ headerShown: false }}
-          screenLayout={({ route, children }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
+          screenLayout={({ route, navigation, children }) => (
+            <IsPushedTabContext value={route.name === "(tabs)" && navigation.getState().routes[0]?.key !== route.key}>
+              <RouteGuard routeName={route.name}>{children}</RouteGuard>
+            </IsPushedTabContext>
+          )}
         />
       </View>
     </View>

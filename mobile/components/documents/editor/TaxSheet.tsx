@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button, MoneyField, SelectField, Sheet, TextField } from "@/components/ui";
+import { Button, confirmDiscardChanges, MoneyField, SelectField, Sheet, TextField } from "@/components/ui";
 import { getTaxCodeOptions, getTaxKindOptions } from "@/lib/documents/code-options";
 import { calculateTaxAmount, type DraftTax } from "@/lib/documents/draft";
 import { createTax, createTaxFormValues, getTaxBasis, taxSchema } from "@/lib/documents/tax-form";
@@ -23,7 +23,12 @@ interface TaxSheetProps {
 
 export function TaxSheet({ tax, rules, netCents, onSave, onRemove, onClose }: TaxSheetProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit, reset } = useForm({
+  const {
+    control,
+    handleSubmit,
+    reset,
+    formState: { isDirty },
+  } = useForm({
     resolver: zodResolver(taxSchema),
     defaultValues: createTaxFormValues(tax),
   });
@@ -32,10 +37,14 @@ export function TaxSheet({ tax, rules, netCents, onSave, onRemove, onClose }: Ta
   const basis = getTaxBasis({ kind, code });
   const hasCodes = kind !== "deduction";
 
+  async function closeUnlessEdited() {
+    if (!isDirty || (await confirmDiscardChanges())) onClose();
+  }
+
   return (
     <Sheet
       isOpen
-      onClose={onClose}
+      onClose={closeUnlessEdited}
       title={t("documents.tax.title")}
       footer={
         <AmountFooter

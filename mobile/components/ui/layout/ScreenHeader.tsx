@@ -12,7 +12,7 @@ import { Text } from "../base/Text";
 import { Touchable } from "../base/Touchable";
 import { OnBrandContext } from "../controls/on-brand";
 import { IconButton } from "../controls/IconButton";
-import { ScreenPlacementContext } from "./placement";
+import { IsPushedTabContext, ScreenPlacementContext } from "./placement";
 
 export interface ScreenHeaderProps {
   title: string;
@@ -31,7 +31,8 @@ export interface ScreenHeaderProps {
 function useDefaultLeading(): ScreenHeaderProps["leading"] {
   const placement = use(ScreenPlacementContext);
   const isTablet = useIsTablet();
-  if (placement === "stack") return "back";
+  const isPushedTab = use(IsPushedTabContext);
+  if (placement === "stack" || (placement === "tab" && isPushedTab)) return "back";
   return placement === "tab" && !isTablet ? "logo" : "none";
 }
 

@@ -1,8 +1,8 @@
-import { createContext, useCallback, useRef, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewInstance, type ViewStyle } from "react-native";
+import { createContext, useCallback, useEffect, useRef, type ReactNode } from "react";
+import { Keyboard, StyleSheet, TextInput, View, type StyleProp, type ViewInstance, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
-import { spacing } from "@/lib/theme";
+import { sizes, spacing } from "@/lib/theme";
 
 import { useRefreshControl } from "./use-refresh-control";
 
@@ -30,10 +30,20 @@ export function ScrollBody({
   const contentRef = useRef<ViewInstance>(null);
   const refreshControl = useRefreshControl(onRefresh);
 
-  const scrollToView = useCallback((view: ViewInstance | null) => {
+  const scrollToView = useCallback((view: ViewInstance | null | undefined, margin: number = spacing.lg) => {
     if (!contentRef.current) return;
-    view?.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y: y - spacing.lg }));
+    // The measurement fails, and nothing scrolls, when `view` is outside this content.
+    view?.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y: y - margin }));
   }, []);
+
+  useEffect(() => {
+    if (avoidsKeyboard) return;
+    // The parent has shrunk this view, which may have moved the focused input out of sight.
+    const subscription = Keyboard.addListener("keyboardDidShow", () =>
+      scrollToView(TextInput.State.currentlyFocusedInput(), sizes.input),
+    );
+    return () => subscription.remove();
+  }, [avoidsKeyboard, scrollToView]);
 
   return (
     <ScrollToViewContext value={scrollToView}>
