@@ -124,7 +124,7 @@ test("duplicating opens the new draft in the editor", async () => {
     "POST /documents/{id}/duplicate": buildDraftDocument({ id: "copy" }),
   });
 
-  await pressButton("Αντιγραφή");
+  await pressButton(/^Αντιγραφή$/);
 
   await waitFor(() => expect(getPathname()).toBe("/documents/copy/edit"));
 });
