@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import date, time, timedelta
 
 import pytest
 import time_machine
@@ -119,6 +119,13 @@ def test_issue_date_is_the_day_in_athens(membership, moment, expected_date):
 
     with time_machine.travel(moment):
         assert issue_draft(membership, draft).issue_date == expected_date
+
+
+def test_note_without_a_dispatch_time_leaves_at_its_issue(membership):
+    with time_machine.travel("2026-07-01T19:30Z", tick=False):
+        shipment = create_issued_document(membership, "9.3").shipment
+
+    assert (shipment.dispatch_date, shipment.dispatch_time) == (date(2026, 7, 1), time(22, 30))
 
 
 def test_issue_is_refused_on_the_lock_date(membership, company):

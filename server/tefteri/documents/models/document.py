@@ -126,6 +126,11 @@ class Document(CompanyModel):
                 condition=models.Q(has_shipment=True),
                 name="document_shipment_index",
             ),
+            models.Index(
+                fields=["company", "-issue_date", "-listed_at", "-id"],
+                condition=models.Q(side=DocumentSide.EXPENSE),
+                name="document_expense_index",
+            ),
             models.Index(fields=["company", "number"], name="document_number_index"),
             models.Index(fields=["company", "mark"], name="document_mark_index"),
             models.Index(

@@ -129,7 +129,7 @@ def _move_to_today(document: Document, content: DocumentContent) -> DocumentCont
     if content.due_date and content.due_date < today:
         content = replace(content, due_date=None)
     if content.shipment and content.shipment.dispatch_date and content.shipment.dispatch_date < today:
-        content = replace(content, shipment=replace(content.shipment, dispatch_date=None))
+        content = replace(content, shipment=replace(content.shipment, dispatch_date=None, dispatch_time=None))
     return content
 
 

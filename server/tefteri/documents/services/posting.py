@@ -4,8 +4,11 @@ from collections.abc import Sequence
 from dataclasses import asdict
 from datetime import timedelta
 
+from django.utils import timezone
+
 from tefteri.accounts.models import User
 from tefteri.core.errors import DomainError
+from tefteri.core.time import ATHENS
 from tefteri.documents.aggregate import DocumentAggregate
 from tefteri.documents.content import PaymentContent
 from tefteri.documents.models import Document, DocumentLine, DocumentPayment, LineLink
@@ -24,8 +27,10 @@ def apply_issue_defaults(aggregate: DocumentAggregate) -> None:
     if document.payment_method == PaymentMethod.CREDIT and document.due_date is None and document.contact:
         terms_days = 0 if document.type_rules.is_credit else document.contact.payment_terms_days
         document.due_date = document.issue_date + timedelta(days=terms_days)
-    if shipment and shipment.movement_purpose and shipment.dispatch_date is None:
-        shipment.dispatch_date = document.issue_date
+    if shipment and shipment.movement_purpose:
+        shipment.dispatch_date = shipment.dispatch_date or document.issue_date
+        if shipment.dispatch_time is None and shipment.dispatch_date == document.issue_date:
+            shipment.dispatch_time = timezone.localtime(document.issued_at, ATHENS).time().replace(microsecond=0)
 
 
 def build_payments(document: Document, contents: Sequence[PaymentContent] = ()) -> list[DocumentPayment]:
