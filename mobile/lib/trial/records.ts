@@ -1,3 +1,5 @@
+import { normalizeSearchText } from "@/lib/format";
+
 import { TrialError, TrialFile } from "./handler";
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -35,4 +37,15 @@ export function createCsvFile(header: string[], rows: (string | number | null)[]
   }
   const lines = [header, ...rows].map((row) => `${row.map(formatCell).join(";")}\r\n`);
   return new TrialFile("text/csv", `\ufeff${lines.join("")}`);
+}
+
+/** Returns a copy of `records` in alphabetical order. */
+export function sortByName<Item extends { name: string }>(records: readonly Item[]): Item[] {
+  return [...records].sort((first, second) => (normalizeSearchText(first.name) < normalizeSearchText(second.name) ? -1 : 1));
+}
+
+/** Removes the record, or throws the server's 409 if `isInUse`. */
+export function removeUnusedRecord<Item extends { id: string }>(records: Item[], id: string, isInUse: boolean): void {
+  if (isInUse) throw new TrialError("record_in_use", { status: 409 });
+  removeRecord(records, id);
 }

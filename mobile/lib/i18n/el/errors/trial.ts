@@ -1,1 +1,3 @@
-export const trialErrors = {} as const;
+export const trialErrors = {
+  trial_disabled: "Η ενέργεια χρειάζεται λογαριασμό και δεν γίνεται στη δοκιμή.",
+} as const;
