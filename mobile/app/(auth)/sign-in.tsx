@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { SignInForm } from "@/components/auth/SignInForm";
 import { SignInLayout } from "@/components/auth/SignInLayout";
+import { TrialEntry } from "@/components/trial/TrialEntry";
 import { Notice } from "@/components/ui";
 import { useSessionStore } from "@/lib/store/session";
 
@@ -12,6 +13,7 @@ export default function SignInScreen() {
     <SignInLayout>
       {hasExpired && <Notice tone="warning" message={t("errors.authentication_failed")} />}
       <SignInForm />
+      <TrialEntry />
     </SignInLayout>
   );
 }

@@ -1,5 +1,6 @@
 import { useCompanySync } from "@/components/companies/use-company-sync";
 import { RegisterTasks } from "@/components/pos/RegisterTasks";
+import { useSignInOffer } from "@/components/trial/use-sign-in-offer";
 import { useLiveEvents } from "@/lib/api/events";
 import { canOpenRoute } from "@/lib/navigation/access";
 import { useOutboxSync } from "@/lib/offline/use-outbox-sync";
@@ -11,5 +12,6 @@ export function BackgroundTasks() {
   useCompanySync();
   useLiveEvents();
   useOutboxSync();
+  useSignInOffer();
   return company && canOpenRoute(company.role, "pos") ? <RegisterTasks companyId={company.id} /> : null;
 }

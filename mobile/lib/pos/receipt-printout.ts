@@ -67,6 +67,8 @@ function createPaymentBlocks({ document, change_cents }: Receipt) {
 
 function createTransmissionBlocks(receipt: Receipt) {
   const { mark, uid, authentication_code, transmission_failure, provider, status } = receipt.document;
+  // A real receipt is always transmitted, so only one made in the trial stays `issued`.
+  if (status === "issued") return [createCenteredText(t("trial.sampleReceipt"))];
   const texts = [
     mark ? t("pos.receipt.mark", { mark }) : t(status === "cancelled" ? "pos.status.cancelled" : "pos.status.queued"),
     uid && `UID ${uid}`,

@@ -3,7 +3,7 @@ import { AxiosError, type AxiosAdapter, type AxiosResponse, type InternalAxiosRe
 import type { Devices } from "@/lib/devices";
 
 import { TrialError, TrialFile, type TrialRequest } from "./handler";
-import { TRIAL_HANDLERS } from "./routes";
+import { DISABLED_ROUTES, TRIAL_HANDLERS } from "./routes";
 import type { TrialState } from "./state";
 
 export interface TrialAdapterOptions {
@@ -16,7 +16,7 @@ export interface TrialAdapterOptions {
 const handlers = TRIAL_HANDLERS as Record<string, (request: TrialRequest) => unknown>;
 
 // A literal route, such as "GET /products/export", takes precedence over "GET /products/{id}".
-const routePatterns = Object.keys(handlers)
+const routePatterns = [...Object.keys(handlers), ...DISABLED_ROUTES]
   .sort((first, second) => first.split("{").length - second.split("{").length)
   .map((route) => ({ route, pattern: new RegExp(`^${route.replace(/\{(\w+)\}/g, "(?<$1>[^/]+)")}$`) }));
 

@@ -18,7 +18,9 @@ export function updateProduct(state: TrialState, product: Product, fields: Schem
   product.code ||= generateCode(state);
   if (product.unit !== OTHER_UNIT) product.unit_name = "";
   for (const field of ["code", "barcode"] as const) {
-    const other = state.products.find((item) => item !== product && item[field] !== "" && item[field] === product[field]);
+    const other = state.products.find(
+      (item) => item !== product && item[field] !== "" && item[field] === product[field],
+    );
     const code = field === "code" ? "duplicate_product_code" : "duplicate_barcode";
     if (other) throw new TrialError(code, { field, params: { name: other.name } });
   }
@@ -56,6 +58,9 @@ export function addProduct(state: TrialState, request: Schemas["ProductCreateReq
   };
   state.products.push(product);
   updateProduct(state, product, openingStock ? { ...fields, track_stock: true } : fields);
-  postStock(state, [{ productId: product.id, quantity: openingStock ?? "0", warehouseId }], { reason: "opening", createdAt });
+  postStock(state, [{ productId: product.id, quantity: openingStock ?? "0", warehouseId }], {
+    reason: "opening",
+    createdAt,
+  });
   return product;
 }

@@ -41,7 +41,9 @@ export function createCsvFile(header: string[], rows: (string | number | null)[]
 
 /** Returns a copy of `records` in alphabetical order. */
 export function sortByName<Item extends { name: string }>(records: readonly Item[]): Item[] {
-  return [...records].sort((first, second) => (normalizeSearchText(first.name) < normalizeSearchText(second.name) ? -1 : 1));
+  return [...records].sort((first, second) =>
+    normalizeSearchText(first.name) < normalizeSearchText(second.name) ? -1 : 1,
+  );
 }
 
 /** Removes the record, or throws the server's 409 if `isInUse`. */

@@ -21,7 +21,14 @@ export function getRegisterSeries(state: TrialState, documentType: string): Sche
   if (!series) {
     const flags = { is_default: false, is_archived: false, is_used: false };
     const numbers = { starting_number: 1, next_number: 1 };
-    series = { id: createId(state), document_type: documentType, code: REGISTER_CODE, kind: "device", ...numbers, ...flags };
+    series = {
+      id: createId(state),
+      document_type: documentType,
+      code: REGISTER_CODE,
+      kind: "device",
+      ...numbers,
+      ...flags,
+    };
     state.series.push(series);
   }
   return series;
@@ -32,14 +39,26 @@ export function openShift(state: TrialState, openingFloatCents = 0, openedAt = n
   let shift = state.shifts.find(({ closed_at }) => closed_at === null);
   if (!shift) {
     const closing = { closed_at: null, counted_cash_cents: null };
-    shift = { id: createId(state), opened_at: openedAt, opening_float_cents: openingFloatCents, ...closing, cashMovements: [], changeByReceiptId: {} };
+    shift = {
+      id: createId(state),
+      opened_at: openedAt,
+      opening_float_cents: openingFloatCents,
+      ...closing,
+      cashMovements: [],
+      changeByReceiptId: {},
+    };
     state.shifts.push(shift);
   }
   return shift;
 }
 
 export function describeReceiptRow(document: TrialDocument): Schemas["ReceiptRow"] {
-  return { ...document, number: document.number ?? 0, sold_at: document.listed_at, payment_method: document.payment_method ?? "cash" };
+  return {
+    ...document,
+    number: document.number ?? 0,
+    sold_at: document.listed_at,
+    payment_method: document.payment_method ?? "cash",
+  };
 }
 
 export function describeReceipt(state: TrialState, document: TrialDocument): Schemas["Receipt"] {
@@ -98,7 +117,10 @@ export function describeShift(state: TrialState, shift: TrialShift): Schemas["Sh
       sales_cents: sumBy(sales, (sale) => sale.gross_cents),
       return_count: returns.length,
       returns_cents: sumBy(returns, (credit) => credit.gross_cents),
-      payment_totals: groupBy(payments, ({ method }) => method).map((group) => ({ method: group[0].method, amount_cents: sumCents(group) })),
+      payment_totals: groupBy(payments, ({ method }) => method).map((group) => ({
+        method: group[0].method,
+        amount_cents: sumCents(group),
+      })),
       vat_totals: sumByVatCategory(lines).map((total) => ({
         vat_category: total.vatCategory,
         net_cents: total.netCents,

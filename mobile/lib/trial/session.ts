@@ -49,7 +49,9 @@ export function connectTrial(devices: Devices): () => void {
 
   function leaveTrial(): void {
     setApiAdapter(null);
-    lastDeletion = deleteTrialData(devices).catch((error: unknown) => console.warn("Could not delete trial data.", error));
+    lastDeletion = deleteTrialData(devices).catch((error: unknown) =>
+      console.warn("Could not delete trial data.", error),
+    );
   }
 
   if (isTrialActive()) enterTrial();

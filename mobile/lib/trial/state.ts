@@ -15,6 +15,15 @@ export interface TrialPriceList {
   prices: Record<string, number>;
 }
 
+export interface TrialShift extends Pick<
+  Schemas["ShiftRow"],
+  "id" | "opened_at" | "closed_at" | "opening_float_cents" | "counted_cash_cents"
+> {
+  cashMovements: Schemas["CashMovement"][];
+  /** The shift's receipts and returns, with the change given for each, in cents. */
+  changeByReceiptId: Record<string, number>;
+}
+
 /** Everything that the trial stores, as JSON. */
 export interface TrialState extends Books {
   lastId: number;
@@ -25,6 +34,11 @@ export interface TrialState extends Books {
   warehouses: Schemas["Warehouse"][];
   /** Oldest first. */
   stockMovements: TrialStockMovement[];
+  shifts: TrialShift[];
+  /** The started deliveries, by note ID. */
+  deliveries: Record<string, { startedAt: string; outcome: Schemas["NoteOutcome"] | null }>;
+  /** Newest first. */
+  assistantMessages: Schemas["AssistantMessage"][];
 }
 
 export function createEmptyState(): TrialState {
@@ -38,5 +52,8 @@ export function createEmptyState(): TrialState {
     priceLists: [],
     warehouses: [{ id: company.id, name: "Κατάστημα", address: company.address, is_default: true, is_archived: false }],
     stockMovements: [],
+    shifts: [],
+    deliveries: {},
+    assistantMessages: [],
   };
 }

@@ -12,6 +12,7 @@ import { useToastClearance } from "../overlays/toast-store";
 import { IsListPaneContext, ScreenPlacementContext } from "./placement";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { ScrollBody } from "./ScrollBody";
+import { TrialBanner } from "./TrialBanner";
 
 export interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -67,6 +68,7 @@ export function Screen(props: ScreenProps) {
   return (
     <View style={styles.screen}>
       <ScreenHeader {...headerProps} header={!isListPane && header} contentStyle={widthStyle} />
+      <TrialBanner />
       {banner ?? <OfflineBanner />}
       {toolbarHeader || toolbar ? (
         <View style={[styles.toolbar, widthStyle]}>

@@ -20,7 +20,10 @@ function createMoneyFact(label: string, cents: number): Schemas["AssistantFact"]
 }
 
 function createReportLink(report: "sales" | "vat", { dateFrom, dateTo }: Period): Schemas["AssistantLink"] {
-  return { label: t(`trial.assistant.links.${report}`), path: `/reports/${report}?dateFrom=${dateFrom}&dateTo=${dateTo}` };
+  return {
+    label: t(`trial.assistant.links.${report}`),
+    path: `/reports/${report}?dateFrom=${dateFrom}&dateTo=${dateTo}`,
+  };
 }
 
 function answerBalance(state: TrialState, { records }: Question): Answer {
@@ -92,7 +95,11 @@ function answerRanking(state: TrialState, question: Question, query: "top_produc
   const subject = formatPeriod(period);
   return {
     query,
-    text: t("trial.assistant.top", { period: subject, name: rankedRows[0].name, amount: formatMoney(rankedRows[0].net_cents) }),
+    text: t("trial.assistant.top", {
+      period: subject,
+      name: rankedRows[0].name,
+      amount: formatMoney(rankedRows[0].net_cents),
+    }),
     subject,
     facts: rankedRows.map((row) => createMoneyFact(row.name, row.net_cents)),
     link: createReportLink("sales", period),
@@ -105,7 +112,10 @@ function answerVat(state: TrialState, { period = getPeriod("quarter") }: Questio
   const amount = formatMoney(Math.abs(report.payable_cents));
   return {
     query: "vat_for_period",
-    text: t(report.payable_cents < 0 ? "trial.assistant.vatCredit" : "trial.assistant.vatPayable", { period: subject, amount }),
+    text: t(report.payable_cents < 0 ? "trial.assistant.vatCredit" : "trial.assistant.vatPayable", {
+      period: subject,
+      amount,
+    }),
     subject,
     facts: [
       createMoneyFact(t("trial.assistant.facts.outputVat"), report.output_vat_cents),

@@ -51,6 +51,7 @@ export const DISABLED_ACCOUNT_ROUTES: Route[] = [
   "GET /company/logo",
   "POST /company/logo",
   "DELETE /company/logo",
+  "PUT /lock-date",
   "PUT /plan",
   "PUT /provider-credentials",
   "POST /invitations",

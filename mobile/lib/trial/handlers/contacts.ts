@@ -27,6 +27,11 @@ export const contactHandlers: TrialHandlers = {
   "GET /contacts/export": ({ state }) =>
     createCsvFile(
       [t("contacts.fields.name"), t("contacts.fields.taxId"), t("contacts.fields.phone"), t("contacts.balance.label")],
-      sortByName(state.contacts).map((contact) => [contact.name, contact.tax_id, contact.phone, contact.balance_cents / 100]),
+      sortByName(state.contacts).map((contact) => [
+        contact.name,
+        contact.tax_id,
+        contact.phone,
+        contact.balance_cents / 100,
+      ]),
     ),
 };

@@ -3,13 +3,16 @@ import { getProofPaths } from "@/lib/delivery/outbox";
 import type { Devices } from "@/lib/devices";
 import { matchesSearchText } from "@/lib/format";
 
+import { getRules } from "../books/links";
 import type { TrialDocument } from "../books/state";
 import { TrialError, TrialFile, type Route, type TrialHandlers } from "../handler";
 import { TRIAL_DIRECTORY } from "../identity";
 import { createId, getRecord, paginate } from "../records";
 import { SAMPLE_MEMBERS, VISITOR } from "../sample/company";
+import { renderSamplePdf } from "../sample-pdf";
 import type { TrialState } from "../state";
 import { completeTransit, reverseStock } from "../stock";
+import { getDocumentBlocks } from "./documents";
 
 type NoteDocument = TrialDocument & { shipment: Schemas["Shipment"] };
 type OutcomeFields = Pick<Schemas["NoteOutcome"], "kind"> & Partial<Schemas["NoteOutcome"]>;
@@ -25,7 +28,10 @@ function getNotes(state: TrialState): NoteDocument[] {
   return state.documents.filter((document): document is NoteDocument => document.shipment !== null);
 }
 
-function getDeliveryStatus(state: TrialState, { id, status, shipment }: NoteDocument): Schemas["Note"]["delivery_status"] {
+function getDeliveryStatus(
+  state: TrialState,
+  { id, status, shipment }: NoteDocument,
+): Schemas["Note"]["delivery_status"] {
   const delivery = state.deliveries[id];
   if (status === "draft" || status === "cancelled") return status;
   if (shipment.movement_purpose === null) return "received";
@@ -63,7 +69,12 @@ function recordOutcome(state: TrialState, noteId: string, fields: OutcomeFields)
   const delivery = startDelivery(state, noteId);
   if (delivery.outcome === null && note.shipment.transit_state === "in_transit") {
     delivery.outcome = {
-      ...{ id: createId(state), is_applied: true, occurred_at: new Date().toISOString(), recorded_by_name: VISITOR.display_name },
+      ...{
+        id: createId(state),
+        is_applied: true,
+        occurred_at: new Date().toISOString(),
+        recorded_by_name: VISITOR.display_name,
+      },
       ...{ receiver_name: "", reason: "", latitude: null, longitude: null },
       ...fields,
     };
@@ -100,6 +111,10 @@ export const noteHandlers: TrialHandlers = {
       .map((note) => describeNote(state, note)),
   "GET /notes/carriers": () => CARRIERS,
   "GET /notes/{id}": ({ state, path }) => describeNote(state, getRecord(getNotes(state), path.id)),
+  "GET /notes/{id}/pdf": ({ state, path, devices }) => {
+    const note = getRecord(getNotes(state), path.id);
+    return renderSamplePdf(devices, state, { title: getRules(note).title, blocks: getDocumentBlocks(note) });
+  },
   "POST /notes/assign": ({ state, body }) => {
     for (const id of body.note_ids) getRecord(getNotes(state), id).shipment.driver_id = body.driver_id;
   },
@@ -108,14 +123,18 @@ export const noteHandlers: TrialHandlers = {
     startDelivery(state, path.id);
     return describeNote(state, getRecord(getNotes(state), path.id));
   },
-  "POST /notes/{id}/refusal": ({ state, path, body }) => recordOutcome(state, path.id, { kind: "refusal", reason: body.reason }),
+  "POST /notes/{id}/refusal": ({ state, path, body }) =>
+    recordOutcome(state, path.id, { kind: "refusal", reason: body.reason }),
   "POST /notes/{id}/proof": async ({ state, path, body, devices: { files } }) => {
     const [id, receiverName] = ["id", "receiver_name"].map((name) => body.getAll(name)[0]);
     if (typeof id !== "string" || typeof receiverName !== "string") throw new TrialError("required");
     // A multipart file part has no portable reader, so the images are copied from the outbox item with this ID.
     for (const name of ["photo", "signature"] as const) {
       const outboxPath = getProofPaths(id)[name];
-      await files.copyToPath(await files.getFile(outboxPath, PROOF_MIME_TYPES[name]), `${TRIAL_DIRECTORY}/${outboxPath}`);
+      await files.copyToPath(
+        await files.getFile(outboxPath, PROOF_MIME_TYPES[name]),
+        `${TRIAL_DIRECTORY}/${outboxPath}`,
+      );
     }
     return recordOutcome(state, path.id, { id, kind: "proof", receiver_name: receiverName });
   },

@@ -24,11 +24,20 @@ const BEST_SELLER_COUNT = 12;
 
 function describeRegister(state: TrialState, deviceName: string): Schemas["Register"] {
   const createdAt = state.shifts[0]?.opened_at ?? new Date().toISOString();
-  return { id: REGISTER_ID, code: REGISTER_CODE, device_name: deviceName, terminal_id: "", warehouse_id: null, created_at: createdAt };
+  return {
+    id: REGISTER_ID,
+    code: REGISTER_CODE,
+    device_name: deviceName,
+    terminal_id: "",
+    warehouse_id: null,
+    created_at: createdAt,
+  };
 }
 
 function getBestSellerIds(state: TrialState): string[] {
-  const productIds = state.documents.filter(isReceipt).flatMap(({ lines }) => lines.flatMap((line) => line.product_id ?? []));
+  const productIds = state.documents
+    .filter(isReceipt)
+    .flatMap(({ lines }) => lines.flatMap((line) => line.product_id ?? []));
   const groups = groupBy(productIds, (id) => id).sort((first, second) => second.length - first.length);
   return groups.slice(0, BEST_SELLER_COUNT).map(([id]) => id);
 }
@@ -41,7 +50,9 @@ export const posHandlers: TrialHandlers = {
     allow_negative_stock: state.company.allow_negative_stock,
     has_card_gateway: false,
     next_numbers: Object.fromEntries(
-      state.series.filter(({ code }) => code === REGISTER_CODE).map((series) => [series.document_type, series.next_number]),
+      state.series
+        .filter(({ code }) => code === REGISTER_CODE)
+        .map((series) => [series.document_type, series.next_number]),
     ),
     best_seller_ids: getBestSellerIds(state),
     server_time: new Date().toISOString(),
@@ -57,7 +68,9 @@ export const posHandlers: TrialHandlers = {
     next_updated_since: new Date().toISOString(),
   }),
   "GET /pos/registers/{id}/stock": ({ state }) => ({
-    quantities: Object.fromEntries(state.products.map(({ id }) => [id, getStock(state, id, getDefaultWarehouseId(state)).quantity])),
+    quantities: Object.fromEntries(
+      state.products.map(({ id }) => [id, getStock(state, id, getDefaultWarehouseId(state)).quantity]),
+    ),
     next_updated_since: new Date().toISOString(),
   }),
 
@@ -72,13 +85,19 @@ export const posHandlers: TrialHandlers = {
     return describeReceiptRow(sale);
   },
   "POST /pos/returns": ({ state, body: { id, receipt_id, lines, goods_returned } }) => {
-    const credit = createCredit(state, getRecord(state.documents, receipt_id), { id, lines, goods_returned, payment_method: "cash" });
+    const credit = createCredit(state, getRecord(state.documents, receipt_id), {
+      id,
+      lines,
+      goods_returned,
+      payment_method: "cash",
+    });
     openShift(state).changeByReceiptId[issueDocument(state, credit).id] = 0;
     return { id, status: "succeeded" };
   },
   "GET /pos/receipts": ({ state, query }) => {
     const receipts = state.documents.filter(
-      (document) => isReceipt(document) && matchesSearchText(`${document.series_code} ${document.number}`, query.search ?? ""),
+      (document) =>
+        isReceipt(document) && matchesSearchText(`${document.series_code} ${document.number}`, query.search ?? ""),
     );
     return paginate(receipts.reverse().map(describeReceiptRow), query);
   },
@@ -87,7 +106,10 @@ export const posHandlers: TrialHandlers = {
 
   "GET /pos/shifts": ({ state, query }) => {
     const shifts = state.shifts.filter((shift) => !query.is_open || shift.closed_at === null);
-    return paginate(shifts.reverse().map((shift) => describeShift(state, shift).shift), query);
+    return paginate(
+      shifts.reverse().map((shift) => describeShift(state, shift).shift),
+      query,
+    );
   },
   "POST /pos/shifts": ({ state, body }) => {
     const shift = openShift(state);

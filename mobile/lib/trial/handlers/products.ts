@@ -24,7 +24,12 @@ function matchesProduct(product: Schemas["Product"], query: ApiQuery<"/products"
 
 function describePriceList(state: TrialState, { id, name, prices }: TrialPriceList): Schemas["PriceList"] {
   const contactCount = state.contacts.filter((contact) => contact.price_list_id === id).length;
-  return { id, name, item_count: state.products.filter((product) => product.id in prices).length, contact_count: contactCount };
+  return {
+    id,
+    name,
+    item_count: state.products.filter((product) => product.id in prices).length,
+    contact_count: contactCount,
+  };
 }
 
 function renamePriceList(state: TrialState, priceList: TrialPriceList, name = priceList.name): Schemas["PriceList"] {
@@ -52,7 +57,11 @@ export const productHandlers: TrialHandlers = {
   "PATCH /products/{id}": ({ state, path, body }) => updateProduct(state, getRecord(state.products, path.id), body),
   "DELETE /products/{id}": ({ state, path: { id } }) => {
     const references = [...state.stockMovements, ...state.documents.flatMap((document) => document.lines)];
-    removeUnusedRecord(state.products, id, references.some((reference) => reference.product_id === id));
+    removeUnusedRecord(
+      state.products,
+      id,
+      references.some((reference) => reference.product_id === id),
+    );
   },
   "GET /products/categories": ({ state }) => ({
     categories: [...new Set(state.products.map((product) => product.category))].filter(Boolean).sort(),
@@ -69,7 +78,10 @@ export const productHandlers: TrialHandlers = {
     ),
 
   "GET /price-lists": ({ state, query }) =>
-    paginate(sortByName(state.priceLists).map((priceList) => describePriceList(state, priceList)), query),
+    paginate(
+      sortByName(state.priceLists).map((priceList) => describePriceList(state, priceList)),
+      query,
+    ),
   "POST /price-lists": ({ state, body }) => {
     const prices = Object.fromEntries((body.items ?? []).map((item) => [item.product_id, item.price_cents]));
     const priceList = { id: body.id ?? createId(state), name: body.name, prices };
@@ -77,7 +89,8 @@ export const productHandlers: TrialHandlers = {
     return renamePriceList(state, priceList);
   },
   "GET /price-lists/{id}": ({ state, path }) => describePriceList(state, getRecord(state.priceLists, path.id)),
-  "PATCH /price-lists/{id}": ({ state, path, body }) => renamePriceList(state, getRecord(state.priceLists, path.id), body.name),
+  "PATCH /price-lists/{id}": ({ state, path, body }) =>
+    renamePriceList(state, getRecord(state.priceLists, path.id), body.name),
   "DELETE /price-lists/{id}": ({ state, path: { id } }) => {
     removeRecord(state.priceLists, id);
     for (const contact of state.contacts) if (contact.price_list_id === id) contact.price_list_id = null;
@@ -87,7 +100,9 @@ export const productHandlers: TrialHandlers = {
     const items = sortByName(state.products).flatMap(({ id, code, name, wholesale_price_cents }) => {
       const priceCents = prices[id];
       if (priceCents === undefined || !matchesSearchText(`${code} ${name}`, query.search ?? "")) return [];
-      return [{ product_id: id, product_code: code, product_name: name, wholesale_price_cents, price_cents: priceCents }];
+      return [
+        { product_id: id, product_code: code, product_name: name, wholesale_price_cents, price_cents: priceCents },
+      ];
     });
     return paginate(items, query);
   },

@@ -39,13 +39,17 @@ function buildChanges(state: TrialState, operation: Schemas["StockOperationReque
 
 export const stockHandlers: TrialHandlers = {
   "GET /warehouses": ({ state, query }) =>
-    paginate(sortByName(state.warehouses).sort((first, second) => Number(second.is_default) - Number(first.is_default)), query),
+    paginate(
+      sortByName(state.warehouses).sort((first, second) => Number(second.is_default) - Number(first.is_default)),
+      query,
+    ),
   "POST /warehouses": ({ state, body: { id = createId(state), ...fields } }) => {
     const warehouse = { id, name: fields.name, address: EMPTY_ADDRESS, is_default: false, is_archived: false };
     state.warehouses.push(warehouse);
     return updateWarehouse(state, warehouse, fields);
   },
-  "PATCH /warehouses/{id}": ({ state, path, body }) => updateWarehouse(state, getRecord(state.warehouses, path.id), body),
+  "PATCH /warehouses/{id}": ({ state, path, body }) =>
+    updateWarehouse(state, getRecord(state.warehouses, path.id), body),
   "DELETE /warehouses/{id}": ({ state, path: { id } }) => {
     const isInUse = [...state.stockMovements, ...state.documents].some((record) => record.warehouse_id === id);
     removeUnusedRecord(state.warehouses, id, isInUse);
@@ -54,13 +58,19 @@ export const stockHandlers: TrialHandlers = {
     const movements = state.stockMovements.filter((movement) => movement.product_id === path.id);
     const warehouses = state.warehouses.filter(({ id }) => movements.some((movement) => movement.warehouse_id === id));
     return {
-      levels: warehouses.map(({ id, name }) => ({ warehouse_id: id, warehouse_name: name, ...getStock(state, path.id, id) })),
+      levels: warehouses.map(({ id, name }) => ({
+        warehouse_id: id,
+        warehouse_name: name,
+        ...getStock(state, path.id, id),
+      })),
     };
   },
   "GET /stock-movements": ({ state, query }) => {
     let runningTotal = "0";
     const rows = state.stockMovements
-      .filter((movement) => (["product_id", "warehouse_id"] as const).every((key) => !query[key] || movement[key] === query[key]))
+      .filter((movement) =>
+        (["product_id", "warehouse_id"] as const).every((key) => !query[key] || movement[key] === query[key]),
+      )
       .map((movement, index) => {
         const { name, unit, unit_name } = getRecord(state.products, movement.product_id);
         const document = state.documents.find(({ id }) => id === movement.document_id);

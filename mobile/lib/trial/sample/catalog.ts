@@ -16,7 +16,15 @@ const COST_SHARE = 0.68;
 const LOW_STOCK_LEVEL = "10";
 const STOCK_COUNT_AGE_DAYS = 3;
 
-type SampleProduct = [code: string, name: string, category: string, unit: 1 | 2, vat: number, cents: number, stock: string | null];
+type SampleProduct = [
+  code: string,
+  name: string,
+  category: string,
+  unit: 1 | 2,
+  vat: number,
+  cents: number,
+  stock: string | null,
+];
 
 const PRODUCTS: SampleProduct[] = [
   ["A-100", "Ελαιόλαδο 5L", "Τρόφιμα", PIECE, VAT_13, 4450, "48"],

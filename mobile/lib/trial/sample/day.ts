@@ -29,7 +29,9 @@ export function addSampleRound(state: TrialState): void {
     const draft = saveDraft(state, {
       document_type: "9.3",
       contact_id: contact.id,
-      lines: state.products.filter(({ code }) => code in quantities).map(({ id, code }) => ({ product_id: id, quantity: quantities[code] })),
+      lines: state.products
+        .filter(({ code }) => code in quantities)
+        .map(({ id, code }) => ({ product_id: id, quantity: quantities[code] })),
       shipment: {
         movement_purpose: SALE_PURPOSE,
         transport_type: DEFAULT_TRANSPORT_TYPE,
