@@ -8,42 +8,57 @@ export interface Word {
   concept: string;
 }
 
+type Vocabulary = Record<"bySpelling" | "byKey", Map<string | undefined, string>>;
+
 export const UNKNOWN_CONCEPT = "unknown";
 const MAX_PHRASE_LENGTH = 3;
 
 const replacements = PHONETIC_REPLACEMENTS.map(([pattern, text]) => [new RegExp(pattern, "g"), text] as const);
-let conceptsByKey: Map<string, string> | undefined;
+let vocabulary: Vocabulary | undefined;
 
 function toPhoneticText(text: string): string {
-  const latinText = normalizeSearchText(text).replace(/[α-ω]/g, (letter) => GREEK_TO_LATIN[letter] ?? letter);
+  const latinText = text.replace(/[α-ω]/g, (letter) => GREEK_TO_LATIN[letter] ?? letter);
   return replacements.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), latinText);
 }
 
+function splitIntoSpellings(text: string): string[] {
+  return normalizeSearchText(text.replaceAll(".", "")).match(/[a-zα-ω0-9]+/g) ?? [];
+}
+
+function toKeys(spellings: string[]): string[] {
+  return toPhoneticText(spellings.join("\n")).split("\n");
+}
+
 export function splitIntoKeys(text: string): string[] {
-  return toPhoneticText(text.replaceAll(".", "")).match(/[a-z0-9]+/g) ?? [];
+  return toKeys(splitIntoSpellings(text));
 }
 
 /** An entry that ends in `*` is a stem that takes any ending. A whole word wins over a stem's form. */
-function buildVocabulary(): Map<string, string> {
+function buildVocabulary(): Vocabulary {
   const entries = Object.entries(CONCEPTS).flatMap(([concept, texts]) => texts.map((text) => ({ concept, text })));
   const stemForms = entries
     .filter(({ text }) => text.endsWith("*"))
     .flatMap(({ concept, text }) => ENDINGS.map((ending) => ({ concept, text: text.replace(/\*$/, ending) })));
   const forms = [...stemForms, ...entries.reverse()];
-  const keys = toPhoneticText(forms.map(({ text }) => text).join("\n")).split("\n");
-  return new Map(forms.map(({ concept }, index) => [keys[index] ?? "", concept]));
+  const spellings = forms.map(({ text }) => normalizeSearchText(text));
+  const indexConcepts = (texts: string[]) => new Map(forms.map(({ concept }, index) => [texts[index], concept]));
+  return { bySpelling: indexConcepts(spellings), byKey: indexConcepts(toKeys(spellings)) };
 }
 
-/** Labels each word, or each phrase of the vocabulary, with its concept. */
+/** Labels each word or phrase with its concept. The spelling is tried first, because «είδη» and «ήδη» sound alike. */
 export function readWords(question: string): Word[] {
-  conceptsByKey ??= buildVocabulary();
-  const keys = splitIntoKeys(question);
+  const { bySpelling, byKey } = (vocabulary ??= buildVocabulary());
+  const readPhrase = (spellings: string[]): Word => {
+    const key = toKeys(spellings).join(" ");
+    return { key, concept: bySpelling.get(spellings.join(" ")) ?? byKey.get(key) ?? UNKNOWN_CONCEPT };
+  };
+
+  const spellings = splitIntoSpellings(question);
   const words: Word[] = [];
-  while (keys.length > 0) {
-    let length = Math.min(MAX_PHRASE_LENGTH, keys.length);
-    while (length > 1 && !conceptsByKey.has(keys.slice(0, length).join(" "))) length -= 1;
-    const key = keys.splice(0, length).join(" ");
-    words.push({ key, concept: conceptsByKey.get(key) ?? UNKNOWN_CONCEPT });
+  while (spellings.length > 0) {
+    let length = MAX_PHRASE_LENGTH;
+    while (length > 1 && readPhrase(spellings.slice(0, length)).concept === UNKNOWN_CONCEPT) length -= 1;
+    words.push(readPhrase(spellings.splice(0, length)));
   }
   return words;
 }

@@ -48,6 +48,7 @@ export const posHandlers: TrialHandlers = {
     issuer: state.company,
     vat_regime: state.company.vat_regime,
     allow_negative_stock: state.company.allow_negative_stock,
+    stock_warehouse_id: getDefaultWarehouseId(state),
     has_card_gateway: false,
     next_numbers: Object.fromEntries(
       state.series
@@ -87,7 +88,7 @@ export const posHandlers: TrialHandlers = {
   "POST /pos/returns": ({ state, body: { id, receipt_id, lines, goods_returned } }) => {
     const credit = createCredit(state, getRecord(state.documents, receipt_id), {
       id,
-      lines,
+      lines: lines.map(({ line_id, quantity }) => ({ source_line_id: line_id, quantity })),
       goods_returned,
       payment_method: "cash",
     });
