@@ -55,7 +55,6 @@ export const documents = {
     registerPrevious: "Τιμολόγιο από άλλο πρόγραμμα",
   },
   totals: {
-    title: "Σύνοψη",
     net: "Καθαρή αξία",
     vat: "ΦΠΑ",
     vatAtRate: "ΦΠΑ {{rate}}",
