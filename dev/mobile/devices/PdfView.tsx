@@ -12,6 +12,13 @@ export function PdfView({ file, accessibilityLabel, style, onLoad, onError }: Pd
   const [html, setHtml] = useState<string>();
 
   useEffect(() => {
+    // A browser cannot convert HTML to PDF, so the printing stand-in returns the HTML itself.
+    if (file.mimeType === "text/html") {
+      void files.readBytes(file).then((bytes) => {
+        setHtml(`${new TextDecoder().decode(bytes)}<script>parent.postMessage("loaded", "*")</script>`);
+      });
+      return;
+    }
     const viewerUri = Asset.fromModule(require("../../../mobile/assets/generated/pdf-viewer.html")).uri;
     void Promise.all([fetch(viewerUri).then((response) => response.text()), files.readBase64(file)]).then(
       ([viewerHtml, pdfBase64]) => setHtml(embedPdf(viewerHtml, pdfBase64)),
