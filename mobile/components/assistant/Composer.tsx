@@ -11,9 +11,9 @@ type Suggestion = keyof typeof assistant.suggestions;
 
 const MAX_QUESTION_LENGTH = 500;
 const OFFICE_SUGGESTIONS: Suggestion[] = [
-  "monthSales",
   "debtors",
   "quarterVat",
+  "monthSales",
   "topProducts",
   "topCustomers",
   "transmissions",

@@ -20,6 +20,10 @@ interface AttentionItem {
   path: string;
 }
 
+function getFirstSentence(text: string): string {
+  return text.replace(/\.\s.*/s, "");
+}
+
 function describeLowStock({ product_count, product_names }: Dashboard["low_stock"]): string {
   const names = product_names.join(", ");
   const remainingCount = product_count - product_names.length;
@@ -32,7 +36,7 @@ function getAttentionItems(dashboard: Dashboard): AttentionItem[] {
     {
       name: "failed",
       count: transmissions.failed_count,
-      subtitle: joinDetails(failure?.document_label, failure && describeReason(failure)),
+      subtitle: joinDetails(failure?.document_label, failure && getFirstSentence(describeReason(failure))),
       tile: { icon: "alert-circle-outline", tone: "danger" },
       path: failure && transmissions.failed_count === 1 ? getTransmissionPath(failure) : "/transmissions",
     },

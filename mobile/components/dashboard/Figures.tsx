@@ -5,6 +5,8 @@ import { Columns, FigureCard } from "@/components/ui";
 import type { Dashboard } from "@/lib/api/reports";
 import { formatMoney } from "@/lib/format";
 
+import { useIsNarrow } from "./use-is-narrow";
+
 function getVatCaptionKey({ vat_regime, vat_payable_cents }: Dashboard) {
   if (vat_payable_cents < 0) return "dashboard.vatCredit";
   return vat_regime === "exempt" && vat_payable_cents === 0 ? "dashboard.vatExempt" : "dashboard.vatEstimate";
@@ -13,10 +15,11 @@ function getVatCaptionKey({ vat_regime, vat_payable_cents }: Dashboard) {
 export function Figures({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const isNarrow = useIsNarrow();
   const { receivables } = dashboard;
   const hasOverdue = receivables.overdue_count > 0;
   return (
-    <Columns>
+    <Columns isStacked={isNarrow}>
       <FigureCard
         tone="info"
         label={t("dashboard.receivables")}

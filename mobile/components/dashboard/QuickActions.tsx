@@ -4,12 +4,15 @@ import { useTranslation } from "react-i18next";
 import { Button, Columns } from "@/components/ui";
 import { useCanWrite } from "@/lib/navigation/access";
 
+import { useIsNarrow } from "./use-is-narrow";
+
 export function QuickActions() {
   const { t } = useTranslation();
   const router = useRouter();
   const canWrite = useCanWrite();
+  const isNarrow = useIsNarrow();
   return canWrite ? (
-    <Columns>
+    <Columns isStacked={isNarrow}>
       <Button icon="add" label={t("dashboard.newInvoice")} onPress={() => router.push("/documents/new")} />
       <Button
         variant="secondary"
@@ -19,7 +22,7 @@ export function QuickActions() {
       />
     </Columns>
   ) : (
-    <Columns>
+    <Columns isStacked={isNarrow}>
       <Button icon="stats-chart" label={t("reports.title")} onPress={() => router.navigate("/reports")} />
       <Button variant="secondary" label={t("reports.overview.title")} onPress={() => router.push("/overview")} />
     </Columns>

@@ -2,13 +2,12 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { DocumentRow } from "@/components/documents/DocumentRow";
-import { RowGroup, Section } from "@/components/ui";
+import { RowBlock, RowGroup, Section, Text } from "@/components/ui";
 import type { Schemas } from "@/lib/api/types";
 
 export function RecentDocuments({ documents }: { documents: Schemas["DocumentRow"][] }) {
   const { t } = useTranslation();
   const router = useRouter();
-  if (documents.length === 0) return null;
 
   const action = {
     label: t("common.all"),
@@ -21,6 +20,11 @@ export function RecentDocuments({ documents }: { documents: Schemas["DocumentRow
         {documents.map((document) => (
           <DocumentRow key={document.id} document={document} />
         ))}
+        {documents.length === 0 && (
+          <RowBlock>
+            <Text color="textSecondary">{t("dashboard.noDocuments")}</Text>
+          </RowBlock>
+        )}
       </RowGroup>
     </Section>
   );

@@ -1,9 +1,18 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { BarChart, HeroFigure, Text, Touchable } from "@/components/ui";
+import { BarChart, Columns, HeroFigure, Text, Touchable, useHasTwoPanes } from "@/components/ui";
 import type { Dashboard } from "@/lib/api/reports";
-import { formatDateWithPattern, formatDayHeading, formatInteger, formatMoney, type IsoDate } from "@/lib/format";
+import {
+  formatDateWithPattern,
+  formatDayHeading,
+  formatInteger,
+  formatMoney,
+  joinDetails,
+  type IsoDate,
+} from "@/lib/format";
+
+import { useIsNarrow } from "./use-is-narrow";
 
 const CHART_HEIGHT = 48;
 
@@ -24,17 +33,21 @@ function WeeklyChange({ dashboard }: { dashboard: Dashboard }) {
 export function SalesHeader({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const isNarrow = useIsNarrow();
+  const hasTwoColumns = useHasTwoPanes();
   const { today_sales: today, daily_sales: days } = dashboard;
+  const netText = t("dashboard.todayNet", today);
 
   function openSales(dateFrom: IsoDate, dateTo: IsoDate, pathname: string) {
     router.push({ pathname, params: { dateFrom, dateTo, side: "income" } });
   }
 
   return (
-    <>
+    <Columns isStacked={!hasTwoColumns}>
       <Touchable onPress={() => openSales(today.date, today.date, "/reports/journal")}>
         <HeroFigure
-          label={t("dashboard.todaySales", today)}
+          label={joinDetails(t("dashboard.todaySales"), !isNarrow && netText)}
+          caption={isNarrow ? netText : undefined}
           value={formatMoney(today.gross_cents)}
           accessory={<WeeklyChange dashboard={dashboard} />}
         />
@@ -50,6 +63,6 @@ export function SalesHeader({ dashboard }: { dashboard: Dashboard }) {
           }))}
         />
       </Touchable>
-    </>
+    </Columns>
   );
 }

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { Card, KeyValueRow, ProgressBar, Row, VStack } from "@/components/ui";
+import { Card, HStack, KeyValueRow, ProgressBar, Row, Text, VStack } from "@/components/ui";
 import type { Schemas } from "@/lib/api/types";
 import { formatMoney } from "@/lib/format";
 
@@ -47,14 +47,22 @@ export function AgingRow({ row }: { row: Schemas["AgingRow"] }) {
     (name) => row[name] !== 0,
   );
   return (
-    <Row
-      title={row.contact_name}
-      subtitle={names.map((name) => `${t(`reports.aging.buckets.${name}`)}: ${formatMoney(row[name])}`).join("\n")}
-      value={formatMoney(row.total_cents)}
-      valueColor={sumOverdueCents(row) > 0 ? "danger" : undefined}
-      numberOfLines={BUCKETS.length + 1}
-      hasChevron
-      onPress={() => router.push(`/contacts/${row.contact_id}/statement`)}
-    />
+    <Row title={row.contact_name} onPress={() => router.push(`/contacts/${row.contact_id}/statement`)}>
+      {names.map((name) => (
+        <HStack key={name} justify="space-between">
+          <Text variant="caption" color="textSecondary">
+            {t(`reports.aging.buckets.${name}`)}
+          </Text>
+          <Text
+            variant="caption"
+            color={name === "not_due_cents" || name === "unallocated_cents" ? "textSecondary" : "danger"}
+            isTabular
+          >
+            {formatMoney(row[name])}
+          </Text>
+        </HStack>
+      ))}
+      <KeyValueRow isTotal label={t("common.total")} value={formatMoney(row.total_cents)} />
+    </Row>
   );
 }

@@ -12,6 +12,7 @@ import { Columns, HeroSkeleton, IconButton, QueryView, Screen, useHasTwoPanes, V
 import { useDashboardQuery, useRecentDocumentsQuery } from "@/lib/api/reports";
 import { useCanWrite } from "@/lib/navigation/access";
 import { useSessionStore } from "@/lib/store/session";
+import { spacing } from "@/lib/theme";
 
 const RECENT_DOCUMENT_COUNT = 5;
 
@@ -47,10 +48,11 @@ export default function DashboardScreen() {
               {canWrite && <SetupChecklist setup={dashboard.setup} />}
               <Figures dashboard={dashboard} />
               <AttentionSection dashboard={dashboard} />
+              {hasTwoColumns && <ModuleLinks />}
             </VStack>
-            <VStack>
-              <RecentDocuments documents={documentsQuery.data ?? []} />
-              <ModuleLinks />
+            <VStack style={hasTwoColumns && { paddingLeft: spacing.sm }}>
+              {documentsQuery.data && <RecentDocuments documents={documentsQuery.data} />}
+              {!hasTwoColumns && <ModuleLinks />}
             </VStack>
           </Columns>
         )}

@@ -1,5 +1,6 @@
 export const dashboard = {
-  todaySales: "Πωλήσεις σήμερα με ΦΠΑ · {{net_cents, money}} καθαρά",
+  todaySales: "Πωλήσεις σήμερα με ΦΠΑ",
+  todayNet: "{{net_cents, money}} καθαρά",
   weeklyChange: "{{percent}} σε μία εβδομάδα",
   newInvoice: "Νέο τιμολόγιο",
   newPayment: "Είσπραξη",
@@ -29,6 +30,7 @@ export const dashboard = {
     allClearHint: "Καμία διαβίβαση δεν εκκρεμεί",
   },
   recent: "Πρόσφατα",
+  noDocuments: "Τα παραστατικά που εκδίδετε θα εμφανίζονται εδώ.",
   allDocuments: "Όλα τα παραστατικά",
   modules: "Ενότητες",
   setup: {

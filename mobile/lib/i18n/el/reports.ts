@@ -71,8 +71,8 @@ export const reports = {
     unclassified: "Χωρίς χαρακτηρισμό",
   },
   taxes: {
-    title: "Παρακρατήσεις και τέλη",
-    description: "Ποσά ανά επίσημο κωδικό",
+    title: "Λοιποί φόροι",
+    description: "Παρακρατήσεις και τέλη ανά κωδικό",
     withheld: "Παρακρατήσεις στα έσοδά σας",
     sides: { income: "Στα έσοδα", expense: "Στα έξοδα", none: "Σε λοιπά παραστατικά" },
     code: "κωδικός {{code}}",
