@@ -1,4 +1,4 @@
-"""December 2026 of one company. The expected totals in the tests are worked out by hand from this list."""
+"""December 2026 of one company. The expected totals in the tests are calculated separately from this list."""
 
 from dataclasses import dataclass
 from datetime import UTC, date, datetime

@@ -116,8 +116,8 @@ class RecordIndex:
         # Records that share the same words with the question match alike, and thousands can share one word.
         records_by_shared_keys = defaultdict(list)
         for record_index in sorted(set().union(*(self.record_indexes_by_key[key] for key in anchor_keys))):
-            record, keys = self.records[record_index], self.record_keys[record_index]
-            records_by_shared_keys[question_keys.intersection(keys), len(keys), record.kind].append(record)
+            record, name_keys = self.records[record_index], self.record_keys[record_index]
+            records_by_shared_keys[question_keys.intersection(name_keys), len(name_keys), record.kind].append(record)
 
         records_by_mention: dict[tuple[frozenset[int], str], list[Record]] = defaultdict(list)
         for (shared_keys, key_count, kind), records in records_by_shared_keys.items():

@@ -34,7 +34,11 @@ def build_expected_lines(company: Company, late_ids: set[UUID]) -> Iterator[Repo
 
 
 def get_totals_by_key(model: type[ReportLine | DailyTotal], company: Company) -> set[tuple[Any, ...]]:
-    rows = model.objects.filter(company=company).values_list(*TOTAL_KEY_FIELDS).annotate(*map(Sum, TOTAL_VALUE_FIELDS))
+    rows = (
+        model.objects.filter(company=company)
+        .values_list(*TOTAL_KEY_FIELDS)
+        .annotate(*(Sum(field) for field in TOTAL_VALUE_FIELDS))
+    )
     return {row for row in rows if any(row[len(TOTAL_KEY_FIELDS) :])}
 
 

@@ -32,9 +32,13 @@ class TaxRow:
 
 
 def get_e3_rows(*, company: Company, period: Period) -> list[E3Row]:
-    totals = get_daily_totals(company=company, period=period).values_list("side", "e3_code", "classification_category")
-    totals = totals.annotate(net_sum=Sum("net_cents")).exclude(net_sum=0)
-    return [E3Row(*row) for row in totals.order_by("-side", "e3_code", "classification_category")]
+    totals = get_daily_totals(company=company, period=period).values("side", "e3_code", "classification_category")
+    rows = (
+        totals.annotate(net_sum=Sum("net_cents"))
+        .exclude(net_sum=0)
+        .order_by("-side", "e3_code", "classification_category")
+    )
+    return [E3Row(row["side"], row["e3_code"], row["classification_category"], row["net_sum"]) for row in rows]
 
 
 def get_posted_taxes(*, company: Company, period: Period) -> QuerySet[DocumentTax]:

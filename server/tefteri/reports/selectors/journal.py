@@ -43,15 +43,15 @@ def get_journal_documents(*, company: Company, period: Period, filters: Mapping[
     """Return the documents that have a matching line, newest first, with the sums of those lines."""
     lines = filter_journal_lines(company=company, period=period, filters=filters).filter(document_id=OuterRef("id"))
     sums = lines.values("document_id")
-    return (
+    documents: QuerySet[Any] = (
         Document.objects.filter(Exists(lines), company=company, issue_date__range=(period.date_from, period.date_to))
         .values("id", "listed_at", "side", *DOCUMENT_FIELDS)
         .annotate(
             net_sum=Subquery(sums.annotate(total=Sum("net_cents")).values("total")),
             vat_sum=Subquery(sums.annotate(total=Sum("vat_cents")).values("total")),
         )
-        .order_by("-issue_date", "-listed_at", "-id")
     )
+    return documents.order_by("-issue_date", "-listed_at", "-id")
 
 
 def get_journal_totals(*, company: Company, period: Period, filters: Mapping[str, Any]) -> dict[str, Amounts]:
@@ -68,7 +68,7 @@ def get_journal_totals(*, company: Company, period: Period, filters: Mapping[str
 def get_journal_entries(*, company: Company, period: Period, filters: Mapping[str, Any]) -> QuerySet[Any]:
     """Return one row per document, VAT category and classification, oldest first."""
     document_fields = [f"document__{field}" for field in (*DOCUMENT_FIELDS, "mark")]
-    return (
+    entries: QuerySet[Any] = (
         filter_journal_lines(company=company, period=period, filters=filters)
         .values(
             "side",
@@ -80,5 +80,5 @@ def get_journal_entries(*, company: Company, period: Period, filters: Mapping[st
             counterparty_tax_id=KeyTextTransform("tax_id", "document__counterparty"),
         )
         .annotate(**build_amount_sums())
-        .order_by("document__issue_date", "document__listed_at", "document_id", "vat_category", "e3_code")
     )
+    return entries.order_by("document__issue_date", "document__listed_at", "document_id", "vat_category", "e3_code")
