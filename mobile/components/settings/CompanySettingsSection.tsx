@@ -64,7 +64,7 @@ export function CompanySettingsSection({ name, role }: SessionCompany) {
             title={t("settings.leave.label")}
             titleColor="danger"
             hasChevron={false}
-            onPress={confirmLeaving}
+            onPress={() => void confirmLeaving()}
           />
         )}
       </RowGroup>

@@ -38,7 +38,7 @@ export function useAccountActions(): Action[] {
       onPress: () => router.push("/settings/devices"),
     },
     { label: t("privacy.title"), icon: "shield-checkmark-outline", onPress: () => router.push("/settings/privacy") },
-    { label: t("settings.signOut.label"), icon: "log-out-outline", onPress: confirmSignOut },
+    { label: t("settings.signOut.label"), icon: "log-out-outline", onPress: () => void confirmSignOut() },
     {
       label: t("privacy.deletion.title"),
       icon: "trash-outline",

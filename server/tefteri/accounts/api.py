@@ -1,16 +1,13 @@
 from typing import Any, cast
 
 from rest_framework.generics import GenericAPIView
-from rest_framework.request import Request
 from rest_framework.serializers import BaseSerializer
 from rest_framework.viewsets import ViewSetMixin
 
 from tefteri.accounts.models import User
 
 
-class ValidatingViewMixin:
-    request: Request
-
+class ValidatingAPIView(GenericAPIView[Any]):
     @property
     def user(self) -> User:
         return cast(User, self.request.user)
@@ -29,7 +26,7 @@ class ValidatingViewMixin:
         return serializer.validated_data
 
 
-class UserAPIView(ValidatingViewMixin, GenericAPIView[Any]):
+class UserAPIView(ValidatingAPIView):
     """The base of routes that need a signed-in user but no company."""
 
     filter_backends = []

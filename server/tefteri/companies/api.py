@@ -7,13 +7,12 @@ from django.db.models import Model, QuerySet
 from drf_spectacular.plumbing import get_lib_doc_excludes
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
-from rest_framework.generics import GenericAPIView
 from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 from rest_framework.views import APIView
 from rest_framework.viewsets import ViewSetMixin
 
-from tefteri.accounts.api import UserAPIView, ValidatingViewMixin
+from tefteri.accounts.api import UserAPIView, ValidatingAPIView
 from tefteri.companies.authentication import MembershipAuthentication
 from tefteri.companies.models import Company, Membership
 
@@ -28,7 +27,7 @@ class HasAllowedRole(BasePermission):
         return request.auth.role in view.allowed_roles.get(action, ())
 
 
-class CompanyAPIView(ValidatingViewMixin, GenericAPIView[Any]):
+class CompanyAPIView(ValidatingAPIView):
     """A view on the company that X-Company-Id names.
 
     `allowed_roles` maps a viewset action ("list") or a lowercase HTTP method ("get") to the roles that may call it.
@@ -66,7 +65,8 @@ class CompanyRelatedField(serializers.PrimaryKeyRelatedField[ModelT]):
     default_error_messages = {"not_found": "Not found."}
 
     def get_queryset(self) -> QuerySet[ModelT]:
-        return super().get_queryset().filter(company=self.context["request"].auth.company)
+        queryset = cast(QuerySet[ModelT], super().get_queryset())
+        return queryset.filter(company=self.context["request"].auth.company)
 
     def to_internal_value(self, data: Any) -> ModelT:
         record_id = serializers.UUIDField().run_validation(data)
@@ -78,4 +78,4 @@ class CompanyRelatedField(serializers.PrimaryKeyRelatedField[ModelT]):
 
 def get_undocumented_classes() -> list[type]:
     """Return the base classes whose docstrings are left out of the OpenAPI descriptions."""
-    return [*get_lib_doc_excludes(), CompanyAPIView, UserAPIView, ViewSetMixin]  # type: ignore[no-untyped-call]
+    return [*get_lib_doc_excludes(), CompanyAPIView, UserAPIView, ViewSetMixin]

@@ -24,7 +24,7 @@ class SubscriptionSerializer(serializers.Serializer[Any]):
     company_id = serializers.UUIDField()
 
 
-class EventConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
+class EventConsumer(AsyncJsonWebsocketConsumer):
     """Sends {resource, id} for each change in one company that the member's role may see.
 
     The client's first message is {token, company_id}, which keeps the token out of URLs and logs. The answer is

@@ -7,7 +7,7 @@ from tefteri.core.errors import DomainError, TooLargeError
 ALLOWED_FORMATS = ("JPEG", "PNG", "WEBP")
 
 
-def validate_image(upload: UploadedFile, *, field: str, max_side: int) -> Image.Image:
+def validate_image(upload: "UploadedFile[bytes]", *, field: str, max_side: int) -> Image.Image:
     """Decode `upload` and return it upright, scaled down to fit `max_side` pixels. The caller encodes it again."""
     if (upload.size or 0) > limits.MAX_IMAGE_BYTES:
         raise build_size_error(field)

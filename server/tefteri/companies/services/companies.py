@@ -60,7 +60,7 @@ def check_tax_id_is_unused(tax_id: str, owned_companies: list[Company]) -> None:
         )
 
 
-def set_company_logo(*, company: Company, user: User, upload: UploadedFile) -> None:
+def set_company_logo(*, company: Company, user: User, upload: "UploadedFile[bytes]") -> None:
     """Store `upload` as a PNG, which also drops its metadata."""
     png_buffer = io.BytesIO()
     validate_image(upload, field="logo", max_side=MAX_LOGO_SIDE).convert("RGBA").save(png_buffer, "PNG")
