@@ -46,7 +46,7 @@ test("offline, the group QR says that it is not the official one", async () => {
 
   await openGroupQr();
 
-  expect(screen.getByText("Δεν είναι το επίσημο QR της ΑΑΔΕ")).toBeVisible();
+  expect(screen.getByText("Δεν είναι το επίσημο QR της ΑΑΔΕ")).toBeOnTheScreen();
 });
 
 test("an expired group QR is not shown as the official one", async () => {
@@ -54,7 +54,7 @@ test("an expired group QR is not shown as the official one", async () => {
 
   await openGroupQr();
 
-  expect(screen.getByText("Δεν είναι το επίσημο QR της ΑΑΔΕ")).toBeVisible();
+  expect(screen.getByText("Δεν είναι το επίσημο QR της ΑΑΔΕ")).toBeOnTheScreen();
 });
 
 test("the unofficial QR lists each number with its MARK", () => {

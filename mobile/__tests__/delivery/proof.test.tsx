@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { pressButton } from "@/__tests__/documents/fixtures";
@@ -18,7 +19,7 @@ import { useOutboxStore } from "@/lib/offline/outbox";
 import { buildNote } from "./fixtures";
 
 // Jest has no native view to rasterize.
-jest.mock("react-native-svg/src/fabric/NativeSvgViewModule", () => ({
+jest.mock("react-native-svg/lib/commonjs/fabric/NativeSvgViewModule", () => ({
   __esModule: true,
   default: { toDataURL: (_handle: number, _options: object, callback: (base64: string) => void) => callback("UE5H") },
 }));
@@ -40,8 +41,13 @@ async function openProofForm(api: FakeRoutes = {}, permission: PermissionStatus 
 
 async function drawStroke(length: number) {
   await pressButton("Υπογραφή παραλήπτη");
-  const points = [0, 0, length].map((x) => ({ x, y: 50 }));
-  await act(() => fireGestureHandler(getByGestureTestId("signature"), [...points, { x: length, y: 50 }]));
+  const events = [
+    { state: State.BEGAN, x: 0, y: 50 },
+    { state: State.ACTIVE, x: 0, y: 50 },
+    { state: State.ACTIVE, x: length, y: 50 },
+    { state: State.END, x: length, y: 50 },
+  ];
+  await act(() => fireGestureHandler(getByGestureTestId("signature"), events));
 }
 
 async function submitProof() {

@@ -7,6 +7,11 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
 
+// Gesture Handler binds to the UI runtime in a later task, which throws if it runs before fake timers replace it.
+jest.mock("react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings", () => ({
+  installUIRuntimeBindings: jest.fn(),
+}));
+
 // Jest performs no layout, so FlashList gets a fixed viewport and row size.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const viewport = { x: 0, y: 0, width: 400, height: 900 };
