@@ -17,6 +17,7 @@ body { max-width: 72mm; margin: 0 auto; padding: 4mm; color: #000; font: 9pt/12p
 .row span + span { white-space: nowrap; }
 .center { text-align: center; }
 .strong { font-weight: 700; font-size: 10pt; }
+.small { font-size: 7pt; line-height: 10pt; }
 hr { margin: 5pt 0; border: 0; border-top: 1px dashed #000; }
 svg { display: block; width: 40mm; height: 40mm; margin: 2mm auto; }`;
 
@@ -43,6 +44,10 @@ export const DIVIDER: Block = { html: "<hr>", heightPoints: TEXT_LINE_HEIGHT_POI
 export function createCenteredText(text: string, { isStrong = false } = {}): Block {
   const html = `<div class="center${isStrong ? " strong" : ""}">${escapeHtml(text)}</div>`;
   return { html, heightPoints: estimateHeight(text) };
+}
+
+export function createSmallText(text: string): Block {
+  return { html: `<div class="center small">${escapeHtml(text)}</div>`, heightPoints: estimateHeight(text) };
 }
 
 export function createRow(label: string, value = "", { isStrong = false } = {}): Block {

@@ -2,7 +2,15 @@ import { formatAmount, formatDateTime, formatMoney, joinDetails, toGreekUpperCas
 import { t } from "@/lib/i18n";
 import { getDocumentType, VAT_EXEMPTION_REASONS } from "@/lib/tax";
 
-import { createCenteredText, createPrintout, createQrBlock, createRow, DIVIDER, type Printout } from "./printout";
+import {
+  createCenteredText,
+  createPrintout,
+  createQrBlock,
+  createRow,
+  createSmallText,
+  DIVIDER,
+  type Printout,
+} from "./printout";
 import {
   formatLinePricing,
   formatVatRate,
@@ -69,8 +77,10 @@ function createTransmissionBlocks(receipt: Receipt) {
   const { mark, uid, authentication_code, transmission_failure, provider, status } = receipt.document;
   // A real receipt is always transmitted, so only one made in the trial stays `issued`.
   if (status === "issued") return [createCenteredText(t("trial.sampleReceipt"))];
-  const texts = [
-    mark ? t("pos.receipt.mark", { mark }) : t(status === "cancelled" ? "pos.status.cancelled" : "pos.status.queued"),
+  const markText = mark
+    ? t("pos.receipt.mark", { mark })
+    : t(status === "cancelled" ? "pos.status.cancelled" : "pos.status.queued");
+  const details = [
     uid && `UID ${uid}`,
     authentication_code && t("pos.printout.authenticationCode", { code: authentication_code }),
     transmission_failure !== null && t("pos.printout.transmissionFailure", { code: transmission_failure }),
@@ -79,7 +89,8 @@ function createTransmissionBlocks(receipt: Receipt) {
   ];
   return [
     getQrValue(receipt) && createQrBlock(getQrValue(receipt)),
-    ...texts.map((text) => text && createCenteredText(text)),
+    createCenteredText(markText),
+    ...details.map((text) => text && createSmallText(text)),
   ];
 }
 

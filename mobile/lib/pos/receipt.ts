@@ -11,6 +11,8 @@ export type Receipt = Schemas["Receipt"];
 export type ReceiptLine = Receipt["lines"][number];
 
 const OFFLINE_TRANSMISSION_FAILURE = 1;
+/** A series code ends in a digit, so a normal space would make "Τ1 27" read as "Τ127". */
+const EN_SPACE = "\u2002";
 
 export interface VatTotal {
   vatCategory: number;
@@ -82,7 +84,7 @@ export function sumByVatCategory(lines: readonly ReceiptLine[]): VatTotal[] {
 
 /** The number as the customer has it. */
 export function getReceiptLabel(receipt: Pick<Schemas["ReceiptRow"], "series_code" | "number" | "external_number">) {
-  return receipt.external_number || `${receipt.series_code} ${receipt.number}`;
+  return receipt.external_number || `${receipt.series_code}${EN_SPACE}${receipt.number}`;
 }
 
 export function getQrValue({ document }: Receipt): string {

@@ -99,3 +99,12 @@ def test_receipts_are_found_by_number(api_client, register, search, expected_num
     rows = api_client.get("/api/v1/pos/receipts", {"search": search}).json()["results"]
 
     assert [row["number"] for row in rows] == expected_numbers
+
+
+def test_online_and_offline_receipts_have_the_same_issuer(api_client, register, company):
+    receipt_id = post_cash_sale(api_client, register).json()["id"]
+
+    issuer = api_client.get(f"/api/v1/pos/receipts/{receipt_id}").json()["document"]["issuer"]
+
+    assert issuer == set_up_register(api_client)["issuer"]
+    assert issuer["address"]["number"] == company.street_number

@@ -80,7 +80,7 @@ export function ProductGrid({ catalog, searchText, onClearSearch, onSelect, ...p
         setColumnCount(Math.max(MIN_COLUMN_COUNT, Math.floor(nativeEvent.layout.width / MIN_TILE_WIDTH)))
       }
     >
-      {!isSearching && (
+      {!isSearching && (bestSellerIds.length > 0 || catalog.categories.length > 0) && (
         <View style={styles.chips}>
           <ChipRow>
             {bestSellerIds.length > 0 && (

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import { QuantityInput, Row, RowBlock, Stepper } from "@/components/ui";
-import { formatQuantity, joinDetails } from "@/lib/format";
+import { formatMoney, formatQuantity, joinDetails } from "@/lib/format";
 import { isMeasuredUnit } from "@/lib/pos/basket";
-import { formatUnitPrice, type ReceiptLine } from "@/lib/pos/receipt";
+import type { ReceiptLine } from "@/lib/pos/receipt";
 import { isReturnQuantityValid } from "@/lib/pos/return";
 import { addQuantities, MEASUREMENT_UNITS } from "@/lib/tax";
 
@@ -16,7 +16,7 @@ interface ReturnLineRowProps {
 export function ReturnLineRow({ line, quantity, onChange }: ReturnLineRowProps) {
   const { t } = useTranslation();
   const limit = { quantity: line.returnable_quantity };
-  const details = joinDetails(formatUnitPrice(line.unit_price_cents, line.unit), t("pos.return.returnable", limit));
+  const details = joinDetails(t("pos.return.returnable", limit), formatMoney(line.returnable_cents));
 
   if (isMeasuredUnit(line.unit) || !Number.isInteger(Number(line.returnable_quantity))) {
     return (

@@ -6,6 +6,7 @@ from tefteri.catalog.models import ProductKind, ProductUnit
 from tefteri.companies.api import CompanyRelatedField
 from tefteri.companies.models import VatRegime
 from tefteri.core.serializers import AddressSerializer
+from tefteri.documents.api.responses import DocumentPartyAddressSerializer
 from tefteri.inventory.models import Warehouse
 
 
@@ -30,16 +31,19 @@ class RegisterSerializer(serializers.Serializer[Any]):
     created_at = serializers.DateTimeField()
 
 
-class ReceiptIssuerSerializer(serializers.Serializer[Any]):
+class IssuerDetailsSerializer(serializers.Serializer[Any]):
     name = serializers.CharField()
     tax_id = serializers.CharField()
     tax_office = serializers.CharField()
     activity = serializers.CharField()
     phone = serializers.CharField()
-    address = AddressSerializer()
 
 
-class RegisterIssuerSerializer(ReceiptIssuerSerializer):
+class ReceiptIssuerSerializer(IssuerDetailsSerializer):
+    address = DocumentPartyAddressSerializer()
+
+
+class RegisterIssuerSerializer(IssuerDetailsSerializer):
     address = AddressSerializer(source="*")
 
 

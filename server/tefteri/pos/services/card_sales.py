@@ -1,6 +1,6 @@
 """Sales paid wholly or partly by card or IRIS. The server numbers them after the payment succeeds."""
 
-from dataclasses import asdict
+from dataclasses import asdict, replace
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -70,4 +70,4 @@ def post_card_sale(operation: PaymentOperation, register: Register, *, is_final:
 def parse_line(values: dict[str, Any]) -> LineContent:
     """JSON stores the product ID and the quantity as strings."""
     product_id = values["product_id"] and UUID(str(values["product_id"]))
-    return LineContent(**values | {"product_id": product_id, "quantity": Decimal(values["quantity"])})
+    return replace(LineContent(**values), product_id=product_id, quantity=Decimal(values["quantity"]))
