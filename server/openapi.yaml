@@ -12271,7 +12271,7 @@ components:
         phone:
           type: string
         address:
-          $ref: '#/components/schemas/Address'
+          $ref: '#/components/schemas/DocumentPartyAddress'
       required:
       - activity
       - address

@@ -12,6 +12,10 @@ export interface Catalog {
   /** By barcode and by code, in capitals. A barcode wins over an equal code. */
   productsByCode: Map<string, CatalogProduct>;
   categories: string[];
+  /** The `search_text` of `products`, one a line. One native scan of it replaces a call per product. */
+  searchLines: string;
+  /** The offset in `searchLines` after each product's line. */
+  lineEndOffsets: number[];
 }
 
 function compareText(first: string, second: string): number {
@@ -38,12 +42,25 @@ export function buildCatalog(allProducts: CatalogProduct[]): Catalog {
   const categories = [...new Set(products.map((product) => product.category))]
     .filter(Boolean)
     .sort((first, second) => compareText(normalizeSearchText(first), normalizeSearchText(second)));
+  let offset = 0;
   return {
     products,
     productsById: new Map(products.map((product) => [product.id, product])),
     productsByCode,
     categories,
+    searchLines: products.map((product) => product.search_text).join("\n"),
+    lineEndOffsets: products.map((product) => (offset += product.search_text.length + 1)),
   };
+}
+
+function findProductsWithWord({ products, searchLines, lineEndOffsets }: Catalog, word: string): CatalogProduct[] {
+  let matchOffset = searchLines.indexOf(word);
+  return products.filter((_product, index) => {
+    const lineEndOffset = lineEndOffsets[index] ?? 0;
+    if (matchOffset === -1 || matchOffset >= lineEndOffset) return false;
+    matchOffset = searchLines.indexOf(word, lineEndOffset);
+    return true;
+  });
 }
 
 /** Returns the products that contain every word: an exact code first, then names that start with the text. */
@@ -54,7 +71,7 @@ export function searchProducts(catalog: Catalog, searchText: string): CatalogPro
   const prefixMatches: CatalogProduct[] = exactMatch ? [exactMatch] : [];
   const otherMatches: CatalogProduct[] = [];
 
-  for (const product of catalog.products) {
+  for (const product of findProductsWithWord(catalog, words[0] ?? "")) {
     if (product !== exactMatch && words.every((word) => product.search_text.includes(word))) {
       (product.sortKey.startsWith(text) ? prefixMatches : otherMatches).push(product);
       if (prefixMatches.length >= MAX_SEARCH_RESULTS) break;
