@@ -113,7 +113,7 @@ class ReportLine(SummaryModel):
                 level=pgtrigger.Statement,
                 when=pgtrigger.After,
                 operation=pgtrigger.Insert,
-                referencing=pgtrigger.Referencing(new="changed_lines"),  # type: ignore[no-untyped-call]
+                referencing=pgtrigger.Referencing(new="changed_lines"),
                 func=_ADD_TO_TOTALS,
             ),
             pgtrigger.Trigger(
@@ -121,7 +121,7 @@ class ReportLine(SummaryModel):
                 level=pgtrigger.Statement,
                 when=pgtrigger.After,
                 operation=pgtrigger.Delete,
-                referencing=pgtrigger.Referencing(old="changed_lines"),  # type: ignore[no-untyped-call]
+                referencing=pgtrigger.Referencing(old="changed_lines"),
                 func=_SUBTRACT_FROM_TOTALS,
             ),
         ]
