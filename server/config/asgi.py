@@ -1,4 +1,5 @@
 import os
+from typing import Any, cast
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
@@ -11,6 +12,7 @@ http_application = get_asgi_application()
 
 from tefteri.companies.consumers import EventConsumer  # noqa: E402
 
-application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": URLRouter([path("api/v1/events", EventConsumer.as_asgi())])}
-)
+# Django's stubs type `path` for HTTP views only.
+websocket_routes: list[Any] = [path("api/v1/events", cast(Any, EventConsumer.as_asgi()))]
+
+application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(websocket_routes)})

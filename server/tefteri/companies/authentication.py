@@ -47,6 +47,6 @@ class MembershipAuthentication(BearerAuthentication):
         raise NotFoundError(code="company_not_found", message=f"The user is not a member of company {company_id}.")
 
 
-class MembershipScheme(BearerScheme):  # type: ignore[no-untyped-call]
+class MembershipScheme(BearerScheme):
     target_class = MembershipAuthentication
     name = "memberBearer"

@@ -10,7 +10,8 @@ from concurrent.futures import ThreadPoolExecutor
 from typing import Any
 from uuid import UUID
 
-from channels.layers import get_channel_layer
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
 from django.db import transaction
 from redis import RedisError
 
@@ -65,7 +66,7 @@ class BackgroundSender:
         if timeout <= 0:
             return
         try:
-            sending = get_channel_layer().group_send(group_name, message)
+            sending = channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group_name, message)
             self.event_loop.run_until_complete(asyncio.wait_for(sending, timeout))
         except (RedisError, OSError) as error:
             logger.warning("Event for group %s was not sent: %r", group_name, error)

@@ -1,30 +1,25 @@
 import uuid
-from decimal import Decimal
 from typing import TYPE_CHECKING, Any
 
 from django.db import models
 from django.utils import timezone
 
-# Django's field classes are generic only in its type stubs.
+# The type stubs infer nullability only for generic field classes, and Django's are not subscriptable at run time.
 if TYPE_CHECKING:
-    BigIntegerField = models.BigIntegerField[Any, int]
-    DecimalField = models.DecimalField[Any, Decimal]
+    CentsField = models.BigIntegerField
+    QuantityField = models.DecimalField
 else:
-    BigIntegerField = models.BigIntegerField
-    DecimalField = models.DecimalField
 
+    class CentsField(models.BigIntegerField):
+        """An amount of money in euro cents."""
 
-class CentsField(BigIntegerField):
-    """An amount of money in euro cents."""
+    class QuantityField(models.DecimalField):
+        """A quantity with three decimal places."""
 
-
-class QuantityField(DecimalField):
-    """A quantity with three decimal places."""
-
-    def __init__(self, *args: Any, **kwargs: Any) -> None:
-        kwargs.setdefault("max_digits", 18)
-        kwargs.setdefault("decimal_places", 3)
-        super().__init__(*args, **kwargs)
+        def __init__(self, *args: Any, **kwargs: Any) -> None:
+            kwargs.setdefault("max_digits", 18)
+            kwargs.setdefault("decimal_places", 3)
+            super().__init__(*args, **kwargs)
 
 
 class UuidModel(models.Model):
