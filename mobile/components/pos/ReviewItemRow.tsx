@@ -12,6 +12,15 @@ export function ReviewItemRow({ item }: { item: Schemas["ReviewItem"] }) {
   const canWrite = useCanWrite();
   const resolveReviewItem = useResolveReviewItem();
   const title = t(`pos.review.titles.${item.kind}`);
+  // Each kind of message uses only the values that its item has.
+  const messageValues = {
+    label: item.label,
+    product_name: item.product_name,
+    quantity: item.quantity ?? "0",
+    amount_cents: item.amount_cents ?? 0,
+    first_number: item.first_number ?? 0,
+    last_number: item.last_number ?? 0,
+  };
   const hasDocument = item.kind !== "number_gap" && item.kind !== "unposted_payment";
 
   async function resolveItem() {
@@ -23,7 +32,7 @@ export function ReviewItemRow({ item }: { item: Schemas["ReviewItem"] }) {
     <Row
       tile={{ icon: "flag-outline", tone: item.kind === "unposted_payment" ? "danger" : "warning" }}
       title={title}
-      subtitle={t(`pos.review.messages.${item.kind}`, { replace: item })}
+      subtitle={t(`pos.review.messages.${item.kind}`, messageValues)}
       numberOfLines={5}
       onPress={hasDocument ? () => router.push(`/documents/${item.subject_id}`) : undefined}
       trailing={
