@@ -7,16 +7,16 @@ import { askQuestion } from "../support/reports";
 import { openTab, openTrial } from "../support/trial";
 
 const SAMPLE_TEXT_BY_MODULE = {
-  Παραστατικά: "Τιμολόγιο πώλησης",
+  Παραστατικά: /^ΧΘΕΣ$/,
   Ταμείο: "Κουλούρι",
   Διακίνηση: "Ακτή Μιαούλη",
   Επαφές: "ΑΦΜ 700000176",
   Είδη: "B-230 · Γαλακτοκομικά",
   Τιμοκατάλογοι: "3 ειδικές τιμές",
   Αποθήκη: "σε διακίνηση",
-  Πληρωμές: /Είσπραξη/,
+  Πληρωμές: /^Ληξιπρόθεσμα$/,
   Τράπεζες: /GR\d\d/,
-  Αναφορές: "Πωλήσεις",
+  Αναφορές: "Ε3",
   Διαβιβάσεις: /διαβιβ/,
   Βοηθός: "Ποιος μου χρωστά;",
   Ρυθμίσεις: "Ιστορικό ενεργειών",
@@ -44,6 +44,7 @@ test("stock follows the visitor's invoice, sale and delivery", async ({ page }) 
   await expect(page.getByRole("button", { name: "Κοινοποίηση" })).toBeVisible();
 
   await page.goto("/pos");
+  await tapButton(page, "Καφές");
   await tapButton(page, /^Καφές φίλτρου,/);
   await tapButton(page, /^Καλάθι/);
   await tapButton(page, "Μετρητά");
@@ -52,6 +53,7 @@ test("stock follows the visitor's invoice, sale and delivery", async ({ page }) 
 
   await page.goto("/deliveries");
   await pressButton(page, /Καφέ Ακρόπολη/);
+  await tapButton(page, "Περισσότερες ενέργειες");
   await tapButton(page, "Παράδοση");
   await fillProof(page, "Άννα Σταύρου");
   await pressButton(page, "Ολοκλήρωση παράδοσης");

@@ -1,6 +1,5 @@
 import { captureScreen, test } from "../support";
 import { expectText } from "../support/catalog";
-import { pressButton } from "../support/document-editor";
 import { askQuestion } from "../support/reports";
 import { openTab, openTrial } from "../support/trial";
 
@@ -14,7 +13,7 @@ test("trial", async ({ page }) => {
   await expectText(page, "Αναφορά πωλήσεων");
   await captureScreen(page, "trial-assistant", { phoneOnly: true });
 
-  await pressButton(page, "Έξοδος");
+  await page.getByRole("button", { name: "Έξοδος" }).last().click();
   await page.getByRole("alertdialog").getByRole("button", { name: "Έξοδος" }).click();
   await expectText(page, "Δωρεάν δοκιμή");
   await captureScreen(page, "trial-entry", { phoneOnly: true });

@@ -19,5 +19,5 @@ export async function issueSale({ api }: Account, contactId: string, netCents: n
 
 export async function askQuestion(page: Page, text: string) {
   await page.getByRole("textbox", { name: "Ερώτηση" }).fill(text);
-  await page.getByRole("button", { name: "Αποστολή" }).click();
+  await page.getByRole("button", { name: "Αποστολή", exact: true }).click();
 }
