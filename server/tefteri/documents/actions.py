@@ -7,7 +7,14 @@ from django.db import models
 from tefteri.companies.roles import ADMIN_ROLES, OFFICE_ROLES, READER_ROLES
 from tefteri.documents.aggregate import get_shipment
 from tefteri.documents.conversions import FINAL_STATUSES, get_supplementary_type
-from tefteri.documents.models import Document, DocumentOrigin, DocumentStatus, TransitState, TransmissionStatus
+from tefteri.documents.models import (
+    Document,
+    DocumentOrigin,
+    DocumentStatus,
+    TransitState,
+    Transmission,
+    TransmissionStatus,
+)
 
 
 class DocumentAction(models.TextChoices):
@@ -50,13 +57,17 @@ class DocumentFacts:
     """What the actions depend on besides the document's own row."""
 
     transmission_status: str | None
+    cancellation_method: CancellationMethod | None
     is_cancellation_pending: bool
     is_creditable: bool
     is_convertible: bool
     has_open_amount: bool
 
 
-def get_cancellation_method(document: Document) -> CancellationMethod | None:
+def get_cancellation_method(document: Document, submission: Transmission | None = None) -> CancellationMethod | None:
+    """`submission` is read only for a queued document, which cannot be cancelled without it."""
+    if document.status == DocumentStatus.QUEUED:
+        return CancellationMethod.VOID if submission and submission.is_blocked_by_credentials else None
     if document.status in (DocumentStatus.FAILED, DocumentStatus.ISSUED):
         return CancellationMethod.VOID
     if document.status != DocumentStatus.TRANSMITTED:
@@ -71,7 +82,7 @@ def get_cancellation_method(document: Document) -> CancellationMethod | None:
 def get_available_actions(document: Document, facts: DocumentFacts, *, role: str) -> list[DocumentAction]:
     is_draft, is_failed = document.status == DocumentStatus.DRAFT, document.status == DocumentStatus.FAILED
     is_final = document.status in FINAL_STATUSES and not facts.is_cancellation_pending
-    method = get_cancellation_method(document)
+    method = facts.cancellation_method
     is_cancellable = facts.is_creditable if method == CancellationMethod.CREDIT else method is not None
     availability = {
         DocumentAction.EDIT: is_draft or is_failed,

@@ -108,6 +108,7 @@ def get_document_detail(aggregate: DocumentAggregate, *, role: str) -> DocumentD
 
     facts = DocumentFacts(
         transmission_status=transmission.status if transmission else None,
+        cancellation_method=get_cancellation_method(document, transmission),
         is_cancellation_pending=document.status == DocumentStatus.TRANSMITTED and is_cancellation_pending(document),
         is_creditable=document.type_rules.credit_type is not None and has_creditable_amount(remainders),
         is_convertible=bool(get_conversion_types(document))
@@ -118,7 +119,7 @@ def get_document_detail(aggregate: DocumentAggregate, *, role: str) -> DocumentD
     return DocumentDetail(
         aggregate=aggregate,
         actions=actions,
-        cancellation_method=get_cancellation_method(document) if DocumentAction.CANCEL in actions else None,
+        cancellation_method=facts.cancellation_method if DocumentAction.CANCEL in actions else None,
         is_cancellation_pending=facts.is_cancellation_pending,
         supplementary_type=get_supplementary_type(document),
         settlement=settlement,

@@ -1,8 +1,12 @@
 from tefteri.documents.models import Document
+from tefteri.documents.transmission.queue import retry_document_transmissions
+from tefteri.documents.transmission.worker import transmit_due
+from tefteri.provider.errors import CredentialsRefusedError
 from tests.documents.factories import (
     build_line,
     build_rejection,
     build_shipment,
+    build_timeout,
     create_failed_document,
     create_issued_document,
     create_transmitted_document,
@@ -149,3 +153,51 @@ def test_reduced_cancellation_credit_leaves_the_invoice_transmitted(membership):
     transmit(invoice)
 
     assert invoice.status == "transmitted"
+
+
+def test_document_that_waits_for_credentials_offers_voiding(api_client, membership):
+    invoice = create_issued_document(membership)
+    transmit_due(invoice.company_id)
+
+    assert api_client.get(get_url(invoice)).data["cancellation_method"] == "void"
+
+
+def test_document_voided_while_credentials_are_missing_is_never_sent(membership):
+    invoice = create_issued_document(membership)
+    transmit_due(invoice.company_id)
+
+    request_cancellation(membership, invoice)
+    retry_document_transmissions(invoice)
+
+    assert (invoice.is_void, get_balance_cents(invoice), transmit(invoice).calls) == (True, 0, [])
+
+
+def test_document_whose_credentials_were_refused_is_voided(membership):
+    invoice = create_issued_document(membership)
+    transmit(invoice, CredentialsRefusedError("401"))
+
+    request_cancellation(membership, invoice)
+
+    assert invoice.is_void
+
+
+def test_document_that_may_have_arrived_before_credentials_were_refused_cannot_be_voided(membership):
+    invoice = create_issued_document(membership)
+    transmit(invoice, build_timeout())
+    retry_document_transmissions(invoice)
+    transmit(invoice, CredentialsRefusedError("401"))
+
+    assert catch_errors(request_cancellation, membership, invoice) == [("document_state_invalid", None)]
+
+
+def test_invoice_is_cancelled_when_its_failed_earlier_credit_is_transmitted(membership):
+    invoice = create_transmitted_document(membership, lines=[build_line(quantity=3)])
+    earlier_credit = credit_document(membership, invoice, 1)
+    transmit(earlier_credit, build_rejection())
+    request_cancellation(membership, invoice)
+    transmit(invoice)
+
+    resubmit_document(membership, earlier_credit)
+    transmit(invoice)
+
+    assert (invoice.status, get_balance_cents(invoice)) == ("cancelled", 0)

@@ -7,6 +7,9 @@ from tefteri.documents.models.document import Document
 
 OPEN_TRANSMISSION_STATUSES = (TransmissionStatus.PENDING, TransmissionStatus.NEEDS_REVIEW)
 
+CREDENTIALS_MISSING_CODE = "credentials_missing"
+CREDENTIALS_REFUSED_CODE = "credentials_refused"
+
 
 class Transmission(CompanyModel):
     """One operation to send to the provider. These rows are the queue; Celery only wakes a worker."""
@@ -44,3 +47,8 @@ class Transmission(CompanyModel):
                 fields=["company"], condition=models.Q(claimed_until__isnull=False), name="transmission_claim_index"
             ),
         ]
+
+    @property
+    def is_blocked_by_credentials(self) -> bool:
+        """Whether it waits for valid credentials, and no attempt may have reached the provider."""
+        return self.error_code in (CREDENTIALS_MISSING_CODE, CREDENTIALS_REFUSED_CODE) and not self.is_outcome_unknown

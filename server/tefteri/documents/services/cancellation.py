@@ -11,7 +11,14 @@ from tefteri.documents.actions import CancellationMethod, get_cancellation_metho
 from tefteri.documents.aggregate import get_document, lock_document
 from tefteri.documents.errors import DocumentStateError
 from tefteri.documents.history import record_document_event
-from tefteri.documents.models import Document, DocumentEventKind, DocumentStatus, TransmissionOperation
+from tefteri.documents.models import (
+    Document,
+    DocumentEventKind,
+    DocumentStatus,
+    Transmission,
+    TransmissionOperation,
+    TransmissionStatus,
+)
 from tefteri.documents.selectors import get_following_documents, is_cancellation_pending
 from tefteri.documents.services.credits import issue_credit
 from tefteri.documents.services.voiding import void_document
@@ -33,7 +40,7 @@ def cancel_document(*, company: Company, user: User, document_id: UUID, refund_m
     if document.status == DocumentStatus.CANCELLED or is_cancellation_pending(document):
         return
 
-    match get_cancellation_method(document):
+    match get_cancellation_method(document, _lock_pending_submission(document)):
         case CancellationMethod.VOID:
             _check_can_be_voided(document)
             void_document(document, user=user)
@@ -54,6 +61,14 @@ def cancel_document(*, company: Company, user: User, document_id: UUID, refund_m
             record_document_event(document, DocumentEventKind.CANCELLATION_REQUESTED, user=user)
         case None:
             raise DocumentStateError(document, "cancel")
+
+
+def _lock_pending_submission(document: Document) -> Transmission | None:
+    """The lock keeps a worker from claiming the submission while the document is voided."""
+    submissions = document.transmissions.filter(
+        operation=TransmissionOperation.SUBMISSION, status=TransmissionStatus.PENDING
+    )
+    return submissions.select_for_update(no_key=True).first()
 
 
 def _check_can_be_voided(document: Document) -> None:

@@ -5,6 +5,7 @@ from tefteri.documents.aggregate import get_shipment
 from tefteri.documents.history import publish_document_change, record_document_event
 from tefteri.documents.models import Document, DocumentEventKind, DocumentStatus, TransitState, TransmissionStatus
 from tefteri.documents.remainders import get_line_remainders, has_creditable_amount
+from tefteri.documents.selectors import UNSETTLED_STATUSES
 from tefteri.documents.services.shipments import end_transit
 from tefteri.documents.summaries.services import remove_document_from_summaries
 from tefteri.inventory.services import reverse_document_movements
@@ -24,7 +25,7 @@ def void_document(document: Document, *, user: User | None, cancellation_mark: s
     if shipment and shipment.transit_state == TransitState.IN_TRANSIT:
         shipment.transit_state = TransitState.RETURNED
         shipment.save(update_fields=["transit_state"])
-    # Delivery events of a void document have nothing to refer to.
+    # A void document is not submitted, and its delivery events have nothing to refer to.
     document.transmissions.filter(status=TransmissionStatus.PENDING).delete()
 
     document.status, document.is_void, document.cancellation_mark = DocumentStatus.CANCELLED, True, cancellation_mark
@@ -34,9 +35,13 @@ def void_document(document: Document, *, user: User | None, cancellation_mark: s
 
 
 def mark_cancelled_by_credit(original: Document, *, credit: Document) -> None:
-    """Both documents stay in the books, where they sum to zero."""
-    if has_creditable_amount(get_line_remainders(list(original.lines.all()))):
-        # The credit was reduced in a correction, or an earlier credit was voided meanwhile.
+    """Cancel `original` if its transmitted credits reverse all of it. They all stay in the books and sum to zero."""
+    # A queued or failed credit can be resubmitted only while its original is transmitted.
+    unsettled_credits = original.dependent_documents.filter(
+        document_type=credit.document_type, status__in=UNSETTLED_STATUSES
+    )
+    # An amount remains if `credit` was reduced in a correction, or an earlier credit was voided meanwhile.
+    if unsettled_credits.exists() or has_creditable_amount(get_line_remainders(list(original.lines.all()))):
         publish_document_change(original)
         return
     shipment = get_shipment(original)

@@ -5,6 +5,7 @@ from datetime import timedelta
 from django.utils import timezone
 
 from tefteri.documents.aggregate import lock_document
+from tefteri.documents.conversions import is_prorated_credit
 from tefteri.documents.history import publish_document_change, record_document_event
 from tefteri.documents.models import (
     Document,
@@ -40,9 +41,15 @@ def accept_submission(document: Document, transmission: Transmission, acceptance
         error_message="",
     )
     record_document_event(document, DocumentEventKind.TRANSMITTED)
-    if document.cancels_original and document.related_document_id:
-        original = lock_document(company=document.company, document_id=document.related_document_id)
-        mark_cancelled_by_credit(original, credit=document)
+    if document.related_document_id and is_prorated_credit(document):
+        _complete_cancellation(lock_document(company=document.company, document_id=document.related_document_id))
+
+
+def _complete_cancellation(original: Document) -> None:
+    """The credit that was transmitted last need not be the one that the cancellation issued."""
+    cancelling_credits = original.dependent_documents.filter(cancels_original=True, status=DocumentStatus.TRANSMITTED)
+    if credit := cancelling_credits.order_by("issued_at").last():
+        mark_cancelled_by_credit(original, credit=credit)
 
 
 def accept_operation(document: Document, transmission: Transmission, *, mark: str) -> None:

@@ -21,6 +21,7 @@ from tefteri.core.events import publish_event
 from tefteri.core.time import get_today
 from tefteri.documents.aggregate import get_document, load_aggregate, lock_document
 from tefteri.documents.models import Document, Transmission, TransmissionOperation, TransmissionStatus
+from tefteri.documents.models.transmission import CREDENTIALS_MISSING_CODE, CREDENTIALS_REFUSED_CODE
 from tefteri.documents.transmission import outcomes
 from tefteri.documents.transmission.payloads import build_provider_document, build_transfer_start
 from tefteri.documents.transmission.queue import get_due_transmissions, wake_worker
@@ -42,8 +43,6 @@ CLAIM_DURATION = timedelta(seconds=60)
 # After this long a task yields its worker to the other companies.
 TASK_DURATION_SECONDS = 5
 
-CREDENTIALS_MISSING_CODE = "credentials_missing"
-CREDENTIALS_REFUSED_CODE = "credentials_refused"
 UNAVAILABLE_CODE = "unavailable"
 QR_URL_MISSING_CODE = "qr_url_missing"
 
