@@ -5,6 +5,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from tefteri.documents.aggregate import lock_document
+from tefteri.documents.content import TaxContent
 from tefteri.documents.services.shipments import complete_shipment, report_transfer_start, return_shipment
 from tests.contacts.factories import ContactFactory
 from tests.documents.factories import (
@@ -176,3 +177,29 @@ def test_delivery_events_wait_for_the_mark_of_a_corrected_note(membership, produ
 
     assert method_names == ["submit_document", "register_transfer", "confirm_delivery_outcome"]
     assert (get_stock_quantity(product), get_transit_quantity(product)) == (7, 0)
+
+
+def test_failed_invoice_of_a_cancelled_order_can_be_retried(membership, order):
+    invoice = issue_draft(membership, create_converted_draft(membership, order, "1.1", 1))
+    transmit(invoice, build_rejection())
+    request_cancellation(membership, order)
+
+    resubmit_document(membership, invoice)
+
+    assert invoice.status == "queued"
+
+
+@pytest.mark.parametrize(
+    ("tax", "expected_cents"),
+    [
+        (TaxContent(kind="deduction", amount_cents=800), 200),
+        (TaxContent(kind="withholding", code=3, base_cents=2000), 100),
+        (TaxContent(kind="withholding", code=3), 200),
+    ],
+)
+def test_partial_conversion_takes_its_share_of_an_other_tax(membership, tax, expected_cents):
+    order = create_issued_document(membership, "order", lines=[build_line(quantity=4)], other_taxes=[tax])
+
+    draft = create_converted_draft(membership, order, "1.1", 1)
+
+    assert [tax.amount_cents for tax in draft.other_taxes.all()] == [expected_cents]

@@ -6,11 +6,11 @@ from uuid import UUID
 
 from tefteri.core.errors import DomainError
 from tefteri.documents.aggregate import DocumentAggregate
-from tefteri.documents.conversions import get_conversion_types
+from tefteri.documents.conversions import CONVERSION_TYPES, get_conversion_types
 from tefteri.documents.models import Document, DocumentLine, LineLink
 from tefteri.documents.remainders import get_goods_line, get_line_remainders, get_returnable_quantities
 from tefteri.tax.codes import MOVEMENT_PURPOSES, GoodsMovement
-from tefteri.tax.document_types import StockEffect
+from tefteri.tax.document_types import DocumentGroup, StockEffect
 
 OUTBOUND, STATIONARY, INBOUND = -1, 0, 1
 
@@ -94,8 +94,15 @@ def find_conversion_errors(document: Document, lines: Sequence[DocumentLine]) ->
 
 def _can_follow(document: Document, line: DocumentLine, source: DocumentLine) -> bool:
     is_correlated_note = source.document_id == document.related_document_id and not document.type_rules.has_values
+    # Cancelling a quote or an order closes only its remainder, so a document that was issued from it stays valid.
+    is_issued_from_pre_sale = document.number is not None and source.document.type_rules.group == DocumentGroup.PRE_SALE
+    allowed_types = (
+        CONVERSION_TYPES[source.document.document_type]
+        if is_issued_from_pre_sale
+        else get_conversion_types(source.document)
+    )
     return (
-        (is_correlated_note or document.document_type in get_conversion_types(source.document))
+        (is_correlated_note or document.document_type in allowed_types)
         and source.link != LineLink.RETURN
         and source.product_id == line.product_id
         and source.document.contact_id in (None, document.contact_id)

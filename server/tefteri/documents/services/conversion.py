@@ -1,6 +1,7 @@
 from collections.abc import Mapping
 from dataclasses import replace
 from decimal import Decimal
+from fractions import Fraction
 from uuid import UUID
 
 from tefteri.accounts.models import User
@@ -8,7 +9,7 @@ from tefteri.companies.models import Company
 from tefteri.core.errors import DomainError, NotFoundError
 from tefteri.documents.aggregate import DocumentAggregate, extract_content, get_document, load_aggregate
 from tefteri.documents.building.sources import calculate_discount_share
-from tefteri.documents.content import DocumentContent, LineContent, ShipmentContent
+from tefteri.documents.content import DocumentContent, LineContent, ShipmentContent, TaxContent
 from tefteri.documents.conversions import get_conversion_types
 from tefteri.documents.errors import DocumentStateError
 from tefteri.documents.models import Document, DocumentLine, LineLink
@@ -16,6 +17,7 @@ from tefteri.documents.remainders import get_line_remainders
 from tefteri.documents.services.drafts import create_draft
 from tefteri.tax.codes import OTHER_RECEIVING_PURPOSE, RETURN_PURPOSE
 from tefteri.tax.document_types import DOCUMENT_TYPES, DocumentType, Side
+from tefteri.tax.rounding import round_half_away_from_zero
 from tefteri.tax.totals import add_vat
 
 RETURN_PURPOSE_TITLE = "Επιστροφή"
@@ -45,8 +47,6 @@ def convert_document(
         raise NotFoundError(message=f"Line {min(missing_ids)} was not found.", field="lines")
 
     rules = DOCUMENT_TYPES[document_type]
-    # A typed tax amount belongs to the whole source, so only taxes that follow the net carry over.
-    other_taxes = [tax for tax in extract_content(source_aggregate).other_taxes if tax.base_cents is None]
     content = DocumentContent(
         document_type=document_type,
         contact_id=source.contact_id,
@@ -54,7 +54,7 @@ def convert_document(
         warehouse_id=source.warehouse_id,
         notes=source.notes,
         lines=[_build_line(source_lines[line_id], quantity, rules) for line_id, quantity in quantities.items()],
-        other_taxes=other_taxes,
+        other_taxes=_build_taxes(source_aggregate, quantities),
         shipment=_build_return_shipment(source, rules),
     )
     return create_draft(company=company, user=user, content=content, document_id=document_id)
@@ -95,6 +95,22 @@ def _build_line(source: DocumentLine, quantity: Decimal, rules: DocumentType) ->
         vat_category=priced_line.vat_category if keeps_vat else None,
         exemption_code=priced_line.exemption_code if keeps_vat else None,
     )
+
+
+def _build_taxes(source: DocumentAggregate, quantities: Mapping[UUID, Decimal]) -> list[TaxContent]:
+    """A typed amount or base belongs to the whole source, so each conversion takes the share of the net it converts."""
+    converted_net_cents = sum(
+        line.net_cents * Fraction(quantities.get(line.id, 0)) / Fraction(line.quantity) for line in source.lines
+    )
+    share = Fraction(converted_net_cents) / source.document.net_cents if source.document.net_cents else Fraction(1)
+
+    def prorate(cents: int | None) -> int | None:
+        return None if cents is None else round_half_away_from_zero(cents * share)
+
+    return [
+        replace(tax, base_cents=prorate(tax.base_cents), amount_cents=prorate(tax.amount_cents))
+        for tax in extract_content(source).other_taxes
+    ]
 
 
 def _build_return_shipment(source: Document, rules: DocumentType) -> ShipmentContent | None:
