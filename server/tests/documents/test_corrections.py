@@ -6,17 +6,21 @@ from django.utils import timezone
 
 from tefteri.core.time import get_today
 from tefteri.documents.content import PaymentContent
+from tefteri.ledger.models import Payment
 from tefteri.ledger.selectors import get_document_entries
+from tefteri.ledger.services import reverse_payment
 from tests.contacts.factories import ContactFactory
 from tests.documents.factories import (
     build_line,
     build_rejection,
     create_failed_document,
     create_register_sale,
+    create_transmitted_document,
     transmit,
 )
 from tests.documents.helpers import (
     catch_errors,
+    credit_document,
     edit_document,
     get_balance_cents,
     get_event_kinds,
@@ -131,3 +135,42 @@ def test_retry_keeps_the_split_payments_of_a_sale(membership):
     resubmit_document(membership, sale)
 
     assert list(sale.payments.values_list("method", "amount_cents")) == [("cash", 400), ("card", 600)]
+
+
+def test_retry_keeps_the_payment_made_at_issue(membership):
+    invoice = create_failed_document(membership, payment_method="bank")
+    payment_id = Payment.objects.get().id
+
+    resubmit_document(membership, invoice)
+
+    assert list(Payment.objects.values_list("id", "reversed_at")) == [(payment_id, None)]
+    assert (get_open_cents(invoice), get_balance_cents(invoice)) == (0, 0)
+
+
+def test_retry_does_not_restore_a_reversed_payment(membership):
+    invoice = create_failed_document(membership, payment_method="cheque")
+    reverse_payment(membership=membership, payment=Payment.objects.get())
+
+    resubmit_document(membership, invoice)
+
+    assert (get_open_cents(invoice), get_balance_cents(invoice)) == (1240, 1240)
+
+
+def test_retry_of_a_refunded_credit_leaves_its_original_open(membership):
+    invoice = create_transmitted_document(membership)
+    credit = credit_document(membership, invoice, payment_method="cash")
+    transmit(credit, build_rejection())
+
+    resubmit_document(membership, credit)
+
+    assert (get_open_cents(invoice), get_open_cents(credit)) == (1240, 0)
+
+
+def test_correction_moves_the_payment_made_at_issue_to_the_new_contact(membership, company):
+    invoice = create_failed_document(membership, payment_method="cash")
+    first_contact = invoice.contact
+
+    edit_document(membership, invoice, contact_id=ContactFactory(company=company).id)
+
+    first_contact.refresh_from_db()
+    assert (first_contact.balance_cents, get_balance_cents(invoice)) == (0, 0)

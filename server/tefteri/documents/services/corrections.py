@@ -83,7 +83,7 @@ def _repost(
 ) -> DocumentAggregate:
     document = stored.document
     company = document.company
-    payment_terms = (document.payment_method, document.gross_cents)
+    payment_terms, account = (document.payment_method, document.gross_cents), (document.contact_id, document.side)
     content = _move_to_today(document, content)
     lock_sources(company=company, content=content)
     aggregate, link_errors = build_aggregate(document, content)
@@ -107,11 +107,12 @@ def _repost(
     post_transit_end(aggregate, user=user)
 
     aggregate.payments = stored.payments
-    if payment_terms != (document.payment_method, document.gross_cents):
+    has_same_terms = payment_terms == (document.payment_method, document.gross_cents)
+    if not has_same_terms:
         document.payments.all().delete()
         aggregate.payments = DocumentPayment.objects.bulk_create(build_payments(document))
     if posting := build_ledger_posting(aggregate, user=user):
-        repost_document(posting)
+        repost_document(posting, keeps_payments=has_same_terms and account == (document.contact_id, document.side))
     remove_document_from_summaries(document=document)
     add_document_to_summaries(document=document, lines=aggregate.lines)
     return aggregate

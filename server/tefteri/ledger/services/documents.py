@@ -48,7 +48,9 @@ def post_document(posting: DocumentPosting) -> None:
     batch = LedgerBatch(posting.company_id)
     if posting.original_document_id:
         lock_contacts([posting.contact_id])
-    _add_document(batch, posting)
+    entry = _add_document(batch, posting)
+    _add_payments(batch, posting, entry)
+    _allocate_to_original(batch, posting, entry)
     batch.save()
     _publish_changes(posting)
 
@@ -62,19 +64,31 @@ def reverse_document(*, company_id: UUID, document_id: UUID) -> None:
     publish_event(company_id=company_id, resource="payments", roles=READER_ROLES)
 
 
-def repost_document(posting: DocumentPosting) -> None:
-    """Replace the posting of a corrected document, and allocate its later payments and credits to it again."""
+def repost_document(posting: DocumentPosting, *, keeps_payments: bool = False) -> None:
+    """Replace the posting of a corrected document, and allocate its later payments and credits to it again.
+
+    With `keeps_payments` the payments made at issue keep their date, bank match and reversal, and
+    `posting.payments` is ignored.
+    """
     batch = LedgerBatch(posting.company_id)
-    released_allocations = _void_document(batch, document_id=posting.document_id, new_contact_id=posting.contact_id)
+    released_allocations = _void_document(
+        batch, document_id=posting.document_id, new_contact_id=posting.contact_id, keeps_payments=keeps_payments
+    )
     entry = _add_document(batch, posting)
-    for allocation in released_allocations:
-        batch.allocate_entries(entry, allocation.entry, limit_cents=allocation.amount_cents)
+    if not keeps_payments:
+        _add_payments(batch, posting, entry)
+    # A credit's own refund is settled before its original.
+    own_allocations = [item for item in released_allocations if item.entry.document_id == posting.document_id]
+    later_allocations = [item for item in released_allocations if item.entry.document_id != posting.document_id]
+    _restore_allocations(batch, entry, own_allocations)
+    _allocate_to_original(batch, posting, entry)
+    _restore_allocations(batch, entry, later_allocations)
     batch.save()
     _publish_changes(posting)
 
 
 def _add_document(batch: LedgerBatch, posting: DocumentPosting) -> LedgerEntry:
-    entry = batch.add_entry(
+    return batch.add_entry(
         LedgerEntry(
             contact_id=posting.contact_id,
             kind=EntryKind.DOCUMENT,
@@ -87,14 +101,24 @@ def _add_document(batch: LedgerBatch, posting: DocumentPosting) -> LedgerEntry:
             description=posting.description,
         )
     )
+
+
+def _add_payments(batch: LedgerBatch, posting: DocumentPosting, entry: LedgerEntry) -> None:
     for data in posting.payments:
         if data.amount_cents:
             batch.allocate_entries(entry, batch.add_payment(_build_payment(posting, data), label=posting.label))
+
+
+def _allocate_to_original(batch: LedgerBatch, posting: DocumentPosting, entry: LedgerEntry) -> None:
     if posting.original_document_id:
         condition = Q(document_id=posting.original_document_id, kind=EntryKind.DOCUMENT, is_reversed=False)
         for original_entry in batch.load_entries(condition):
             batch.allocate_entries(entry, original_entry)
-    return entry
+
+
+def _restore_allocations(batch: LedgerBatch, entry: LedgerEntry, allocations: Sequence[ReleasedAllocation]) -> None:
+    for allocation in allocations:
+        batch.allocate_entries(entry, allocation.entry, limit_cents=allocation.amount_cents)
 
 
 def _build_payment(posting: DocumentPosting, data: PaymentData) -> Payment:
@@ -113,10 +137,11 @@ def _build_payment(posting: DocumentPosting, data: PaymentData) -> Payment:
 
 
 def _void_document(
-    batch: LedgerBatch, *, document_id: UUID, new_contact_id: UUID | None = None
+    batch: LedgerBatch, *, document_id: UUID, new_contact_id: UUID | None = None, keeps_payments: bool = False
 ) -> list[ReleasedAllocation]:
     """Void the document's active entries, and return the allocations that its own entry had."""
-    condition = Q(document_id=document_id, kind__in=[EntryKind.DOCUMENT, EntryKind.PAYMENT], is_reversed=False)
+    kinds = [EntryKind.DOCUMENT] if keeps_payments else [EntryKind.DOCUMENT, EntryKind.PAYMENT]
+    condition = Q(document_id=document_id, kind__in=kinds, is_reversed=False)
     lock_contacts([new_contact_id, *LedgerEntry.objects.filter(condition).values_list("contact_id", flat=True)])
     entries = batch.load_entries(condition)
     released_allocations: list[ReleasedAllocation] = []
