@@ -16,8 +16,8 @@ export function resolveDocumentType(
   { isSelfBilled = false, originalCode = null }: { isSelfBilled?: boolean; originalCode?: string | null } = {},
 ): DocumentType {
   const row = getDocumentType(code);
-  const inheritedCode = row.inheritsFromOriginal && row.originalTypes.find((type) => type === originalCode);
-  const changes = DOCUMENT_TYPE_VARIANTS[`${code}:${isSelfBilled ? "self_billed" : "standard"}:${inheritedCode || ""}`];
+  const linkedCode = row.originalTypes.find((type) => type === originalCode) ?? "";
+  const changes = DOCUMENT_TYPE_VARIANTS[`${code}:${isSelfBilled ? "self_billed" : "standard"}:${linkedCode}`];
   return changes ? { ...row, ...changes } : row;
 }
 

@@ -13,6 +13,7 @@ __all__ = [
     "Classification",
     "get_allowed_classifications",
     "get_default_classification",
+    "get_line_side",
     "is_classification_allowed",
     "is_expense_category",
 ]
@@ -30,6 +31,13 @@ class Classification:
 
 def is_expense_category(category: str) -> bool:
     return category.startswith("category2_")
+
+
+def get_line_side(document_type: DocumentType, category: str) -> Side:
+    """Return the side of a line. It differs from the document's only on type 1.5 and on documents that follow one."""
+    if not category:
+        return document_type.side
+    return Side.EXPENSE if is_expense_category(category) else Side.INCOME
 
 
 @cache

@@ -18,6 +18,8 @@ __all__ = [
     "resolve_document_type",
 ]
 
+REBATE_TYPE = "5.2"
+
 _OPPOSITE_STOCK_EFFECTS = {
     StockEffect.DECREASE: StockEffect.INCREASE,
     StockEffect.INCREASE_IF_RETURNED: StockEffect.DECREASE_IF_RETURNED,
@@ -31,19 +33,21 @@ def resolve_document_type(code: str, *, is_self_billed: bool = False, original_c
 
     The company is the buyer on a self-billed document and on a credit of an acquisition title, so the side, the
     balance sign and the stock effect are inverted. A linked 1.6, 2.4 or 5.1 takes its VAT and classification rules
-    from `original_code`.
+    from `original_code`. A 5.2 keeps its own classification table and takes only the defaults.
     """
     document_type = DOCUMENT_TYPES[code]
     original = DOCUMENT_TYPES[original_code] if original_code in document_type.original_types else None
     inherits_rules = original is not None and document_type.inherits_from_original
-    if original is not None and inherits_rules:
+    if original is not None and (inherits_rules or code == REBATE_TYPE):
         document_type = replace(
             document_type,
-            classification_table=original.classification_table,
             default_category=original.default_category,
             default_e3_code=original.default_e3_code,
             default_exemption_code=original.default_exemption_code,
-            is_outside_vat=original.is_outside_vat,
+        )
+    if original is not None and inherits_rules:
+        document_type = replace(
+            document_type, classification_table=original.classification_table, is_outside_vat=original.is_outside_vat
         )
     has_expense_original = original is not None and inherits_rules and original.side == Side.EXPENSE
     if (is_self_billed and document_type.allows_self_billing) or has_expense_original:

@@ -16,7 +16,7 @@ from tefteri.inventory.models import MovementReason
 from tefteri.inventory.services import Shortfall, StockChange, get_default_warehouse, post_stock_movements
 from tefteri.ledger.models import Side as LedgerSide
 from tefteri.ledger.services import DocumentPosting, PaymentData
-from tefteri.tax.classifications import is_expense_category
+from tefteri.tax.classifications import get_line_side
 from tefteri.tax.codes import PaymentMethod
 from tefteri.tax.document_types import DocumentGroup, Side
 
@@ -84,7 +84,7 @@ def build_ledger_posting(aggregate: DocumentAggregate, *, user: User) -> Documen
     amount_cents = rules.balance_sign * (document.gross_cents - 2 * _sum_settlement_lines(aggregate))
     # A card receipt is itself the payment, and a settlement that nets its lines leaves the difference on account.
     posts_payments = rules.group != DocumentGroup.CARD_RECEIPT and abs(amount_cents) == document.gross_cents
-    is_payable = rules.side == Side.EXPENSE or amount_cents * rules.balance_sign < 0
+    is_payable = (rules.side == Side.EXPENSE) != (amount_cents * rules.balance_sign < 0)
     return DocumentPosting(
         company_id=document.company_id,
         document_id=document.id,
@@ -102,10 +102,9 @@ def build_ledger_posting(aggregate: DocumentAggregate, *, user: User) -> Documen
 
 
 def _sum_settlement_lines(aggregate: DocumentAggregate) -> int:
-    """Return the gross of the lines that the company owes to the principal on type 1.5, or on its credit."""
-    if aggregate.document.type_rules.side == Side.EXPENSE:
-        return 0
-    lines = [line for line in aggregate.lines if is_expense_category(line.classification_category)]
+    """Return the gross of the lines that the agent owes to the principal on type 1.5, or on its credit."""
+    rules = aggregate.document.type_rules
+    lines = [line for line in aggregate.lines if get_line_side(rules, line.classification_category) != rules.side]
     return sum(line.net_cents + line.vat_cents for line in lines)
 
 

@@ -54,7 +54,7 @@ class SummaryModel(models.Model):
     company = models.ForeignKey(Company, on_delete=models.CASCADE, related_name="+", db_index=False)
     date = models.DateField()
     side = models.CharField(max_length=10, choices=DocumentSide)
-    # On a credit, the type of its original.
+    # On a credit or a supplement, the type of its original.
     document_type = models.CharField(max_length=20)
     vat_category = models.PositiveSmallIntegerField()
     # 0 when the line has no exemption, because NULL cannot be part of the unique key.

@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from tefteri.companies.lock_date import is_period_locked
 from tefteri.documents.models import Document, DocumentLine, DocumentOrigin, DocumentSide, LineLink
 from tefteri.documents.summaries.models import ReportLine
-from tefteri.tax.classifications import is_expense_category
+from tefteri.tax.classifications import get_line_side
 
 
 def build_report_lines(*, document: Document, lines: Sequence[DocumentLine], is_late: bool) -> list[ReportLine]:
@@ -12,12 +12,11 @@ def build_report_lines(*, document: Document, lines: Sequence[DocumentLine], is_
     sign = rules.sales_sign or rules.purchases_sign
     if not sign or document.origin == DocumentOrigin.PREVIOUS_PROGRAM:
         return []
-    original = document.related_document if rules.is_credit else None
+    reported_type = _get_first_original(document).document_type
     report_lines: list[ReportLine] = []
     counted_sides = set()
     for line in lines:
-        is_settled_expense = rules.has_settlement_lines and is_expense_category(line.classification_category)
-        side = DocumentSide.EXPENSE if rules.purchases_sign or is_settled_expense else DocumentSide.INCOME
+        side = DocumentSide(get_line_side(rules, line.classification_category))
         report_lines.append(
             ReportLine(
                 company_id=document.company_id,
@@ -27,7 +26,7 @@ def build_report_lines(*, document: Document, lines: Sequence[DocumentLine], is_
                 created_by_id=document.created_by_id,
                 date=document.issue_date,
                 side=side,
-                document_type=(original or document).document_type,
+                document_type=reported_type,
                 vat_category=line.vat_category,
                 exemption_code=line.exemption_code or 0,
                 classification_category=line.classification_category,
@@ -41,6 +40,13 @@ def build_report_lines(*, document: Document, lines: Sequence[DocumentLine], is_
         )
         counted_sides.add(side)
     return report_lines
+
+
+def _get_first_original(document: Document) -> Document:
+    """Follow credits and supplements back to the document that they amend, whose type decides the VAT return box."""
+    while document.related_document:
+        document = document.related_document
+    return document
 
 
 def add_document_to_summaries(*, document: Document, lines: Sequence[DocumentLine]) -> None:

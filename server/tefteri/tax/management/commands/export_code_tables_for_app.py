@@ -72,7 +72,7 @@ def _list_document_type_variants() -> Iterator[tuple[str, DocumentType]]:
     """Yield every result of `resolve_document_type` that differs from its row, so the app needs no copy of it."""
     for code, row in DOCUMENT_TYPES.items():
         for role, is_self_billed in (("standard", False), ("self_billed", True)):
-            for original_code in (None, *(row.original_types if row.inherits_from_original else ())):
+            for original_code in (None, *row.original_types):
                 variant = resolve_document_type(code, is_self_billed=is_self_billed, original_code=original_code)
                 if variant != row:
                     yield f"{code}:{role}:{original_code or ''}", variant
