@@ -23,7 +23,7 @@ test("an invoice is paid in part, then settled from a bank statement", async ({ 
     await pressButton(page, "Αποθήκευση");
     await pressButton(page, "Εισαγωγή κινήσεων");
     await pickStatementFile(page, statement);
-    await expect(page.getByText("Το υπόλοιπο θα συμφωνεί με της τράπεζας.")).toBeVisible();
+    await expect(page.getByText("Το υπόλοιπο θα συμφωνεί με αυτό της τράπεζας.")).toBeVisible();
     await pressButton(page, "Εισαγωγή 4 κινήσεων");
   });
 

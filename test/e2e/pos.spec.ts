@@ -34,7 +34,7 @@ test("acceptance 5: an offline cash sale shows a pending MARK and transmits on r
   await openPayment(page, "Μετρητά");
   await tapButton(page, "Έκδοση απόδειξης");
 
-  await expect(page.getByText("Εκκρεμεί ΜΑΡΚ")).toBeVisible();
+  await expect(page.getByText("Αναμονή ΜΑΡΚ")).toBeVisible();
   await expect(getVisibleText(page, "Εκτός σύνδεσης · 1 απόδειξη σε αναμονή")).toBeVisible();
   expect(await getReceipts(account)).toEqual([]);
 
@@ -67,7 +67,7 @@ test("the app restarts and sells with the server unreachable", async ({ page, ac
   await tapButton(page, /^Καλάθι/);
   await tapButton(page, "Μετρητά");
   await tapButton(page, "Έκδοση απόδειξης");
-  await expect(page.getByText("Εκκρεμεί ΜΑΡΚ")).toBeVisible();
+  await expect(page.getByText("Αναμονή ΜΑΡΚ")).toBeVisible();
   await page.reload();
   await page.unroute(API_REQUESTS);
 

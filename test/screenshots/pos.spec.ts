@@ -35,7 +35,7 @@ test("selling", async ({ page, context }) => {
 
   await context.setOffline(true);
   await tapButton(page, "Έκδοση απόδειξης");
-  await expect(page.getByText("Εκκρεμεί ΜΑΡΚ")).toBeVisible();
+  await expect(page.getByText("Αναμονή ΜΑΡΚ")).toBeVisible();
   await captureScreen(page, "pos-receipt-offline");
   await context.setOffline(false);
   await expect(page.getByText(/^ΜΑΡΚ \d+$/)).toBeVisible();

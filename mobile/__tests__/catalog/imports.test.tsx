@@ -58,7 +58,7 @@ test("the confirmation carries the corrected mapping", async () => {
   await screen.findByText("77");
   await pressButton("Εισαγωγή");
 
-  await screen.findByText("Η εισαγωγή προχωρά");
+  await screen.findByText("Η εισαγωγή είναι σε εξέλιξη");
   expect(api.getRequests("POST /imports/{id}/confirm")[0]?.body).toEqual({ mapping });
 });
 

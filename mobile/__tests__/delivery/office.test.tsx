@@ -94,7 +94,7 @@ test("a wrong carrier tax ID is shown at its field", async () => {
 
   await issueWithDriver();
 
-  expect(await screen.findByText("Το ΑΦΜ δεν είναι έγκυρο.")).toBeVisible();
+  expect(await screen.findByText("Ο ΑΦΜ δεν είναι έγκυρος.")).toBeVisible();
 });
 
 test("a refused issue keeps the form and shows the message at the line", async () => {

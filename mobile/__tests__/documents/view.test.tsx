@@ -61,7 +61,7 @@ test("a rejection is explained in Greek, with the provider's text intact", async
 test("missing credentials lead an admin to the provider settings", async () => {
   const { getPathname } = await renderDocument(buildQueuedDocument({ error_code: "credentials_missing" }));
 
-  await pressButton("Στοιχεία παρόχου");
+  await pressButton("Ρυθμίσεις παρόχου");
 
   expect(getPathname()).toBe("/settings/provider");
 });

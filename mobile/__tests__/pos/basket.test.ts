@@ -103,6 +103,6 @@ test("an offline printout has the pending MARK and the statutory notice, and no 
     createReceipt({ status: "queued", mark: "", qr_url: "", transmission_failure: 1 }),
   );
 
-  expect(html).toMatch(/Εκκρεμεί ΜΑΡΚ[^]*Απώλεια Διασύνδεσης Οντότητας - Παρόχου · Transmission Failure_1/);
+  expect(html).toMatch(/Αναμονή ΜΑΡΚ[^]*Απώλεια Διασύνδεσης Οντότητας - Παρόχου · Transmission Failure_1/);
   expect(html).not.toContain("<svg");
 });

@@ -1,6 +1,6 @@
 export const assistant = {
   title: "Βοηθός",
-  placeholder: "Ρωτήστε για την επιχείρησή σας",
+  placeholder: "Γράψτε μια ερώτηση",
   questionLabel: "Ερώτηση",
   typing: "Ο βοηθός ετοιμάζει την απάντηση",
   factsTitle: "Τα στοιχεία που χρησιμοποίησα",

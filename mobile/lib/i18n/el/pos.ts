@@ -106,7 +106,7 @@ export const pos = {
     restore: "Επαναφορά καλαθιού",
   },
   status: {
-    queued: "Εκκρεμεί ΜΑΡΚ",
+    queued: "Αναμονή ΜΑΡΚ",
     transmitted: "Διαβιβάστηκε",
     failed: "Απορρίφθηκε",
     cancelled: "Ακυρώθηκε",

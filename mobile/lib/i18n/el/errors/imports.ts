@@ -7,6 +7,6 @@ export const importsErrors = {
   file_unreadable: "Το αρχείο δεν διαβάζεται. Επιλέξτε αρχείο Excel (.xlsx) ή CSV.",
   import_failed: "Η εισαγωγή δεν ολοκληρώθηκε. Δοκιμάστε ξανά.",
   import_finished: "Η εισαγωγή αυτού του αρχείου έχει ήδη ολοκληρωθεί.",
-  table_has_errors: "Το αρχείο έχει σφάλματα, με πρώτο στη γραμμή {{row_number}}.",
+  table_has_errors: "Το αρχείο έχει σφάλματα. Το πρώτο είναι στη γραμμή {{row_number}}.",
   table_missing_columns: "Αντιστοιχίστε πρώτα τις υποχρεωτικές στήλες.",
 } as const;
