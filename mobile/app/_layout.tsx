@@ -6,6 +6,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BackgroundTasks } from "@/components/runtime/BackgroundTasks";
 import { AppOverlays } from "@/components/shell/AppOverlays";
@@ -20,6 +21,9 @@ export default function RootLayout() {
   const { colors, isDark } = useTheme();
   const isSignedIn = useSessionStore((state) => state.token !== null);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  // In landscape the camera cutout or the navigation bar is at the side. Screens apply the top and bottom insets.
+  const insets = useSafeAreaInsets();
+  const contentStyle = { paddingLeft: insets.left, paddingRight: insets.right, backgroundColor: colors.brand };
 
   useEffect(() => {
     if (areFontsLoaded) {
@@ -37,7 +41,7 @@ export default function RootLayout() {
           <StatusBar style="light" />
           <QueryProvider>
             {isSignedIn && <BackgroundTasks />}
-            <Stack screenOptions={{ headerShown: false }}>
+            <Stack screenOptions={{ headerShown: false, contentStyle }}>
               <Stack.Protected guard={isSignedIn}>
                 <Stack.Screen name="(app)" />
               </Stack.Protected>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AddRow } from "@/components/records/AddRow";
 import { RecordFormSheet } from "@/components/records/RecordForm";
-import { EmptyState, QueryList, RowGroup, SearchField, Sheet } from "@/components/ui";
+import { EmptyState, QueryList, RowGroup, runAfterDismissal, SearchField, Sheet } from "@/components/ui";
 import { useContactsQuery, type Contact } from "@/lib/api/contacts";
 import { getNewContactValues } from "@/lib/contacts/contact-form";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
@@ -29,8 +29,14 @@ type NewContactSheetProps = Pick<ContactPickerProps, "kind" | "onClose" | "onSel
 function NewContactSheet({ kind, searchText, onClose, onSelect }: NewContactSheetProps) {
   const { t } = useTranslation();
   const { form, save } = useNewContactForm(getNewContactValues(kind, searchText));
+
+  function selectSavedContact(contact: Contact) {
+    onClose();
+    runAfterDismissal(() => onSelect(contact));
+  }
+
   return (
-    <RecordFormSheet title={t("contacts.new")} form={form} save={save} onSaved={onSelect} onClose={onClose}>
+    <RecordFormSheet title={t("contacts.new")} form={form} save={save} onSaved={selectSavedContact} onClose={onClose}>
       <ContactFields form={form} />
     </RecordFormSheet>
   );

@@ -10,7 +10,6 @@ import {
   EmptyState,
   QueryList,
   Row,
-  runAfterDismissal,
   Screen,
   showToast,
   Text,
@@ -123,7 +122,7 @@ export function PriceListDetailScreen({ priceListId, onDeleted }: PriceListDetai
         isOpen={productPicker.isOpen}
         onClose={productPicker.close}
         priceListId={priceListId}
-        onSelect={(product) => runAfterDismissal(() => setEditedItem(toEditedPrice(product)))}
+        onSelect={(product) => setEditedItem(toEditedPrice(product))}
       />
       {editedItem && <ListPriceSheet priceListId={priceListId} item={editedItem} onClose={() => setEditedItem(null)} />}
     </Screen>

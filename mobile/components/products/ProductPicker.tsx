@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AddRow } from "@/components/records/AddRow";
 import { RecordFormSheet } from "@/components/records/RecordForm";
-import { EmptyState, QueryList, Row, RowGroup, Sheet } from "@/components/ui";
+import { EmptyState, QueryList, Row, RowGroup, runAfterDismissal, Sheet } from "@/components/ui";
 import { StockRow } from "@/components/warehouse/StockRow";
 import { useProductsQuery, type Product } from "@/lib/api/products";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
@@ -39,8 +39,14 @@ type NewProductSheetProps = Pick<ProductPickerProps, "isStockTracked" | "onClose
 function NewProductSheet({ searchText, isStockTracked, onClose, onSelect }: NewProductSheetProps) {
   const { t } = useTranslation();
   const { form, save } = useNewProductForm({ searchText, tracksStock: isStockTracked });
+
+  function selectSavedProduct(product: Product) {
+    onClose();
+    runAfterDismissal(() => onSelect(product));
+  }
+
   return (
-    <RecordFormSheet title={t("products.new")} form={form} save={save} onSaved={onSelect} onClose={onClose}>
+    <RecordFormSheet title={t("products.new")} form={form} save={save} onSaved={selectSavedProduct} onClose={onClose}>
       <ProductFields form={form} />
     </RecordFormSheet>
   );

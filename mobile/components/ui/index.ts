@@ -51,6 +51,7 @@ export * from "./layout/Stacks";
 
 export * from "./overlays/ActionMenu";
 export { confirmAction, type ConfirmOptions } from "./overlays/dialog-store";
+export { runAfterDismissal } from "./overlays/modal-dismissal";
 export * from "./overlays/SelectSheet";
 export * from "./overlays/Sheet";
 export { showErrorToast, showToast } from "./overlays/toast-store";

@@ -3,16 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ProductPicker } from "@/components/products/ProductPicker";
 import { BarcodeScannerSheet } from "@/components/scanner/BarcodeScannerSheet";
-import {
-  IconButton,
-  Row,
-  RowGroup,
-  runAfterDismissal,
-  ScrollTarget,
-  Section,
-  showErrorToast,
-  showToast,
-} from "@/components/ui";
+import { IconButton, Row, RowGroup, ScrollTarget, Section, showErrorToast, showToast } from "@/components/ui";
 import { fetchProductByBarcode, type Product } from "@/lib/api/products";
 import { useDevices } from "@/lib/devices";
 import { MAX_LINE_COUNT, type DraftLine } from "@/lib/documents/draft";
@@ -45,7 +36,7 @@ export function LinesSection({ editor, scrollTrigger }: LinesSectionProps) {
   function addLine(line: DraftLine) {
     if (isLineIncomplete(line, rules)) {
       scanner.close();
-      runAfterDismissal(() => setOpenLine(line));
+      setOpenLine(line);
     } else {
       updateLines((lines) => addOrMergeLine(lines, line, rules));
     }

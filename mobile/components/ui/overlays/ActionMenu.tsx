@@ -6,7 +6,8 @@ import { RowGroup } from "../content/Card";
 import { Row } from "../content/Row";
 import { getPresentActions, type Action, type ActionList } from "../controls/ActionTiles";
 import { IconButton } from "../controls/IconButton";
-import { runAfterDismissal, Sheet } from "./Sheet";
+import { runAfterDismissal } from "./modal-dismissal";
+import { Sheet } from "./Sheet";
 import { showErrorToast } from "./toast-store";
 
 interface ActionSheetProps {

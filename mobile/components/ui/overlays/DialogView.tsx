@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { createStyles, sizes, spacing } from "@/lib/theme";
 
@@ -8,18 +8,13 @@ import { Text } from "../base/Text";
 import { Button } from "../controls/Button";
 import { VStack } from "../layout/Stacks";
 import { closeDialog, type ConfirmOptions } from "./dialog-store";
+import { OverlayModal } from "./OverlayModal";
 
 export function DialogView({ title, message, confirmLabel, cancelLabel, isDestructive }: ConfirmOptions) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Modal
-      supportedOrientations={["portrait", "landscape"]}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => closeDialog(false)}
-    >
+    <OverlayModal onRequestClose={() => closeDialog(false)}>
       <View style={styles.backdrop}>
         <SlideIn distance={spacing.sm} role="alertdialog" aria-label={title} style={styles.dialog}>
           <Text role="heading" variant="heading">
@@ -40,7 +35,7 @@ export function DialogView({ title, message, confirmLabel, cancelLabel, isDestru
           </VStack>
         </SlideIn>
       </View>
-    </Modal>
+    </OverlayModal>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +13,7 @@ import { IconButton } from "../controls/IconButton";
 import { OnBrandContext } from "../controls/on-brand";
 import { ScrollBody } from "../layout/ScrollBody";
 import { OverlayHost } from "./OverlayHost";
+import { OverlayModal } from "./OverlayModal";
 
 export interface SheetProps {
   isOpen: boolean;
@@ -28,12 +29,6 @@ export interface SheetProps {
 }
 
 const SLIDE_DISTANCE = 80;
-const DISMISSAL_DELAY_MS = 50;
-
-/** Use it to open something as a sheet closes: iOS drops a modal or share sheet that is presented during a dismissal. */
-export function runAfterDismissal(callback: () => void): void {
-  setTimeout(callback, DISMISSAL_DELAY_MS);
-}
 
 function SheetPanel({ onClose, title, subtitle, header, footer, isScrollable = true, children }: SheetProps) {
   const { t } = useTranslation();
@@ -71,6 +66,7 @@ function SheetPanel({ onClose, title, subtitle, header, footer, isScrollable = t
 /**
  * A bottom sheet on phones and a centred panel on tablets. Its content mounts only while it is open.
  * A sheet that opens over another must be rendered inside it: iOS presents a modal only from the topmost one.
+ * The two must not close in one render: close the inner one, then the outer one in `runAfterDismissal`.
  */
 export function Sheet(props: SheetProps) {
   const { isOpen, onClose, title, isScrollable = true } = props;
@@ -81,14 +77,7 @@ export function Sheet(props: SheetProps) {
 
   const bottomInset = isTablet ? 0 : insets.bottom;
   return (
-    <Modal
-      aria-label={title}
-      supportedOrientations={["portrait", "landscape"]}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <OverlayModal aria-label={title} onRequestClose={onClose}>
       <OnBrandContext value={false}>
         <GestureHandlerRootView style={styles.fill}>
           <SlideIn distance={0} style={styles.backdrop}>
@@ -110,6 +99,7 @@ export function Sheet(props: SheetProps) {
                 isTablet && styles.tabletPanel,
                 !isScrollable && styles.fill,
                 { paddingBottom: bottomInset },
+                !isTablet && { paddingLeft: insets.left, paddingRight: insets.right },
               ]}
             >
               <SheetPanel {...props} />
@@ -118,7 +108,7 @@ export function Sheet(props: SheetProps) {
           <OverlayHost />
         </GestureHandlerRootView>
       </OnBrandContext>
-    </Modal>
+    </OverlayModal>
   );
 }
 

@@ -1,6 +1,8 @@
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 
+import { runAfterDismissal } from "./modal-dismissal";
+
 export interface ConfirmOptions {
   title: string;
   message?: string;
@@ -16,8 +18,11 @@ interface DialogState {
 export const useDialogStore = create<DialogState>(() => ({ dialog: null }));
 
 export function closeDialog(isConfirmed: boolean): void {
-  useDialogStore.getState().dialog?.resolve(isConfirmed);
+  const { dialog } = useDialogStore.getState();
+  if (dialog === null) return;
   useDialogStore.setState({ dialog: null });
+  // The caller may close the sheet under the dialog next.
+  runAfterDismissal(() => dialog.resolve(isConfirmed));
 }
 
 /** Opens a dialog and resolves to the user's answer. */
