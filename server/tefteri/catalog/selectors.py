@@ -1,3 +1,4 @@
+import re
 from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
@@ -7,6 +8,11 @@ from django.db.models import BigIntegerField, OuterRef, QuerySet, Subquery, Valu
 from tefteri.catalog.models import PriceList, PriceListItem, Product
 from tefteri.companies.models import Company
 from tefteri.core.search import search_by_name
+
+
+def get_barcode_variants(barcode: str) -> list[str]:
+    """Return both forms of a UPC-A barcode, which readers report as 12 digits or as EAN-13 with a leading zero."""
+    return [barcode[-12:], barcode.zfill(13)] if re.fullmatch(r"0?[0-9]{12}", barcode) else [barcode]
 
 
 def search_products(
@@ -28,7 +34,7 @@ def search_products(
     if category:
         products = products.filter(category=category)
     if barcode:
-        products = products.filter(barcode=barcode)
+        products = products.filter(barcode__in=get_barcode_variants(barcode))
     if is_stock_tracked:
         products = products.filter(track_stock=True)
     return search_by_name(products, search)

@@ -1,4 +1,5 @@
 from typing import ClassVar
+from urllib.parse import unquote
 from uuid import UUID
 
 from django.http import HttpResponse, StreamingHttpResponse
@@ -43,7 +44,8 @@ class ImportUploadView(CompanyAPIView):
             company=self.company,
             user=self.user,
             kind=fields["kind"],
-            file_name=file.name,
+            # React Native percent-encodes the file name of a multipart part.
+            file_name=unquote(file.name).replace("\0", ""),
             content=read_uploaded_file(file),
         )
         return Response(ImportPreviewSerializer(preview).data, status=status.HTTP_201_CREATED)

@@ -123,6 +123,13 @@ def test_list_filters(api_client, company, query, expected):
     assert [product["name"] for product in api_client.get(URL, query).json()["results"]] == expected
 
 
+@pytest.mark.parametrize(("stored", "scanned"), [("0036000291452", "036000291452"), ("036000291452", "0036000291452")])
+def test_upc_barcode_matches_with_or_without_its_leading_zero(api_client, company, stored, scanned):
+    ProductFactory(company=company, name="Γάλα", barcode=stored)
+
+    assert [product["name"] for product in api_client.get(URL, {"barcode": scanned}).json()["results"]] == ["Γάλα"]
+
+
 def test_list_shows_the_stock_of_the_chosen_warehouse(api_client, company):
     create_stocked_product(company, "5")
 

@@ -1,5 +1,6 @@
 from datetime import timedelta
 from functools import partial
+from urllib.parse import quote
 
 import pytest
 import time_machine
@@ -39,6 +40,15 @@ def test_upload_previews_without_importing(api_client):
         ("create", "Μαρία", 1240)
     ]
     assert not Contact.objects.exists()
+
+
+def test_percent_encoded_file_name_is_decoded(api_client):
+    file = build_upload()
+    file.name = quote("Πελάτες 2027.csv")
+
+    api_client.post(URL, {"kind": "contacts", "file": file}, format="multipart")
+
+    assert ImportJob.objects.get().file_name == "Πελάτες 2027.csv"
 
 
 def test_unreadable_upload_is_not_stored(api_client):
