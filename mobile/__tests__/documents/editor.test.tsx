@@ -1,9 +1,17 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { createErrorReply, createPage, NETWORK_FAILURE, renderScreen, type FakeRoutes } from "@/__tests__/support";
+import {
+  createErrorReply,
+  createFakeDevices,
+  createPage,
+  NETWORK_FAILURE,
+  renderScreen,
+  type FakeRoutes,
+} from "@/__tests__/support";
 import EditDocumentScreen from "@/app/(app)/documents/[id]/edit";
 import NewDocumentScreen from "@/app/(app)/documents/new";
 import type { Document } from "@/lib/api/documents";
+import type { Devices } from "@/lib/devices";
 import * as labels from "@/lib/documents/labels";
 import { DOCUMENT_TYPES } from "@/lib/tax";
 
@@ -33,8 +41,9 @@ const API: FakeRoutes = {
   "POST /documents/{id}/retry": buildDocument({ status: "queued" }),
 };
 
-function renderNewDocument(query = "", api: FakeRoutes = {}) {
+function renderNewDocument(query = "", api: FakeRoutes = {}, devices = createFakeDevices()) {
   return renderScreen(NewDocumentScreen, {
+    devices,
     route: "documents/new",
     url: `/documents/new${query}`,
     api: { ...API, ...api },
@@ -193,6 +202,64 @@ test("closing a draft that cannot be saved asks first", async () => {
   await pressButton("Κλείσιμο");
 
   expect(await screen.findByText("Απόρριψη αλλαγών;")).toBeOnTheScreen();
+});
+
+describe("a draft that could not be saved", () => {
+  const RECOVERY_TITLE = "Βρέθηκαν αλλαγές που δεν στάλθηκαν";
+
+  async function renderUnsavedDraft() {
+    const { devices } = await renderNewDocument("", { "POST /documents": () => NETWORK_FAILURE });
+    await addProduct();
+    await waitForAutosave();
+    return devices;
+  }
+
+  async function restartEditor(devices: Devices) {
+    await screen.unmount();
+    await renderNewDocument("", {}, devices);
+    await screen.findByText("Προσθήκη γραμμής");
+    await waitForAutosave();
+  }
+
+  test("is restored after a restart", async () => {
+    await restartEditor(await renderUnsavedDraft());
+
+    await pressButton("Επαναφορά");
+
+    expect(await findPayable("12,40")).toBeOnTheScreen();
+  });
+
+  test("is not offered again once it is restored and saved", async () => {
+    const devices = await renderUnsavedDraft();
+    await restartEditor(devices);
+    await pressButton("Επαναφορά");
+    await waitForAutosave();
+
+    await restartEditor(devices);
+
+    expect(screen.queryByText(RECOVERY_TITLE)).toBeNull();
+  });
+
+  test("is not offered after the user discarded it", async () => {
+    const devices = await renderUnsavedDraft();
+    await pressButton("Κλείσιμο");
+    await pressButton("Απόρριψη");
+
+    await restartEditor(devices);
+
+    expect(screen.queryByText(RECOVERY_TITLE)).toBeNull();
+  });
+});
+
+test("a 1,000-line draft mounts only its last 100 lines", async () => {
+  const lines = Array.from({ length: 1000 }, (_, index) =>
+    buildLine({ id: `line-${index}`, description: `Είδος ${index}` }),
+  );
+
+  await renderStoredDocument(buildDraftDocument({ lines }));
+
+  expect(await screen.findByText("Προηγούμενες γραμμές (900)")).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Είδος \d+$/)).toHaveLength(100);
 });
 
 test("a rejected document is not saved until it is resubmitted", async () => {

@@ -4,7 +4,7 @@ import { createErrorReply, renderScreen, type FakeRoutes } from "@/__tests__/sup
 import DocumentScreen from "@/app/(app)/documents/[id]";
 import type { Document } from "@/lib/api/documents";
 
-import { buildDocument, buildDraftDocument, pressButton } from "./fixtures";
+import { buildDocument, buildDraftDocument, chooseOption, pressButton } from "./fixtures";
 
 function renderDocument(document: Document, api: FakeRoutes = {}) {
   return renderScreen(DocumentScreen, {
@@ -107,6 +107,20 @@ test("cancelling a transmitted invoice says that a credit will be issued", async
 
   expect(await screen.findByText(/Θα εκδοθεί πιστωτικό/)).toBeOnTheScreen();
   expect(api.getRequests("POST /documents/{id}/cancel")).toEqual([]);
+});
+
+test("cancelling a paid invoice sends the chosen refund method", async () => {
+  const document = buildDocument({
+    settlement: { status: "paid", total_cents: 1240, open_cents: 0, due_date: "2027-01-09" },
+  });
+  const { api } = await renderDocument(document, { "POST /documents/{id}/cancel": document });
+  await pressButton("Περισσότερες ενέργειες");
+  await pressButton("Ακύρωση παραστατικού");
+
+  await chooseOption("Έκδοση πιστωτικού", /Επιστροφή χρημάτων: Μετρητά/);
+
+  await waitFor(() => expect(api.getRequests("POST /documents/{id}/cancel")).toHaveLength(1));
+  expect(api.getRequests("POST /documents/{id}/cancel")[0]?.body).toEqual({ refund_method: "cash" });
 });
 
 test("a confirmed deletion removes the draft", async () => {

@@ -11,7 +11,7 @@ const waitForDismissal = () => act(() => jest.advanceTimersByTimeAsync(DISMISSAL
 
 function NamedModal({ name }: { name: string }) {
   return (
-    <OverlayModal key={name}>
+    <OverlayModal key={name} aria-label={name}>
       <Text>{name}</Text>
     </OverlayModal>
   );
@@ -22,7 +22,7 @@ afterEach(waitForDismissal);
 
 test("on iOS a modal that replaces another is presented after the dismissal", async () => {
   await render(<NamedModal name="first" />);
-  await fireEvent(screen.getByText("first"), "show");
+  await fireEvent(screen.getByLabelText("first"), "show");
 
   await screen.rerender(<NamedModal name="second" />);
 

@@ -1,13 +1,11 @@
 import { useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { RowGroup, SelectField, SwitchField, TextField, VStack, type Option } from "@/components/ui";
+import { RowGroup, SelectField, SwitchField, TextField, VStack } from "@/components/ui";
 import type { DocumentRemainder } from "@/lib/api/document-links";
 import { needsSupplierNumber, type CreditValues } from "@/lib/credits/credit-form";
 import { hasQuantity } from "@/lib/credits/line-selection";
-import type { PaymentMethod } from "@/lib/tax";
-
-const REFUND_METHODS: PaymentMethod[] = ["cash", "card", "bank", "iris"];
+import { getSettlementOptions } from "@/lib/credits/settlement-options";
 
 export function CreditOptions({
   control,
@@ -19,13 +17,6 @@ export function CreditOptions({
   const { t } = useTranslation();
   const [mode, method] = useWatch({ control, name: ["mode", "payment_method"] });
   const canReturnGoods = mode === "quantity" && remainder.lines.some((item) => hasQuantity(item.returnable_quantity));
-  const refundOptions = REFUND_METHODS.map((value) => ({
-    value,
-    label: t("credits.refund", { method: t(`common.paymentMethods.${value}`) }),
-  }));
-  const settlementOptions: Option<PaymentMethod>[] = remainder.document.contact_id
-    ? [{ value: "credit", label: t("credits.onAccount") }, ...refundOptions]
-    : refundOptions;
 
   return (
     <VStack>
@@ -54,7 +45,7 @@ export function CreditOptions({
         name="payment_method"
         label={t("credits.settlement")}
         hint={method === "credit" ? t("credits.onAccountHint") : undefined}
-        options={settlementOptions}
+        options={getSettlementOptions(remainder.document.contact_id)}
       />
       <TextField control={control} name="notes" label={t("credits.notes")} isOptional />
     </VStack>

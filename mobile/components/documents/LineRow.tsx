@@ -6,6 +6,9 @@ import { describeLine } from "@/lib/documents/labels";
 import { getLineValue } from "@/lib/documents/lines";
 import { formatMoney } from "@/lib/format";
 
+/** Rows are in a plain scroll view, so a long document mounts this many at a time. */
+export const LINE_PAGE_SIZE = 100;
+
 interface LineRowProps {
   line: DraftLine;
   pricesIncludeVat: boolean;

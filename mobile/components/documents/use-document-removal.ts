@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { confirmAction, showToast } from "@/components/ui";
 import { useCancelDocument, useDeleteDraft, type Document } from "@/lib/api/documents";
 import { getDocumentLabel } from "@/lib/documents/labels";
+import type { PaymentMethod } from "@/lib/tax";
 
 /** Returns a function that asks, deletes the draft, and resolves to whether it did. */
 export function useConfirmedDraftDeletion() {
@@ -23,10 +24,29 @@ export function useConfirmedDraftDeletion() {
   };
 }
 
-/** Returns a function that explains how the document will be cancelled, asks, and cancels it. */
-export function useConfirmedCancellation() {
+/** Returns a function that cancels a document without asking. `refundMethod` settles a cancellation by credit. */
+export function useCancellation() {
   const { t } = useTranslation();
   const cancelDocument = useCancelDocument();
+
+  return async function cancel(id: string, refundMethod?: PaymentMethod): Promise<void> {
+    const { status } = await cancelDocument.mutateAsync({ id, refundMethod });
+    showToast(t(status === "cancelled" ? "documents.cancellation.done" : "documents.cancellation.requested"));
+  };
+}
+
+/** A credit of an unpaid document only reduces its open amount. */
+function isRefundable({ cancellation_method: method, contact_id: contactId, settlement }: Document): boolean {
+  return method === "credit" && (contactId === null || settlement?.status === "paid");
+}
+
+/**
+ * Returns a function that explains how the document will be cancelled, asks, and cancels it.
+ * For a document that can be refunded it calls `onChooseRefund`, if given, in place of cancelling.
+ */
+export function useConfirmedCancellation(onChooseRefund?: () => void) {
+  const { t } = useTranslation();
+  const cancel = useCancellation();
 
   return async function confirmAndCancel(document: Document): Promise<void> {
     const method = document.cancellation_method ?? "void";
@@ -38,7 +58,7 @@ export function useConfirmedCancellation() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const { status } = await cancelDocument.mutateAsync(document.id);
-    showToast(t(status === "cancelled" ? "documents.cancellation.done" : "documents.cancellation.requested"));
+    if (onChooseRefund && isRefundable(document)) onChooseRefund();
+    else await cancel(document.id);
   };
 }

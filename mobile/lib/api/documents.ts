@@ -87,7 +87,9 @@ export function useRetryDocument() {
 }
 
 export function useCancelDocument() {
-  return useDocumentMutation((id: string) => api.post("/documents/{id}/cancel", { path: { id }, body: {} }));
+  return useDocumentMutation(({ id, refundMethod }: { id: string; refundMethod?: Schemas["PaymentMethod"] }) =>
+    api.post("/documents/{id}/cancel", { path: { id }, body: { refund_method: refundMethod } }),
+  );
 }
 
 export function useResolveDocument(id: string) {

@@ -5,6 +5,7 @@ import { useIsOnline } from "@/lib/api/online";
 import { useDevices } from "@/lib/devices";
 
 import { buildDocumentInput, hasContent, type Draft } from "./draft";
+import { useDraftBackup } from "./use-draft-backup";
 
 const AUTOSAVE_DELAY_MS = 800;
 
@@ -56,6 +57,12 @@ export function useDraftSaver(draft: Draft, storedDocument: Document | null) {
 
   const isAutosaved = storedDocument === null || storedDocument.status === "draft";
   const hasUnsavedChanges = savedDraft === null ? hasContent(draft) : savedDraft !== draft;
+  const backup = useDraftBackup({
+    draft,
+    documentId: savedDraft === null ? null : id,
+    hasUnsavedChanges,
+    canReachServer: isOnline && failedDraft !== draft,
+  });
   const autosave = useEffectEvent(trySaveDraft);
 
   useEffect(() => {
@@ -73,6 +80,7 @@ export function useDraftSaver(draft: Draft, storedDocument: Document | null) {
 
   return {
     id,
+    backup,
     saveDraft,
     trySaveDraft,
     isAutosaved,

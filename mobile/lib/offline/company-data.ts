@@ -1,11 +1,12 @@
 import type { Devices } from "@/lib/devices";
+import { getDraftBackupDirectory } from "@/lib/documents/use-draft-backup";
 import { deleteTill } from "@/lib/store/till";
 
 import { loadOutbox, removeOutboxItem, useOutboxStore } from "./outbox";
 import { OUTBOX_HANDLERS } from "./outbox-handlers";
 import { getRegisterSecretKey, getSnapshotDirectory } from "./register-snapshot";
 
-/** Deletes one company's outbox items, till, register secret and catalogue from this device. */
+/** Deletes one company's outbox items, till, register secret, catalogue and draft backups from this device. */
 export async function deleteCompanyDeviceData(companyId: string, { files, secureStorage }: Devices): Promise<void> {
   await loadOutbox();
   for (const item of useOutboxStore.getState().items) {
@@ -16,5 +17,6 @@ export async function deleteCompanyDeviceData(companyId: string, { files, secure
   }
   await deleteTill(companyId);
   await files.deletePath(getSnapshotDirectory(companyId));
+  await files.deletePath(getDraftBackupDirectory(companyId));
   await secureStorage.removeItem(getRegisterSecretKey(companyId));
 }

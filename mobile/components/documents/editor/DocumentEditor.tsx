@@ -14,6 +14,7 @@ import { AmountFooter } from "./AmountFooter";
 import { HeaderSection } from "./HeaderSection";
 import { LinesSection } from "./LinesSection";
 import { OptionsSection } from "./OptionsSection";
+import { RecoveryNotice } from "./RecoveryNotice";
 import { SaveStatus } from "./SaveStatus";
 import { useDocumentSubmission } from "./use-document-submission";
 
@@ -54,6 +55,7 @@ export function DocumentEditor({ initialDraft, storedDocument }: DocumentEditorP
     >
       <Columns gap="lg" isStacked={!hasTwoPanes}>
         <VStack>
+          <RecoveryNotice backup={submission.backup} onRestore={editor.updateDraft} />
           {isRejected && <RejectionNotice document={storedDocument} />}
           <ScrollTarget trigger={submission.getScrollTrigger("header")}>
             <VStack>

@@ -12,7 +12,7 @@ import { addOrMergeLine, createLine, isLineIncomplete } from "@/lib/documents/li
 import type { DraftEditor } from "@/lib/documents/use-draft-editor";
 import { useDisclosure } from "@/lib/hooks/use-disclosure";
 
-import { LineRow } from "../LineRow";
+import { LINE_PAGE_SIZE, LineRow } from "../LineRow";
 import { LineSheet } from "./LineSheet";
 
 interface LinesSectionProps {
@@ -28,6 +28,8 @@ export function LinesSection({ editor, scrollTrigger }: LinesSectionProps) {
   const productPicker = useDisclosure();
   const scanner = useDisclosure();
   const [openLine, setOpenLine] = useState<DraftLine | null>(null);
+  const [visibleCount, setVisibleCount] = useState(LINE_PAGE_SIZE);
+  const hiddenCount = Math.max(draft.lines.length - visibleCount, 0);
   const isOpenLineNew = !draft.lines.some((line) => line.id === openLine?.id);
   const priceListId = contact?.price_list_id ?? undefined;
   const isFull = draft.lines.length >= MAX_LINE_COUNT;
@@ -69,6 +71,7 @@ export function LinesSection({ editor, scrollTrigger }: LinesSectionProps) {
   const firstErrorIndex = lineErrors.findIndex(Boolean);
 
   function renderLine(line: DraftLine, index: number) {
+    if (index < hiddenCount && index !== firstErrorIndex) return null;
     const row = (
       <LineRow
         key={line.id}
@@ -90,6 +93,15 @@ export function LinesSection({ editor, scrollTrigger }: LinesSectionProps) {
   return (
     <Section title={t("documents.editor.lines")}>
       <RowGroup>
+        {hiddenCount > 0 && (
+          <Row
+            icon="chevron-up"
+            title={t("documents.editor.showEarlierLines", { count: hiddenCount })}
+            titleColor="accentText"
+            hasChevron={false}
+            onPress={() => setVisibleCount(visibleCount + LINE_PAGE_SIZE)}
+          />
+        )}
         {draft.lines.map(renderLine)}
         <ScrollTarget trigger={errors.lines && scrollTrigger}>
           <Row

@@ -28,6 +28,7 @@ export function useDocumentSubmission({ draft, rules, setErrors }: DraftEditor, 
   const allowLeaving = useUnsavedChangesGuard(
     saver.hasUnsavedChanges,
     saver.isAutosaved ? saver.trySaveDraft : undefined,
+    saver.backup.deleteBackup,
   );
   const issueDocument = useIssueDocument();
   const retryDocument = useRetryDocument();
@@ -66,12 +67,14 @@ export function useDocumentSubmission({ draft, rules, setErrors }: DraftEditor, 
 
   async function deleteDraft() {
     if (!(await confirmAndDeleteDraft(saver.id))) return;
+    saver.backup.deleteBackup();
     allowLeaving();
     router.dismissTo("/documents");
   }
 
   return {
     label: t(`documents.editor.${kind}`),
+    backup: saver.backup,
     saveState: saver.saveState,
     isStoredDraft: saver.isAutosaved && saver.isStored,
     getScrollTrigger: (section: EditorSection) => refusal?.section === section && refusal,

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { DocumentPayments } from "@/components/payments/DocumentPayments";
 import { EmailSheet } from "@/components/payments/EmailSheet";
-import { ActionMenu, ActionTiles, Button, QueryScreen, Screen } from "@/components/ui";
+import { ActionMenu, ActionTiles, Button, QueryScreen, Screen, SelectSheet, showErrorToast } from "@/components/ui";
 import { useDocumentQuery, useEmailDocument, type Document } from "@/lib/api/documents";
+import { getSettlementOptions } from "@/lib/credits/settlement-options";
 import { getDocumentLabel, getDocumentPath, getTypeName, isNoteType } from "@/lib/documents/labels";
 import { joinDetails } from "@/lib/format";
 import { useDisclosure } from "@/lib/hooks/use-disclosure";
@@ -13,6 +14,7 @@ import { DocumentHistory } from "../DocumentHistory";
 import { LinkedDocuments } from "../LinkedDocuments";
 import { MarkCard } from "../MarkCard";
 import { TransmissionNotice } from "../TransmissionNotice";
+import { useCancellation } from "../use-document-removal";
 import { DocumentDetails } from "./DocumentDetails";
 import { DocumentHero } from "./DocumentHero";
 import { DocumentLines } from "./DocumentLines";
@@ -28,8 +30,11 @@ function LoadedDocumentView({ document, onRefresh, onDeleted }: LoadedDocumentVi
   const { t } = useTranslation();
   const emailDocument = useEmailDocument(document.id);
   const emailSheet = useDisclosure();
+  const refundSheet = useDisclosure();
+  const cancel = useCancellation();
   const { primaryAction, tileActions, menuActions } = useDocumentActions(document, {
     onEmail: emailSheet.open,
+    onChooseRefund: refundSheet.open,
     onDeleted,
   });
   const label = getDocumentLabel(document);
@@ -50,6 +55,13 @@ function LoadedDocumentView({ document, onRefresh, onDeleted }: LoadedDocumentVi
       <LinkedDocuments links={document.linked_documents} />
       <DocumentDetails document={document} />
       <DocumentHistory events={document.history} />
+      <SelectSheet
+        isOpen={refundSheet.isOpen}
+        onClose={refundSheet.close}
+        title={t("credits.settlement")}
+        options={getSettlementOptions(document.contact_id)}
+        onSelect={(refundMethod) => void cancel(document.id, refundMethod).catch(showErrorToast)}
+      />
       {emailSheet.isOpen && (
         <EmailSheet
           title={t("documents.actions.email")}

@@ -12,17 +12,18 @@ const MAX_TILE_COUNT = 4;
 
 interface Callbacks {
   onEmail: () => void;
+  onChooseRefund: () => void;
   onDeleted: () => void;
 }
 
 /** Sorts what the server allows into the footer's action, the shortcut tiles and the menu. */
-export function useDocumentActions(document: Document, { onEmail, onDeleted }: Callbacks) {
+export function useDocumentActions(document: Document, { onEmail, onChooseRefund, onDeleted }: Callbacks) {
   const { t } = useTranslation();
   const router = useRouter();
   const { sharePdf, printPdf } = useDocumentPdfActions(document);
   const duplicateDocument = useDuplicateDocument();
   const retryDocument = useRetryDocument();
-  const confirmAndCancel = useConfirmedCancellation();
+  const confirmAndCancel = useConfirmedCancellation(onChooseRefund);
   const confirmAndDeleteDraft = useConfirmedDraftDeletion();
 
   const { id, status, contact_id: contactId } = document;

@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+
+import { Button, Columns, Notice } from "@/components/ui";
+import { calculateDraftTotals, type Draft } from "@/lib/documents/draft";
+import type { DraftBackup } from "@/lib/documents/use-draft-backup";
+
+export function RecoveryNotice({ backup, onRestore }: { backup: DraftBackup; onRestore: (draft: Draft) => void }) {
+  const { t } = useTranslation();
+  const { recoveredDraft, acceptRecovery, discardRecovery } = backup;
+  if (recoveredDraft === null) return null;
+
+  function restoreDraft(draft: Draft) {
+    acceptRecovery();
+    onRestore(draft);
+  }
+
+  return (
+    <Notice
+      tone="warning"
+      title={t("documents.editor.recoveryTitle")}
+      message={t("documents.editor.recoveryMessage", { amount: calculateDraftTotals(recoveredDraft).grossCents })}
+    >
+      <Columns>
+        <Button size="small" label={t("documents.editor.restore")} onPress={() => restoreDraft(recoveredDraft)} />
+        <Button size="small" variant="secondary" label={t("ui.unsavedChanges.discard")} onPress={discardRecovery} />
+      </Columns>
+    </Notice>
+  );
+}
