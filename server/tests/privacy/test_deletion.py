@@ -13,6 +13,7 @@ from tefteri.privacy.models import PendingDirectoryDeletion
 from tefteri.privacy.tasks import delete_company_files
 from tests.clients import create_member_client, get_errors
 from tests.companies.factories import MembershipFactory, get_owner_membership
+from tests.delivery.factories import create_note
 from tests.documents.factories import create_issued_document, create_transmitted_document
 from tests.privacy.factories import create_completed_export, fill_company
 
@@ -97,6 +98,16 @@ def test_deletion_leaves_no_trace_of_the_email_or_name(api_client, user, other_c
     stored_text = str(read_all_rows())
     assert user.email not in stored_text
     assert f'"{user.display_name}"' not in stored_text
+
+
+def test_deletion_leaves_no_trace_of_a_driver_who_was_assigned_notes(api_client, company):
+    driver = MembershipFactory(company=company, role="driver", user__display_name="Νίκος Οδηγός")
+    assignment = {"note_ids": [create_note(company).id], "driver_id": driver.id}
+    assert api_client.post("/api/v1/notes/assign", assignment, format="json").status_code == 204
+
+    delete_account(create_member_client(driver), driver.user.email)
+
+    assert "Νίκος Οδηγός" not in str(read_all_rows())
 
 
 def test_deletion_enqueues_the_removal_of_files(

@@ -52,7 +52,7 @@ def publish_note_change(note: Document) -> None:
 def assign_notes(*, membership: Membership, note_ids: Sequence[UUID], driver_id: UUID | None) -> None:
     """Assign open notes to a member, or to nobody when `driver_id` is None."""
     company = membership.company
-    carriers = Membership.objects.filter(role__in=CARRIER_ROLES).select_related("user")
+    carriers = Membership.objects.filter(role__in=CARRIER_ROLES)
     driver = (
         get_company_record(carriers, company=company, record_id=driver_id, field="driver_id") if driver_id else None
     )
@@ -67,7 +67,8 @@ def assign_notes(*, membership: Membership, note_ids: Sequence[UUID], driver_id:
         action="note.assigned",
         resource_id=notes[0].id if len(notes) == 1 else None,
         label=", ".join(note.label for note in notes),
-        details={"driver": driver.user.label if driver else None},
+        # The entry outlives the driver's account, so it holds no name or email.
+        details={"driver_user_id": driver.user_id if driver else None},
     )
     publish_event(company_id=company.id, resource="notes")
 
