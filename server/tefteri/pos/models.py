@@ -33,7 +33,7 @@ class Register(CompanyModel):
     device_name = models.CharField(max_length=100, blank=True)
     # Empty when card payments are taken on a terminal that the gateway does not control.
     terminal_id = models.CharField(max_length=100, blank=True)
-    # Null takes the company's default warehouse.
+    # Null, or an archived warehouse, takes the company's default warehouse.
     warehouse = models.ForeignKey(Warehouse, on_delete=models.SET_NULL, null=True, related_name="+")
 
     class Meta:

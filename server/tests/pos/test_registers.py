@@ -9,7 +9,7 @@ from tefteri.pos.models import Register
 from tefteri.pos.selectors import catalog
 from tests.catalog.factories import ProductFactory
 from tests.clients import get_errors
-from tests.inventory.factories import create_stocked_product
+from tests.inventory.factories import WarehouseFactory, create_stocked_product, get_stock_quantity
 from tests.pos.factories import build_sale_line, create_register, post_cash_sale
 
 
@@ -99,6 +99,24 @@ def test_receipts_are_found_by_number(api_client, register, search, expected_num
     rows = api_client.get("/api/v1/pos/receipts", {"search": search}).json()["results"]
 
     assert [row["number"] for row in rows] == expected_numbers
+
+
+def test_receipt_in_the_recovery_series_is_found_by_its_printed_number(api_client, register):
+    for _ in range(2):
+        post_cash_sale(api_client, register, number=42)
+
+    rows = api_client.get("/api/v1/pos/receipts", {"search": "42"}).json()["results"]
+
+    assert [row["external_number"] for row in rows] == [f"{register.code} 42", ""]
+
+
+def test_register_of_an_archived_warehouse_sells_from_the_default_one(api_client, company):
+    product = create_stocked_product(company, 5)
+    register = create_register(company, warehouse=WarehouseFactory(company=company, is_archived=True))
+
+    post_cash_sale(api_client, register, [build_sale_line(product)], is_offline=True)
+
+    assert get_stock_quantity(product) == 4
 
 
 def test_online_and_offline_receipts_have_the_same_issuer(api_client, register, company):

@@ -3,13 +3,13 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, QuerySet, Sum
+from django.db.models import F, Q, QuerySet, Sum
 
 from tefteri.companies.models import Company
 from tefteri.companies.records import get_company_record
 from tefteri.documents.models import Document, DocumentLine, DocumentStatus
 from tefteri.documents.remainders import LineRemainder, get_line_remainders
-from tefteri.pos.models import OperationStatus, PaymentOperation, Receipt
+from tefteri.pos.models import OperationStatus, PaymentOperation, Receipt, Register
 from tefteri.tax.codes import PaymentMethod
 
 RECEIPT_NUMBER_PATTERN = re.compile(r"([0-9]{1,9})\s*$")
@@ -42,10 +42,17 @@ def get_receipt_rows(*, company: Company, register_id: UUID | None = None, searc
         receipts = receipts.filter(register_id=register_id)
     if search:
         match = RECEIPT_NUMBER_PATTERN.search(search)
-        receipts = receipts.filter(document__company=company, document__number=match[1]) if match else receipts.none()
+        receipts = filter_by_number(receipts, company, int(match[1])) if match else receipts.none()
     document_fields = ("document_type", "series_code", "number", "external_number", "status", "gross_cents", "sign")
     columns = {name: F(f"document__{name}") for name in (*document_fields, "payment_method")}
     return receipts.order_by("-sold_at", "-id").values("id", "sold_at", **columns)
+
+
+def filter_by_number(receipts: QuerySet[Receipt], company: Company, number: int) -> QuerySet[Receipt]:
+    """A sale in a recovery series matches the number on the customer's printout too."""
+    printed_numbers = [f"{register.code} {number}" for register in Register.objects.filter(company=company)]
+    has_number = Q(document__number=number) | Q(document__external_number__in=printed_numbers)
+    return receipts.filter(has_number, document__company=company)
 
 
 def get_receipt_detail(*, company: Company, receipt_id: UUID) -> ReceiptDetail:

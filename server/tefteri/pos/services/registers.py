@@ -72,7 +72,10 @@ def lock_register(*, company: Company, register_id: UUID) -> Register:
 
 
 def get_register_warehouse_id(register: Register) -> UUID:
-    return register.warehouse_id or get_default_warehouse(company=register.company).id
+    """An archived warehouse has no stock, so its registers sell from the default one."""
+    if register.warehouse and not register.warehouse.is_archived:
+        return register.warehouse.id
+    return get_default_warehouse(company=register.company).id
 
 
 def get_register_series(*, register: Register, document_type: str, kind: SeriesKind) -> Series:
