@@ -20,7 +20,7 @@ from tefteri.documents.api.fields import (
 from tefteri.documents.content import LineContent, ShipmentContent, TaxContent
 from tefteri.documents.models import OtherTaxKind
 from tefteri.ledger.models import PaymentMethod
-from tefteri.tax.codes import MOVEMENT_PURPOSES, RECEIVING_PURPOSES, TRANSPORT_TYPES
+from tefteri.tax.codes import MOVEMENT_PURPOSES, NO_VEHICLE_TRANSPORT_TYPE, RECEIVING_PURPOSES, TRANSPORT_TYPES
 from tefteri.tax.document_types import DOCUMENT_TYPES
 from tefteri.tax.vat import VAT_CATEGORIES, VAT_EXEMPTION_REASONS
 
@@ -119,6 +119,12 @@ class DocumentInputSerializer(DocumentChangesSerializer):
 
     id = OptionalIdField()
     document_type = DocumentTypeField()
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if DOCUMENT_TYPES[attrs["document_type"]].requires_shipment:
+            # Every other transport type needs a vehicle_number, which has no default.
+            attrs.setdefault("shipment", ShipmentContent(transport_type=NO_VEHICLE_TRANSPORT_TYPE))
+        return attrs
 
 
 class PreviousDocumentSerializer(serializers.Serializer[Any]):
