@@ -93,14 +93,14 @@ def get_returnable_quantities(
 ) -> dict[UUID, Decimal]:
     """Return, by ID, how much of what each of `goods_lines` moved has not come back."""
     returned_quantities = get_returned_quantities(goods_lines, excluded_document_id=excluded_document_id)
-    return {
-        line.id: (
-            Decimal(0)
-            if is_shipment_returned(line.document)
-            else abs(line.goods_quantity + returned_quantities.get(line.id, 0))
-        )
-        for line in goods_lines
-    }
+    quantities = {line.id: abs(line.goods_quantity + returned_quantities.get(line.id, 0)) for line in goods_lines}
+    if refused_lines := [line for line in goods_lines if is_shipment_returned(line.document)]:
+        # A refusal returned all but what other documents had. The excluded one keeps that part when it is reposted.
+        all_returned_quantities = get_returned_quantities(refused_lines)
+        for line in refused_lines:
+            own_quantity = all_returned_quantities.get(line.id, Decimal(0)) - returned_quantities.get(line.id, 0)
+            quantities[line.id] = abs(own_quantity)
+    return quantities
 
 
 def get_tax_remainders(document: Document, *, excluded_document_id: UUID | None = None) -> list[TaxRemainder]:

@@ -11,6 +11,7 @@ from tests.contacts.factories import ContactFactory
 from tests.documents.factories import (
     build_line,
     build_rejection,
+    build_shipment,
     create_issued_document,
     create_transmitted_document,
     issue_draft,
@@ -203,3 +204,15 @@ def test_partial_conversion_takes_its_share_of_an_other_tax(membership, tax, exp
     draft = create_converted_draft(membership, order, "1.1", 1)
 
     assert [tax.amount_cents for tax in draft.other_taxes.all()] == [expected_cents]
+
+
+def test_retried_credit_keeps_its_goods_after_the_shipment_was_refused(membership, product):
+    invoice = create_transmitted_document(membership, lines=[build_line(product, 3)], shipment=build_shipment())
+    credit = credit_document(membership, invoice, 1)
+    transmit(credit, build_rejection())
+    with transaction.atomic():
+        return_shipment(document=lock_document(company=invoice.company, document_id=invoice.id), user=membership.user)
+
+    resubmit_document(membership, credit)
+
+    assert get_stock_quantity(product) == 10

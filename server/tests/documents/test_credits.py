@@ -237,3 +237,11 @@ def test_credit_draft_does_not_stop_the_correction_of_its_original(membership):
     edit_document(membership, invoice, lines=[build_line(quantity=2)])
 
     assert invoice.gross_cents == 2480
+
+
+def test_credit_keeps_the_counterparty_of_its_original_after_a_tax_id_change(membership):
+    invoice = create_original(membership)
+    invoice.contact.tax_id = "654321091"
+    invoice.contact.save()
+
+    assert credit_document(membership, invoice).counterparty == invoice.counterparty
