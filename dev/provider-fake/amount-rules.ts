@@ -1,6 +1,6 @@
 /** AADE's rules on amounts and classifications. They share no code or table with the server, so they can disagree. */
 import { type Classification, type Classified, type Invoice, parseCents, sumCents } from "./invoice";
-import { enforce } from "./xml";
+import { assertRule } from "./xml";
 
 const VAT_RATES: Record<string, number> = { 1: 24, 2: 13, 3: 6, 4: 17, 5: 9, 6: 4, 7: 0, 8: 0, 9: 3, 10: 4 };
 const VAT_TOLERANCE_CENTS = 2;
@@ -18,28 +18,28 @@ function checkLineVat({ invoiceHeader, invoiceDetails: lines }: Invoice): void {
   const isCredit = ["5.1", "5.2", "11.4"].includes(invoiceHeader.invoiceType);
   for (const line of lines) {
     const rate = VAT_RATES[line.vatCategory];
-    enforce(rate !== undefined, 101, `vatCategory ${line.vatCategory} is unknown`);
-    enforce(rate > 0 || parseCents(line.vatAmount) === 0, 218, "vatAmount must be 0 in this VAT category");
+    assertRule(rate !== undefined, 101, `vatCategory ${line.vatCategory} is unknown`);
+    assertRule(rate > 0 || parseCents(line.vatAmount) === 0, 218, "vatAmount must be 0 in this VAT category");
     const deviation = Math.abs(parseCents(line.vatAmount) - (parseCents(line.netValue) * rate) / 100);
-    enforce(isCredit || deviation <= VAT_TOLERANCE_CENTS, 229, "vatAmount does not match the rate of vatCategory");
+    assertRule(isCredit || deviation <= VAT_TOLERANCE_CENTS, 229, "vatAmount does not match the rate of vatCategory");
     if (line.vatCategory === "7") {
-      enforce(line.vatExemptionCategory, 217, "vatExemptionCategory is mandatory with vatCategory 7");
+      assertRule(line.vatExemptionCategory, 217, "vatExemptionCategory is mandatory with vatCategory 7");
     } else {
-      enforce(!line.vatExemptionCategory, 271, "vatExemptionCategory is allowed only with vatCategory 7");
+      assertRule(!line.vatExemptionCategory, 271, "vatExemptionCategory is allowed only with vatCategory 7");
     }
   }
 }
 
 function checkOtherTaxes({ invoiceDetails: lines, taxesTotals, invoiceSummary }: Invoice): void {
   const hasLineTaxes = lines.some((line) => line.otherTaxesAmount);
-  enforce(!(hasLineTaxes && taxesTotals), 224, "Taxes go on the lines or in taxesTotals, not both");
+  assertRule(!(hasLineTaxes && taxesTotals), 224, "Taxes go on the lines or in taxesTotals, not both");
   const netCents = parseCents(invoiceSummary.totalNetValue);
   for (const tax of taxesTotals?.taxes ?? []) {
     const baseCents = tax.underlyingValue ? parseCents(tax.underlyingValue) : netCents;
-    enforce(tax.taxCategory || tax.taxType === DEDUCTION_TAX_TYPE, 227, "taxAmount needs its taxCategory");
-    enforce(baseCents <= netCents, 237, "underlyingValue exceeds totalNetValue");
-    enforce(parseCents(tax.taxAmount) <= netCents, 239, "taxAmount exceeds totalNetValue");
-    enforce(parseCents(tax.taxAmount) <= baseCents, 240, "taxAmount exceeds underlyingValue");
+    assertRule(tax.taxCategory || tax.taxType === DEDUCTION_TAX_TYPE, 227, "taxAmount needs its taxCategory");
+    assertRule(baseCents <= netCents, 237, "underlyingValue exceeds totalNetValue");
+    assertRule(parseCents(tax.taxAmount) <= netCents, 239, "taxAmount exceeds totalNetValue");
+    assertRule(parseCents(tax.taxAmount) <= baseCents, 240, "taxAmount exceeds underlyingValue");
   }
 }
 
@@ -56,14 +56,14 @@ function checkTotals({ invoiceDetails: lines, taxesTotals, invoiceSummary: summa
     ["totalDeductionsAmount", 226, sumTaxType("5")],
   ] as const;
   for (const [name, code, expectedCents] of expectedTotals) {
-    enforce(parseCents(summary[name]) === expectedCents, code, `${name} differs from the sum of its parts`);
+    assertRule(parseCents(summary[name]) === expectedCents, code, `${name} differs from the sum of its parts`);
   }
   const subtractedCents = sumTaxType("1") + sumTaxType("5");
   const grossCents = expectedTotals.reduce((sum, [, , cents]) => sum + cents, 0) - 2 * subtractedCents;
-  enforce(parseCents(summary.totalGrossValue) === grossCents, 203, "totalGrossValue differs from net plus taxes");
+  assertRule(parseCents(summary.totalGrossValue) === grossCents, 203, "totalGrossValue differs from net plus taxes");
   if (paymentMethods) {
     const paidCents = sumCents(paymentMethods.paymentMethodDetails.map((payment) => payment.amount));
-    enforce(paidCents === grossCents, 407, "The payments do not sum to totalGrossValue");
+    assertRule(paidCents === grossCents, 407, "The payments do not sum to totalGrossValue");
   }
 }
 
@@ -77,19 +77,19 @@ function getPair(classification: Classification): string {
 
 function checkClassifications({ invoiceHeader, invoiceDetails: lines, invoiceSummary: summary }: Invoice): void {
   const classifiedLines = lines.filter((line) => listClassifications(line).length > 0);
-  enforce([0, lines.length].includes(classifiedLines.length), 304, "Classify every line or none");
+  assertRule([0, lines.length].includes(classifiedLines.length), 304, "Classify every line or none");
   for (const line of classifiedLines) {
     const classifiedCents = sumCents(listClassifications(line).map(({ amount }) => amount));
-    enforce(classifiedCents === parseCents(line.netValue), 306, "A line's classifications must sum to its netValue");
+    assertRule(classifiedCents === parseCents(line.netValue), 306, "A line's classifications must sum to its netValue");
   }
   const lineClassifications = lines.flatMap(listClassifications);
   for (const pair of new Set([...lineClassifications, ...listClassifications(summary)].map(getPair))) {
     const listAmounts = (items: Classification[]) =>
       items.filter((item) => getPair(item) === pair).map(({ amount }) => amount);
     const summaryAmounts = listAmounts(listClassifications(summary));
-    enforce(summaryAmounts.length === 1, 311, `The summary must list ${pair} once`);
-    enforce(sumCents(summaryAmounts) === sumCents(listAmounts(lineClassifications)), 312, `Wrong sum for ${pair}`);
+    assertRule(summaryAmounts.length === 1, 311, `The summary must list ${pair} once`);
+    assertRule(sumCents(summaryAmounts) === sumCents(listAmounts(lineClassifications)), 312, `Wrong sum for ${pair}`);
   }
   const hasBothSides = summary.incomeClassification && summary.expensesClassification;
-  enforce(!hasBothSides || invoiceHeader.invoiceType === "1.5", 314, "Classify income or expenses, not both");
+  assertRule(!hasBothSides || invoiceHeader.invoiceType === "1.5", 314, "Classify income or expenses, not both");
 }

@@ -8,7 +8,7 @@ import { calculateSha1, type Invoice } from "./invoice";
 import { renderDocumentsPage } from "./pages";
 import { createQrToken, Registry, type TrackedDocument } from "./registry";
 import { checkTypeRules } from "./type-rules";
-import { buildRefusalReply, buildSuccessReply, buildXml, enforce, parseXml, Refusal } from "./xml";
+import { buildRefusalReply, buildSuccessReply, buildXml, assertRule, parseXml, Refusal } from "./xml";
 
 const MODES = ["accept", "reject", "offline", "timeout_after_accept"] as const;
 type Mode = (typeof MODES)[number];
@@ -48,7 +48,7 @@ function createMethodRouter(registry: Registry, getMode: () => Mode): Router {
 
   function getNote(qrUrl: string): TrackedDocument {
     const note = registry.findByQrToken(String(qrUrl).split("/qr/")[1] ?? "");
-    enforce(note, 806, "The QR URL is unknown");
+    assertRule(note, 806, "The QR URL is unknown");
     return note;
   }
 
@@ -57,15 +57,15 @@ function createMethodRouter(registry: Registry, getMode: () => Mode): Router {
     const key = [issuer.vatNumber, header.invoiceType, header.series, header.aa].join("-");
     const rejectedBody = rejectedBodies.get(key) ?? body;
     rejectedBodies.set(key, rejectedBody);
-    enforce(body !== rejectedBody, 313, "A line's classification is not allowed for this <invoiceType>");
+    assertRule(body !== rejectedBody, 313, "A line's classification is not allowed for this <invoiceType>");
   }
 
   addMethod("SendInvoices", (request) => {
     const invoices = parseXml<{ invoice?: Invoice[] }>(request.body, "InvoicesDoc").invoice ?? [];
     const [invoice] = invoices;
-    enforce(invoice && invoices.length === 1, 101, "The stand-in takes exactly one invoice per request");
+    assertRule(invoice && invoices.length === 1, 101, "The stand-in takes exactly one invoice per request");
     const { issuer, invoiceHeader, invoiceDetails, invoiceSummary } = invoice;
-    enforce(issuer && invoiceHeader && invoiceDetails && invoiceSummary, 101, "The invoice is incomplete");
+    assertRule(issuer && invoiceHeader && invoiceDetails && invoiceSummary, 101, "The invoice is incomplete");
     registry.refuseDuplicate(invoice);
     checkTypeRules(invoice, athensDateFormat.format());
     checkAmounts(invoice);
@@ -86,10 +86,10 @@ function createMethodRouter(registry: Registry, getMode: () => Mode): Router {
     addMethod(name, ({ query }) => {
       const document = registry.findByMark(String(query.mark));
       if (document) {
-        enforce(document.issuer_tax_id === query.entityVatNumber, 248, "Another tax ID submitted the document");
+        assertRule(document.issuer_tax_id === query.entityVatNumber, 248, "Another tax ID submitted the document");
         cancelNote(document, types);
       } else {
-        enforce(registry.isFromBeforeRestart(String(query.mark)), 252, "The MARK does not identify a document");
+        assertRule(registry.isFromBeforeRestart(String(query.mark)), 252, "The MARK does not identify a document");
       }
       return buildSuccessReply({ cancellationMark: registry.createMark() });
     });
@@ -114,8 +114,8 @@ function createMethodRouter(registry: Registry, getMode: () => Mode): Router {
   addMethod("GenerateGroupQRCode", (request) => {
     const { qrUrls } = parseXml<{ qrUrls?: { qrUrl?: string[] } }>(request.body, "GenerateGroupQRCodeRequest");
     const notes = (qrUrls?.qrUrl ?? []).map(getNote);
-    enforce(notes.length >= 2, 101, "qrUrls needs at least two items");
-    enforce(
+    assertRule(notes.length >= 2, 101, "qrUrls needs at least two items");
+    assertRule(
       notes.every((note) => note.delivery_status),
       805,
       "A document is not a delivery note",

@@ -1,6 +1,6 @@
 /** AADE's status changes of a delivery note, and the cancellation of notes. */
 import type { TrackedDocument, DeliveryStatus } from "./registry";
-import { enforce } from "./xml";
+import { assertRule } from "./xml";
 
 const OUTCOME_ERROR_CODES: Partial<Record<DeliveryStatus, number>> = {
   Registered: 813,
@@ -10,22 +10,22 @@ const OUTCOME_ERROR_CODES: Partial<Record<DeliveryStatus, number>> = {
 };
 
 function checkIsActiveNote(note: TrackedDocument, cancelledErrorCode: number): void {
-  enforce(note.delivery_status, 805, "The document is not a delivery note");
-  enforce(!note.is_cancelled, cancelledErrorCode, "The delivery note is cancelled");
+  assertRule(note.delivery_status, 805, "The document is not a delivery note");
+  assertRule(!note.is_cancelled, cancelledErrorCode, "The delivery note is cancelled");
 }
 
 export function registerTransfer(note: TrackedDocument): void {
   checkIsActiveNote(note, 821);
   const canStart = note.delivery_status === "Registered" || note.delivery_status === "InTransit";
-  enforce(canStart, 800, `RegisterTransfer is not allowed in status ${note.delivery_status}`);
+  assertRule(canStart, 800, `RegisterTransfer is not allowed in status ${note.delivery_status}`);
   note.delivery_status = "InTransit";
 }
 
 export function confirmOutcome(note: TrackedDocument, outcome: string): void {
   checkIsActiveNote(note, 809);
-  enforce(outcome === "FULL" || outcome === "NONE", 814, `Outcome ${outcome} needs deliveredPackaging`);
+  assertRule(outcome === "FULL" || outcome === "NONE", 814, `Outcome ${outcome} needs deliveredPackaging`);
   const errorCode = note.delivery_status ? OUTCOME_ERROR_CODES[note.delivery_status] : undefined;
-  enforce(errorCode === undefined, errorCode ?? 834, `An outcome is not allowed in status ${note.delivery_status}`);
+  assertRule(errorCode === undefined, errorCode ?? 834, `An outcome is not allowed in status ${note.delivery_status}`);
   if (outcome === "NONE") {
     note.delivery_status = "FailedDelivery";
   } else {
@@ -35,17 +35,17 @@ export function confirmOutcome(note: TrackedDocument, outcome: string): void {
 
 export function confirmReturn(note: TrackedDocument): void {
   checkIsActiveNote(note, 825);
-  enforce(note.delivery_status !== "Completed", 826, "The delivery is complete");
-  enforce(note.delivery_status !== "Registered", 827, "The transfer has not started");
+  assertRule(note.delivery_status !== "Completed", 826, "The delivery is complete");
+  assertRule(note.delivery_status !== "Registered", 827, "The transfer has not started");
   const isConsolidatedInTransit = note.document_type === "9.2" && note.delivery_status === "InTransit";
-  enforce(note.delivery_status === "FailedDelivery" || isConsolidatedInTransit, 828, "No goods are to be returned");
+  assertRule(note.delivery_status === "FailedDelivery" || isConsolidatedInTransit, 828, "No goods are to be returned");
   note.delivery_status = "Completed";
 }
 
 export function cancelNote(note: TrackedDocument, cancellableTypes: readonly string[]): void {
-  enforce(cancellableTypes.includes(note.document_type), 283, `Type ${note.document_type} cannot be cancelled`);
-  enforce(!note.is_cancelled, 251, "The document is already cancelled");
+  assertRule(cancellableTypes.includes(note.document_type), 283, `Type ${note.document_type} cannot be cancelled`);
+  assertRule(!note.is_cancelled, 251, "The document is already cancelled");
   const hasStarted = note.delivery_status !== null && note.delivery_status !== "Registered";
-  enforce(!hasStarted, 801, `The note cannot be cancelled in status ${note.delivery_status}`);
+  assertRule(!hasStarted, 801, `The note cannot be cancelled in status ${note.delivery_status}`);
   note.is_cancelled = true;
 }

@@ -3,7 +3,7 @@ import { createHash } from "node:crypto";
 
 import iconv from "iconv-lite";
 
-import { enforce } from "./xml";
+import { assertRule } from "./xml";
 
 export interface Party {
   vatNumber: string;
@@ -77,7 +77,7 @@ export interface Invoice {
 
 export function parseCents(amount: string | undefined): number {
   const match = /^(\d+)(?:\.(\d{1,2}))?$/.exec(amount ?? "");
-  enforce(match, 101, `Amount ${amount} must be non-negative with at most two decimals`);
+  assertRule(match, 101, `Amount ${amount} must be non-negative with at most two decimals`);
   return Number(`${match[1]}${(match[2] ?? "").padEnd(2, "0")}`);
 }
 

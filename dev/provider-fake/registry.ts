@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { calculateUid, type Invoice, isDeliveryNote, parseCents } from "./invoice";
-import { enforce } from "./xml";
+import { assertRule } from "./xml";
 
 export type DeliveryStatus = "Registered" | "InTransit" | "DeliveredByCarrier" | "FailedDelivery" | "Completed";
 
@@ -90,7 +90,7 @@ export class Registry {
     if (existing) {
       existing.submission_count += 1;
     }
-    enforce(
+    assertRule(
       !existing,
       228,
       `The UID: ${existing?.uid} has already been sent for another invoice (MARK: ${existing?.mark})`,
@@ -103,8 +103,12 @@ export class Registry {
     // An unknown original is let through: it may come from a previous program, or from before a restart.
     const original = header.invoiceType === "5.1" ? this.findByMark(header.correlatedInvoices?.[0]) : undefined;
     if (original) {
-      enforce(/^[123]\./.test(original.document_type), 320, "The correlated document has the wrong type");
-      enforce(original.credited_net_cents + netCents <= original.net_cents, 319, "Credits exceed the original's net");
+      assertRule(/^[123]\./.test(original.document_type), 320, "The correlated document has the wrong type");
+      assertRule(
+        original.credited_net_cents + netCents <= original.net_cents,
+        319,
+        "Credits exceed the original's net",
+      );
       original.credited_net_cents += netCents;
     }
     const document: AcceptedDocument = {

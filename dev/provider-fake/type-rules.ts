@@ -1,6 +1,6 @@
 /** AADE's rules on what each document type must and must not carry. */
 import { type Invoice, isDeliveryNote, type Party } from "./invoice";
-import { enforce } from "./xml";
+import { assertRule } from "./xml";
 
 function createSet(codes: string): Set<string> {
   return new Set(codes.split(" "));
@@ -24,7 +24,7 @@ const OTHER_EU_COUNTRIES = createSet("AT BE BG CY CZ DE DK EE ES FI FR HR HU IE 
 
 export function checkTypeRules(invoice: Invoice, today: string): void {
   const type = invoice.invoiceHeader.invoiceType;
-  enforce(ISSUED_TYPES.has(type), 223, `invoiceType ${type} cannot be issued through a provider`);
+  assertRule(ISSUED_TYPES.has(type), 223, `invoiceType ${type} cannot be issued through a provider`);
   const movesGoods = isDeliveryNote(invoice) || WITHOUT_VALUES.has(type);
   checkHeader(invoice, today);
   checkParty(invoice.issuer, { role: "issuer", movesGoods });
@@ -36,8 +36,8 @@ export function checkTypeRules(invoice: Invoice, today: string): void {
 }
 
 function checkPresence(name: string, value: unknown, { isRequired = false, isForbidden = false }): void {
-  enforce(!isRequired || value, 204, `${name} is mandatory for this invoice type`);
-  enforce(!isForbidden || !value, 205, `${name} is forbidden for this invoice type`);
+  assertRule(!isRequired || value, 204, `${name} is mandatory for this invoice type`);
+  assertRule(!isForbidden || !value, 205, `${name} is forbidden for this invoice type`);
 }
 
 function checkHeader(
@@ -45,11 +45,11 @@ function checkHeader(
   today: string,
 ): void {
   const type = header.invoiceType;
-  enforce(!uid, 273, "uid is not allowed");
-  enforce(/^\d+$/.test(header.aa), 212, "aa must be an unsigned integer");
-  enforce(header.issueDate <= today, 260, "issueDate is in the future");
-  enforce(header.issueDate === today || transmissionFailure, 238, "issueDate must be the current date");
-  enforce(![header.selfPricing, header.isDeliveryNote].includes("false"), 214, "Omit a flag that is false");
+  assertRule(!uid, 273, "uid is not allowed");
+  assertRule(/^\d+$/.test(header.aa), 212, "aa must be an unsigned integer");
+  assertRule(header.issueDate <= today, 260, "issueDate is in the future");
+  assertRule(header.issueDate === today || transmissionFailure, 238, "issueDate must be the current date");
+  assertRule(![header.selfPricing, header.isDeliveryNote].includes("false"), 214, "Omit a flag that is false");
   const hasValues = !WITHOUT_VALUES.has(type);
   const hasPayments = hasValues && type !== "8.6";
   checkPresence("currency", header.currency, { isRequired: hasValues, isForbidden: !hasValues });
@@ -74,12 +74,12 @@ function hasValidCheckDigit(taxId: string): boolean {
 
 function checkParty(party: Party, { role, movesGoods }: { role: "issuer" | "counterpart"; movesGoods: boolean }): void {
   const isGreek = party.country === "GR";
-  enforce(!isGreek || hasValidCheckDigit(party.vatNumber), 202, `The ${role}'s vatNumber is invalid`);
+  assertRule(!isGreek || hasValidCheckDigit(party.vatNumber), 202, `The ${role}'s vatNumber is invalid`);
   if (movesGoods || !isGreek) {
     checkPresence(`${role} name`, party.name, { isRequired: true });
     checkPresence(`${role} address`, party.address?.number, { isRequired: true });
   } else {
-    enforce(!party.name, role === "issuer" ? 219 : 220, `A Greek ${role} must not carry a name`);
+    assertRule(!party.name, role === "issuer" ? 219 : 220, `A Greek ${role} must not carry a name`);
   }
 }
 
@@ -95,15 +95,15 @@ function checkCounterpart({ issuer, counterpart, invoiceHeader: header }: Invoic
   }
   checkParty(counterpart, { role: "counterpart", movesGoods });
   const { country } = counterpart;
-  enforce(!GREEK_COUNTERPART.has(type) || country === "GR", 242, "The counterpart must be in Greece");
-  enforce(!EU_COUNTERPART.has(type) || OTHER_EU_COUNTRIES.has(country), 243, "The counterpart must be in the EU");
+  assertRule(!GREEK_COUNTERPART.has(type) || country === "GR", 242, "The counterpart must be in Greece");
+  assertRule(!EU_COUNTERPART.has(type) || OTHER_EU_COUNTRIES.has(country), 243, "The counterpart must be in the EU");
   const isOutsideEu = country !== "GR" && !OTHER_EU_COUNTRIES.has(country);
-  enforce(!NON_EU_COUNTERPART.has(type) || isOutsideEu, 244, "The counterpart must be outside the EU");
+  assertRule(!NON_EU_COUNTERPART.has(type) || isOutsideEu, 244, "The counterpart must be outside the EU");
   const isSameParty = counterpart.vatNumber === issuer.vatNumber;
   if (header.movePurpose === "8") {
-    enforce(isSameParty, 286, "Issuer and counterpart must be the same with movePurpose 8");
+    assertRule(isSameParty, 286, "Issuer and counterpart must be the same with movePurpose 8");
   } else {
-    enforce(!isSameParty || header.movePurpose === "19", 235, "Issuer and counterpart must differ");
+    assertRule(!isSameParty || header.movePurpose === "19", 235, "Issuer and counterpart must differ");
   }
 }
 
@@ -113,9 +113,9 @@ function checkLines({ invoiceDetails: lines, invoiceHeader, invoiceSummary }: In
   // A credit of an acquisition title is outside VAT like its original.
   const mayBeOutsideVat = OUTSIDE_VAT.has(type) || (type === "5.1" && invoiceSummary.expensesClassification);
   for (const line of lines) {
-    enforce(!OUTSIDE_VAT.has(type) || line.vatCategory === "8", 215, "vatCategory must be 8 for this invoice type");
-    enforce(mayBeOutsideVat || line.vatCategory !== "8", 216, "vatCategory 8 is forbidden for this invoice type");
-    enforce(!(WITHOUT_VALUES.has(type) || type === "8.2") || Number(line.netValue) === 0, 213, "netValue must be 0");
+    assertRule(!OUTSIDE_VAT.has(type) || line.vatCategory === "8", 215, "vatCategory must be 8 for this invoice type");
+    assertRule(mayBeOutsideVat || line.vatCategory !== "8", 216, "vatCategory 8 is forbidden for this invoice type");
+    assertRule(!(WITHOUT_VALUES.has(type) || type === "8.2") || Number(line.netValue) === 0, 213, "netValue must be 0");
     checkPresence("quantity", line.quantity, { isRequired: isItemized, isForbidden: WITHOUT_QUANTITY.has(type) });
     checkPresence("itemDescr", line.itemDescr, { isRequired: isItemized, isForbidden: !isItemized });
     checkPresence("itemCode", line.itemCode, { isForbidden: !movesGoods });
@@ -125,12 +125,12 @@ function checkLines({ invoiceDetails: lines, invoiceHeader, invoiceSummary }: In
     checkPresence("otherTaxesAmount", line.otherTaxesAmount, { isRequired: type === "8.2" });
   }
   const detailTypes = new Set(lines.map((line) => line.invoiceDetailType));
-  enforce(type !== "1.5" || (detailTypes.has("1") && detailTypes.has("2")), 246, "Type 1.5 needs both detail types");
+  assertRule(type !== "1.5" || (detailTypes.has("1") && detailTypes.has("2")), 246, "Type 1.5 needs both detail types");
 }
 
 function checkShipment({ invoiceHeader: header }: Invoice): void {
   checkPresence("movePurpose", header.movePurpose, { isRequired: true });
   checkPresence("otherDeliveryNoteHeader", header.otherDeliveryNoteHeader, { isRequired: true });
   checkPresence("otherMovePurposeTitle", header.otherMovePurposeTitle, { isRequired: header.movePurpose === "19" });
-  enforce(!header.dispatchDate || header.dispatchDate >= header.issueDate, 280, "dispatchDate is in the past");
+  assertRule(!header.dispatchDate || header.dispatchDate >= header.issueDate, 280, "dispatchDate is in the past");
 }

@@ -11,7 +11,7 @@ export class Refusal extends Error {
 }
 
 /** Throws a `Refusal` unless `condition` is truthy. */
-export function enforce(condition: unknown, code: number, message: string): asserts condition {
+export function assertRule(condition: unknown, code: number, message: string): asserts condition {
   if (!condition) {
     throw new Refusal(code, message);
   }
@@ -36,9 +36,9 @@ const builder = new XMLBuilder();
 
 /** Returns the content of the root element. Leaves are strings; the schema itself is not checked here. */
 export function parseXml<Content>(xml: unknown, rootName: string): Content {
-  enforce(typeof xml === "string" && XMLValidator.validate(xml) === true, 101, "The XML is malformed");
+  assertRule(typeof xml === "string" && XMLValidator.validate(xml) === true, 101, "The XML is malformed");
   const content = parser.parse(xml)[rootName];
-  enforce(content, 101, `The root element must be ${rootName}`);
+  assertRule(content, 101, `The root element must be ${rootName}`);
   return content;
 }
 

@@ -24,7 +24,7 @@ export async function issueInvoiceOnCredit({ api }: Account) {
   return { contact, invoice: await api.post(`/documents/${invoice.id}/issue`) };
 }
 
-/** Returns a statement in Eurobank's layout with the rest of that invoice, twin deposits and a fee. */
+/** Returns a statement in Eurobank's layout with the rest of that invoice, identical deposits and a fee. */
 export function buildStatement(date: string) {
   const rows = [
     ["ΠΡΟΜΗΘΕΙΑ ΕΜΒΑΣΜΑΤΟΣ", "-2,50", "1.177,50"],

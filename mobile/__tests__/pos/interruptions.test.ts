@@ -67,7 +67,7 @@ async function restartApp() {
   await recoverCashCheckout(COMPANY_ID);
 }
 
-async function reconnect() {
+async function restoreConnection() {
   onlineManager.setOnline(true);
   await flushOutbox([cashSaleHandler], { files: createFakeDevices().files, queryClient: new QueryClient() });
   await resolveFrozenSales(COMPANY_ID);
@@ -120,7 +120,7 @@ describe.each([
   async function interruptSale(isFailingStep: (index: number) => boolean) {
     doesStepFail = isFailingStep;
     const outcome = await pay();
-    await reconnect();
+    await restoreConnection();
     doesStepFail = () => false;
     return outcome;
   }
@@ -145,7 +145,7 @@ describe.each([
 
   test.each(stepIndexes)("survives a failure of step %d", async (failingIndex) => {
     const { status } = await interruptSale((index) => index === failingIndex);
-    await reconnect();
+    await restoreConnection();
 
     if (status !== "unknown") expect(receipts.size).toBe(status === "completed" ? 1 : 0);
     await expectOneReceiptOrTheBasket();
@@ -154,7 +154,7 @@ describe.each([
   test.each(stepIndexes)("survives the app being killed at step %d", async (killedIndex) => {
     await interruptSale((index) => index >= killedIndex);
     await restartApp();
-    await reconnect();
+    await restoreConnection();
 
     await expectOneReceiptOrTheBasket();
   });
@@ -165,7 +165,7 @@ test("a cash sale whose token has expired arrives after the next sign-in", async
   await payWithCash();
 
   startServer();
-  await reconnect();
+  await restoreConnection();
 
   expect([receipts.size, countUnsoldBaskets()]).toEqual([1, 0]);
 });
@@ -175,7 +175,7 @@ test("a card sale whose token has expired returns its basket uncharged", async (
   await payWithCard();
 
   startServer();
-  await reconnect();
+  await restoreConnection();
 
   expect([chargeCount, getTill(COMPANY_ID).frozenSales[0]?.outcome]).toEqual([0, "unpaid"]);
 });
@@ -198,7 +198,7 @@ test("a sale behind waiting ones is queued as offline", async () => {
   onlineManager.setOnline(true);
 
   await payWithCash();
-  await reconnect();
+  await restoreConnection();
 
   expect(api.getRequests("POST /pos/cash-sales").map(({ body }) => [body.number, body.is_offline])).toEqual([
     [1, true],

@@ -40,7 +40,7 @@ const SHIFT_ROUTES = {
   "GET /pos/shifts/{id}": SHIFT_REPORT,
 };
 
-async function press(name: string | RegExp) {
+async function pressButton(name: string | RegExp) {
   await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
@@ -68,7 +68,7 @@ function queueSale() {
 test("a receipt prints on an 80 mm page with its MARK and QR code", async () => {
   const { devices } = await renderReceipt(ReceiptRoute);
 
-  await press("Εκτύπωση");
+  await pressButton("Εκτύπωση");
 
   expect(devices.printing.printHtml).toHaveBeenCalledWith(
     expect.stringMatching(/<svg[^]*ΜΑΡΚ 400001/),
@@ -79,8 +79,8 @@ test("a receipt prints on an 80 mm page with its MARK and QR code", async () => 
 test("a partial return sends the chosen quantity", async () => {
   const { api } = await renderReceipt(ReturnRoute, { "POST /pos/returns": { status: "succeeded" } });
 
-  await press(/^Αύξηση/);
-  await press("Επιστροφή 3,50 €");
+  await pressButton(/^Αύξηση/);
+  await pressButton("Επιστροφή 3,50 €");
 
   expect(api.getRequests("POST /pos/returns")[0]?.body).toMatchObject({
     lines: [{ line_id: "0", quantity: "1" }],
@@ -90,10 +90,10 @@ test("a partial return sends the chosen quantity", async () => {
 
 test("a return with a lost reply is repeated with the same ID", async () => {
   const { api } = await renderReceipt(ReturnRoute, { "POST /pos/returns": NETWORK_FAILURE });
-  await press("Όλα");
-  await press("Επιστροφή 10,50 €");
+  await pressButton("Όλα");
+  await pressButton("Επιστροφή 10,50 €");
 
-  await press("Έλεγχος αποτελέσματος");
+  await pressButton("Έλεγχος αποτελέσματος");
 
   const [firstRequest, secondRequest] = api.getRequests("POST /pos/returns");
   expect(secondRequest?.body).toEqual(firstRequest?.body);
@@ -111,9 +111,9 @@ test("cash that leaves the drawer is sent as a negative amount", async () => {
   const route = "POST /pos/shifts/{id}/cash-movements";
   const { api } = await renderScreen(CurrentShiftRoute, { api: { ...SHIFT_ROUTES, [route]: SHIFT_REPORT } });
 
-  await press("Ανάληψη");
+  await pressButton("Ανάληψη");
   await fireEvent.changeText(screen.getByLabelText("Ποσό"), "15");
-  await press("Επιβεβαίωση");
+  await pressButton("Επιβεβαίωση");
 
   await waitFor(() => expect(api.getRequests(route)[0]?.body.amount_cents).toBe(-1500));
 });
@@ -132,9 +132,9 @@ test("a register's terminal can be changed", async () => {
     api: { ...REGISTER_ROUTES, "GET /pos/registers": createPage([PROFILE.register]), [route]: {} },
   });
 
-  await press(/Tablet/);
+  await pressButton(/Tablet/);
   await fireEvent.changeText(screen.getByLabelText(/Αναγνωριστικό τερματικού/), "TID-2");
-  await press("Αποθήκευση");
+  await pressButton("Αποθήκευση");
 
   await waitFor(() => expect(api.getRequests(route)[0]?.body).toEqual({ terminal_id: "TID-2", warehouse_id: null }));
 });

@@ -17,12 +17,12 @@ export function ManualMatchSection({ movement }: { movement: BankMovement }) {
   const ignoreMovement = useIgnoreBankMovement(movement.id);
   const isIncoming = movement.amount_cents > 0;
 
-  async function match(selection: MatchSelection) {
+  async function submitMatch(selection: MatchSelection) {
     await matchMovements.mutateAsync([{ movement, selection }]);
     showToast(t("banks.match.matched"));
   }
 
-  async function ignore() {
+  async function markMovementIgnored() {
     await ignoreMovement.mutateAsync(true);
     showToast(t("banks.match.ignored"));
   }
@@ -31,7 +31,7 @@ export function ManualMatchSection({ movement }: { movement: BankMovement }) {
     { key: "documents", icon: "document-text-outline", onPress: entrySheet.open },
     { key: "payments", icon: "cash-outline", onPress: paymentSheet.open },
     { key: "onAccount", icon: "wallet-outline", onPress: contactPicker.open },
-    { key: "ignore", icon: "remove-circle-outline", onPress: () => ignore().catch(showErrorToast) },
+    { key: "ignore", icon: "remove-circle-outline", onPress: () => markMovementIgnored().catch(showErrorToast) },
   ] as const;
 
   return (
@@ -51,14 +51,14 @@ export function ManualMatchSection({ movement }: { movement: BankMovement }) {
         <EntrySelectionSheet
           availableCents={movement.remaining_cents}
           isDebit={isIncoming}
-          onSubmit={(allocations) => match({ allocations })}
+          onSubmit={(allocations) => submitMatch({ allocations })}
           onClose={entrySheet.close}
         />
       )}
       {paymentSheet.isOpen && (
         <PaymentSelectionSheet
           movement={movement}
-          onSubmit={(paymentIds) => match({ payment_ids: paymentIds })}
+          onSubmit={(paymentIds) => submitMatch({ payment_ids: paymentIds })}
           onClose={paymentSheet.close}
         />
       )}
@@ -66,7 +66,7 @@ export function ManualMatchSection({ movement }: { movement: BankMovement }) {
         isOpen={contactPicker.isOpen}
         onClose={contactPicker.close}
         kind={isIncoming ? "customer" : "supplier"}
-        onSelect={(contact) => match({ remainder_contact_id: contact.id }).catch(showErrorToast)}
+        onSelect={(contact) => submitMatch({ remainder_contact_id: contact.id }).catch(showErrorToast)}
       />
     </Section>
   );

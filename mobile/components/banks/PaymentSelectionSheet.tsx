@@ -23,7 +23,7 @@ export function PaymentSelectionSheet({ movement, onSubmit, onClose }: PaymentSe
   const [selectedPayments, setSelectedPayments] = useState<Payment[]>([]);
   const selectedCents = sumAmounts(selectedPayments);
 
-  async function submit() {
+  async function submitSelection() {
     await onSubmit(selectedPayments.map(({ id }) => id));
     onClose();
   }
@@ -54,7 +54,7 @@ export function PaymentSelectionSheet({ movement, onSubmit, onClose }: PaymentSe
         <Button
           label={t("payments.allocations.submit", { cents: selectedCents })}
           disabled={selectedCents === 0}
-          onPress={submit}
+          onPress={submitSelection}
         />
       }
     >

@@ -18,7 +18,7 @@ export function SuggestionRow({ movement, suggestion }: { movement: BankMovement
   const matchMovements = useMatchBankMovements();
   const name = joinDetails(getSuggestedContactName(suggestion), describeSuggestion(suggestion));
 
-  async function confirm() {
+  async function confirmSuggestion() {
     await matchMovements.mutateAsync([{ movement, selection: getSuggestedSelection(suggestion) }]);
     showToast(t("banks.match.matched"));
   }
@@ -39,7 +39,7 @@ export function SuggestionRow({ movement, suggestion }: { movement: BankMovement
         icon="checkmark"
         variant="secondary"
         size="small"
-        onPress={confirm}
+        onPress={confirmSuggestion}
       />
     </View>
   );

@@ -71,7 +71,7 @@ export function AllocationSection({ entry }: { entry: LedgerEntryDetail }) {
     Boolean(openEntries?.next) || openEntries?.results.some((other) => other.open_cents * entry.open_cents < 0);
   const isPayment = entry.kind === "payment";
 
-  async function allocate(allocations: AllocationInput[]) {
+  async function submitAllocations(allocations: AllocationInput[]) {
     await allocateEntry.mutateAsync(allocations);
     showToast(t("payments.allocations.done"));
   }
@@ -97,7 +97,7 @@ export function AllocationSection({ entry }: { entry: LedgerEntryDetail }) {
           availableCents={Math.abs(entry.open_cents)}
           isDebit={entry.open_cents < 0}
           contactId={contactId}
-          onSubmit={allocate}
+          onSubmit={submitAllocations}
           onClose={sheet.close}
         />
       )}

@@ -33,7 +33,7 @@ export function EntrySelectionSheet({
   const [selectedEntries, setSelectedEntries] = useState<LedgerEntry[]>([]);
   const allocations = spreadAmount(availableCents, selectedEntries);
 
-  async function submit() {
+  async function submitSelection() {
     await onSubmit(allocations);
     onClose();
   }
@@ -54,7 +54,7 @@ export function EntrySelectionSheet({
         <Button
           label={t("payments.allocations.submit", { cents: sumAmounts(allocations) })}
           disabled={allocations.length === 0}
-          onPress={submit}
+          onPress={submitSelection}
         />
       }
     >

@@ -46,13 +46,13 @@ export function RecordFormScreen<Values extends FieldValues, Output, Saved>(
   const { title, form, save, onSaved, children } = props;
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
 
-  function finish(saved: Saved) {
+  function handleSaved(saved: Saved) {
     allowLeaving();
     onSaved(saved);
   }
 
   return (
-    <Screen title={title} leading="close" footer={<SaveButton form={form} save={save} onSaved={finish} />}>
+    <Screen title={title} leading="close" footer={<SaveButton form={form} save={save} onSaved={handleSaved} />}>
       <FormError control={form.control} />
       {children}
     </Screen>

@@ -40,13 +40,13 @@ export function OperationForm({ kind, warehouses, warehouseId = warehouses[0]?.i
     },
   });
 
-  function save({ lines, ...fields }: OperationValues) {
+  function saveOperation({ lines, ...fields }: OperationValues) {
     const requestLines = lines.map(({ product_id, quantity }) => ({ product_id, quantity }));
     return postOperation.mutateAsync({ id, kind, ...fields, lines: requestLines });
   }
 
   return (
-    <RecordFormScreen title={t(`warehouse.operations.${kind}.label`)} form={form} save={save} onSaved={goBack}>
+    <RecordFormScreen title={t(`warehouse.operations.${kind}.label`)} form={form} save={saveOperation} onSaved={goBack}>
       <Text color="textSecondary">{t(`warehouse.operations.${kind}.description`)}</Text>
       <WarehouseField
         control={form.control}

@@ -103,16 +103,19 @@ export function isLineIncomplete(line: DraftLine, rules: DocumentType): boolean 
 
 /** Appends `newLine`, or adds its quantity to an identical line, as when a barcode is scanned twice. */
 export function addOrMergeLine(lines: DraftLine[], newLine: DraftLine, rules: DocumentType): DraftLine[] {
-  const twin = lines.find(
+  const matchingLine = lines.find(
     (line) =>
       line.product_id === newLine.product_id &&
       line.description === newLine.description &&
       line.unit_price_cents === newLine.unit_price_cents &&
       line.source_line_id === null,
   );
-  if (!twin) return [...lines, newLine];
-  const mergedLine = recalculateLine({ ...twin, quantity: addQuantities(twin.quantity, newLine.quantity) }, rules);
-  return lines.map((line) => (line === twin ? mergedLine : line));
+  if (!matchingLine) return [...lines, newLine];
+  const mergedLine = recalculateLine(
+    { ...matchingLine, quantity: addQuantities(matchingLine.quantity, newLine.quantity) },
+    rules,
+  );
+  return lines.map((line) => (line === matchingLine ? mergedLine : line));
 }
 
 export interface LineSetting {

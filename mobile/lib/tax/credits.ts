@@ -1,4 +1,4 @@
-/** The twin of `server/tefteri/tax/credits.py`. Each credit takes its share of what remains of the original. */
+/** The counterpart of `server/tefteri/tax/credits.py`. Each credit takes its share of what remains of the original. */
 import { parseThousandths, roundHalfAwayFromZero } from "./arithmetic";
 import type { LineAmounts } from "./totals";
 

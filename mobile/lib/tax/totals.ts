@@ -1,4 +1,4 @@
-/** The twin of `server/tefteri/tax/totals.py`, for the editor and the offline POS. Both run `test/vectors`. */
+/** The counterpart of `server/tefteri/tax/totals.py`, for the editor and the offline POS. Both run `test/vectors`. */
 import { calculatePercentage, parseThousandths, roundHalfAwayFromZero, THOUSAND } from "./arithmetic";
 import { OTHER_TAX_CODES, VAT_CATEGORIES } from "./code-tables.generated";
 import type { TaxKind, VatCategory } from "./types";

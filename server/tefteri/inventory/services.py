@@ -111,16 +111,6 @@ def post_stock_movements(
     return [Shortfall(item.product_id, products[item.product_id].name, item.quantity) for item in shortages]
 
 
-@transaction.atomic
-def check_stock_is_available(*, company: Company, changes: Sequence[StockChange]) -> None:
-    """Raise the `InsufficientStockError` that posting `changes` would raise now. Nothing is reserved."""
-    products = lock_products(company=company, product_ids=(change.product_id for change in changes))
-    changes = _select_tracked_changes(changes, products)
-    levels = _load_levels(change.product_id for change in changes)
-    if shortages := _find_shortages(company, changes, levels):
-        raise _build_insufficient_stock_error(shortages[0], products, levels)
-
-
 @transaction.atomic(savepoint=False)
 def reverse_document_movements(
     *, company: Company, document_id: UUID, created_by_id: UUID | None = None, allow_negative: bool = False

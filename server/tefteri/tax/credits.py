@@ -22,9 +22,9 @@ def prorate_amount(*, remaining_cents: int, quantity: Decimal | int, remaining_q
 def prorate_line_amounts(
     *, remaining: LineAmounts, quantity: Decimal, remaining_quantity: Decimal, prices_include_vat: bool
 ) -> LineAmounts:
-    def prorate(remaining_cents: int) -> int:
+    def get_share(remaining_cents: int) -> int:
         return prorate_amount(remaining_cents=remaining_cents, quantity=quantity, remaining_quantity=remaining_quantity)
 
-    vat_cents = prorate(remaining.vat_cents)
-    net_cents = prorate(remaining.gross_cents) - vat_cents if prices_include_vat else prorate(remaining.net_cents)
+    vat_cents = get_share(remaining.vat_cents)
+    net_cents = get_share(remaining.gross_cents) - vat_cents if prices_include_vat else get_share(remaining.net_cents)
     return LineAmounts(net_cents=net_cents, vat_cents=vat_cents)

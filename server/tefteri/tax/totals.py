@@ -1,4 +1,4 @@
-"""Line amounts and document totals. `mobile/lib/tax/totals.ts` is the app's twin; both run `test/vectors`."""
+"""Line amounts and document totals. `mobile/lib/tax/totals.ts` is its counterpart; both run `test/vectors`."""
 
 from collections import Counter
 from collections.abc import Iterable

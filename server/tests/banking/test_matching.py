@@ -133,10 +133,10 @@ def test_payment_candidates_fit_the_movements_direction_and_amount(api_client, m
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_matches_pay_a_movement_once(membership, movement, contact):
-    def match():
+    def send_match_request():
         with contextlib.suppress(DomainError):
             match_movement(membership=membership, movement=movement, remainder_contact=contact)
 
-    run_concurrently([match] * 6)
+    run_concurrently([send_match_request] * 6)
 
     assert get_balance_cents(contact) == -1000

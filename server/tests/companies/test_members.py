@@ -16,7 +16,7 @@ def cashier(company):
     return MembershipFactory(company=company, role="cashier")
 
 
-def invite(client, email="nikos@example.test", role="driver"):
+def send_invitation(client, email="nikos@example.test", role="driver"):
     return client.post("/api/v1/invitations", {"email": email, "role": role})
 
 
@@ -31,14 +31,14 @@ def transfer_ownership(client, member):
 def test_invitation_email_names_the_company_verbatim(api_client, company):
     api_client.patch("/api/v1/company", {"name": "Άλφα & <Βήτα>"})
 
-    invite(api_client)
+    send_invitation(api_client)
 
     assert mail.outbox[0].to == ["nikos@example.test"]
     assert "«Άλφα & <Βήτα>»" in mail.outbox[0].body
 
 
 def test_accepted_invitation_gives_its_role(api_client, company):
-    invitation_id = invite(api_client, email="Nikos@Example.test").json()["id"]
+    invitation_id = send_invitation(api_client, email="Nikos@Example.test").json()["id"]
 
     joined_company = answer_invitation("nikos@example.test", invitation_id, "accept").json()
 
@@ -46,7 +46,7 @@ def test_accepted_invitation_gives_its_role(api_client, company):
 
 
 def test_declined_invitation_is_removed_without_a_membership(api_client, company):
-    answer_invitation("nikos@example.test", invite(api_client).json()["id"], "decline")
+    answer_invitation("nikos@example.test", send_invitation(api_client).json()["id"], "decline")
 
     assert (api_client.get("/api/v1/invitations").json()["results"], company.memberships.count()) == ([], 1)
 
@@ -58,20 +58,20 @@ def test_expired_invitation_cannot_be_accepted(company):
 
 
 def test_second_invitation_replaces_the_first(api_client):
-    invite(api_client, role="driver")
-    invite(api_client, role="cashier")
+    send_invitation(api_client, role="driver")
+    send_invitation(api_client, role="cashier")
 
     assert [invitation["role"] for invitation in api_client.get("/api/v1/invitations").json()["results"]] == ["cashier"]
 
 
 def test_member_cannot_be_invited(api_client, cashier):
-    assert get_errors(invite(api_client, email=cashier.user.email)) == [("already_member", "email")]
+    assert get_errors(send_invitation(api_client, email=cashier.user.email)) == [("already_member", "email")]
 
 
 def test_invitations_are_limited_per_day(api_client, monkeypatch):
     monkeypatch.setattr(invitations, "MAX_INVITATIONS_PER_DAY", 2)
 
-    assert [invite(api_client).status_code for _ in range(3)] == [201, 201, 429]
+    assert [send_invitation(api_client).status_code for _ in range(3)] == [201, 201, 429]
 
 
 def test_role_change_applies_to_the_next_request(api_client, cashier):

@@ -31,12 +31,12 @@ def get_outcome(function):
     return "succeeded"
 
 
-def race(functions):
+def get_concurrent_outcomes(functions):
     return sorted(run_concurrently([partial(get_outcome, function) for function in functions]))
 
 
 def race_issues(membership, drafts):
-    return race([partial(issue_draft, membership, draft) for draft in drafts])
+    return get_concurrent_outcomes([partial(issue_draft, membership, draft) for draft in drafts])
 
 
 def get_numbers():
@@ -72,7 +72,7 @@ def test_double_tap_uses_one_number(membership):
 def test_credits_never_exceed_the_original(membership):
     invoice = create_transmitted_document(membership, lines=[build_line(quantity=3)])
 
-    outcomes = race([partial(credit_document, membership, invoice, 1)] * 6)
+    outcomes = get_concurrent_outcomes([partial(credit_document, membership, invoice, 1)] * 6)
 
     assert (outcomes.count("succeeded"), get_balance_cents(invoice)) == (3, 0)
 
@@ -80,7 +80,7 @@ def test_credits_never_exceed_the_original(membership):
 def test_cancellations_issue_one_credit(membership):
     invoice = create_transmitted_document(membership)
 
-    assert race([partial(request_cancellation, membership, invoice)] * 4) == ["succeeded"] * 4
+    assert get_concurrent_outcomes([partial(request_cancellation, membership, invoice)] * 4) == ["succeeded"] * 4
     assert invoice.dependent_documents.count() == 1
 
 
@@ -103,6 +103,6 @@ def test_workers_send_each_document_once(membership, company):
         create_issued_document(membership)
     provider = FakeProvider()
 
-    race([partial(transmit_due, company.id, create_provider=lambda company_id: provider)] * 4)
+    get_concurrent_outcomes([partial(transmit_due, company.id, create_provider=lambda company_id: provider)] * 4)
 
     assert sorted(submission.number for _, submission in provider.calls) == [1, 2, 3, 4, 5, 6]

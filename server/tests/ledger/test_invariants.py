@@ -155,12 +155,12 @@ def test_concurrent_allocations_never_over_allocate_a_payment(membership, contac
     entry = create_payment(membership, contact, 1000).entry
 
     def build_allocator(invoice):
-        def allocate():
+        def try_allocation():
             with contextlib.suppress(DomainError):
                 allocations = build_allocations({invoice: 400})
                 services.allocate_entry(membership=membership, entry=entry, allocations=allocations)
 
-        return allocate
+        return try_allocation
 
     run_concurrently([build_allocator(create_document_entry(contact, 400)) for _ in range(8)])
 

@@ -7,7 +7,8 @@ import { MarkCard } from "@/components/documents/MarkCard";
 import { TransmissionNotice } from "@/components/documents/TransmissionNotice";
 import { useDocumentPdfActions } from "@/components/documents/use-document-pdf-actions";
 import { useConfirmedCancellation, useConfirmedDraftDeletion } from "@/components/documents/use-document-removal";
-import { type Action, type IconName, Notice } from "@/components/ui";
+import { useLinkAction } from "@/components/documents/use-link-action";
+import { type Action, Notice } from "@/components/ui";
 import { type Document, useDuplicateDocument, useRetryDocument } from "@/lib/api/documents";
 import { type Note, useReviewNote } from "@/lib/api/notes";
 import { isOpen } from "@/lib/delivery/status";
@@ -41,6 +42,7 @@ interface OfficeNoteViewProps extends NoteLayoutProps {
 export function OfficeNoteView({ note, document, onRefresh, onDeleted }: OfficeNoteViewProps) {
   const { t } = useTranslation();
   const router = useRouter();
+  const createLink = useLinkAction();
   const assignSheet = useDisclosure();
   const { sharePdf, printPdf } = useDocumentPdfActions(document);
   const duplicateDocument = useDuplicateDocument();
@@ -52,11 +54,6 @@ export function OfficeNoteView({ note, document, onRefresh, onDeleted }: OfficeN
   const isInvoice = !isNoteType(note.document_type);
   // An invoice is edited, credited and cancelled on its own screen.
   const isAllowed = (action: Document["actions"][number]) => !isInvoice && document.actions.includes(action);
-  const createLink = (label: string, icon: IconName, path: string): Action => ({
-    label,
-    icon,
-    onPress: () => router.push(path),
-  });
 
   const editLabel = t(note.status === "failed" ? "delivery.actions.fix" : "delivery.actions.edit");
   const shareAction: Action = { label: t("common.share"), icon: "share-outline", onPress: sharePdf };

@@ -1,12 +1,13 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { showToast, type Action, type IconName } from "@/components/ui";
+import { showToast, type Action } from "@/components/ui";
 import { useDuplicateDocument, useRetryDocument, type Document } from "@/lib/api/documents";
 import { resolveDocumentType } from "@/lib/tax";
 
 import { useDocumentPdfActions } from "../use-document-pdf-actions";
 import { useConfirmedCancellation, useConfirmedDraftDeletion } from "../use-document-removal";
+import { useLinkAction } from "../use-link-action";
 
 const MAX_TILE_COUNT = 4;
 
@@ -20,6 +21,7 @@ interface Callbacks {
 export function useDocumentActions(document: Document, { onEmail, onChooseRefund, onDeleted }: Callbacks) {
   const { t } = useTranslation();
   const router = useRouter();
+  const createLink = useLinkAction();
   const { sharePdf, printPdf } = useDocumentPdfActions(document);
   const duplicateDocument = useDuplicateDocument();
   const retryDocument = useRetryDocument();
@@ -32,18 +34,13 @@ export function useDocumentActions(document: Document, { onEmail, onChooseRefund
     originalCode: document.original_type,
   });
   const isAllowed = (action: Document["actions"][number]) => document.actions.includes(action);
-  const createLink = (label: string, icon: IconName, path: string): Action => ({
-    label,
-    icon,
-    onPress: () => router.push(path),
-  });
 
   async function openDuplicate() {
     const draft = await duplicateDocument.mutateAsync(id);
     router.push(`/documents/${draft.id}/edit`);
   }
 
-  async function resubmit() {
+  async function resubmitDocument() {
     await retryDocument.mutateAsync(id);
     showToast(t("documents.actions.retryStarted"));
   }
@@ -74,7 +71,7 @@ export function useDocumentActions(document: Document, { onEmail, onChooseRefund
 
   const supplementPath = `/documents/new?type=${document.supplementary_type}&originalId=${id}`;
   const menuActions: (Action | false)[] = [
-    isAllowed("retry") && { label: t("documents.actions.resubmit"), icon: "refresh", onPress: resubmit },
+    isAllowed("retry") && { label: t("documents.actions.resubmit"), icon: "refresh", onPress: resubmitDocument },
     isAllowed("email") &&
       status !== "failed" && { label: t("documents.actions.email"), icon: "mail-outline", onPress: onEmail },
     ...shortcuts.slice(tileCount),

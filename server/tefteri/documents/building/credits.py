@@ -100,7 +100,7 @@ def _build_rebate_error(line: DocumentLine, remaining_cents: int) -> DomainError
 def _prorate_taxes(
     credit: Document, remainders: Sequence[TaxRemainder], credited_net_cents: int, remaining_net_cents: int
 ) -> list[DocumentTax]:
-    def prorate(remaining_cents: int) -> int:
+    def get_share(remaining_cents: int) -> int:
         return prorate_amount(
             remaining_cents=remaining_cents, quantity=credited_net_cents, remaining_quantity=remaining_net_cents
         )
@@ -111,11 +111,11 @@ def _prorate_taxes(
             index=remainder.tax.index,
             kind=remainder.tax.kind,
             code=remainder.tax.code,
-            base_cents=prorate(remainder.base_cents),
+            base_cents=get_share(remainder.base_cents),
             has_custom_base=remainder.tax.has_custom_base,
-            amount_cents=prorate(remainder.amount_cents),
+            amount_cents=get_share(remainder.amount_cents),
             source_tax=remainder.tax,
         )
         for remainder in remainders
-        if prorate(remainder.amount_cents)
+        if get_share(remainder.amount_cents)
     ]

@@ -104,11 +104,11 @@ def _build_taxes(source: DocumentAggregate, quantities: Mapping[UUID, Decimal]) 
     )
     share = Fraction(converted_net_cents) / source.document.net_cents if source.document.net_cents else Fraction(1)
 
-    def prorate(cents: int | None) -> int | None:
+    def get_share(cents: int | None) -> int | None:
         return None if cents is None else round_half_away_from_zero(cents * share)
 
     return [
-        replace(tax, base_cents=prorate(tax.base_cents), amount_cents=prorate(tax.amount_cents))
+        replace(tax, base_cents=get_share(tax.base_cents), amount_cents=get_share(tax.amount_cents))
         for tax in extract_content(source).other_taxes
     ]
 
