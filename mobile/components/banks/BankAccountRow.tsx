@@ -11,6 +11,7 @@ export function BankAccountRow({ account }: { account: BankAccount }) {
   return (
     <Row
       tile={{ icon: "business-outline", tone: account.is_archived ? "neutral" : "accent" }}
+      isTileOptional
       title={account.name}
       subtitle={`${iban.slice(0, 4)} … ${iban.slice(-4)}`}
       value={formatMoney(account.balance_cents)}

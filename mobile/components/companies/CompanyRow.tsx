@@ -18,6 +18,7 @@ export function CompanyRow({ company }: { company: Schemas["CompanySummary"] }) 
   return (
     <Row
       tile={{ text: getInitials(company.name), tone: "info" }}
+      isTileOptional
       title={company.name}
       subtitle={subtitle}
       accessibilityLabel={joinDetails(company.name, subtitle, isSelected && t("companies.selected"))}

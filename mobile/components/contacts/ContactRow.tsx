@@ -18,6 +18,7 @@ export function ContactRow({ contact, onPress, isHighlighted }: ContactRowProps)
   return (
     <Row
       tile={{ text: getInitials(name), tone: kind === "supplier" ? "accent" : "info" }}
+      isTileOptional
       title={name}
       subtitle={details || contact.phone || t(`contacts.kinds.${kind}`)}
       value={balanceCents === 0 ? undefined : formatMoney(Math.abs(balanceCents))}

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Columns, FigureCard } from "@/components/ui";
 import type { Dashboard } from "@/lib/api/reports";
 import { formatMoney } from "@/lib/format";
-
-import { useIsNarrow } from "./use-is-narrow";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 
 function getVatCaptionKey({ vat_regime, vat_payable_cents }: Dashboard) {
   if (vat_payable_cents < 0) return "dashboard.vatCredit";

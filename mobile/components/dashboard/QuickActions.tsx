@@ -2,9 +2,8 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { Button, Columns } from "@/components/ui";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 import { useCanWrite } from "@/lib/navigation/access";
-
-import { useIsNarrow } from "./use-is-narrow";
 
 export function QuickActions() {
   const { t } = useTranslation();

@@ -11,8 +11,7 @@ import {
   joinDetails,
   type IsoDate,
 } from "@/lib/format";
-
-import { useIsNarrow } from "./use-is-narrow";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 
 const CHART_HEIGHT = 48;
 

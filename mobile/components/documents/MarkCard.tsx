@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card, HStack, IconButton, QrCode, SectionLabel, showToast, Text, VStack } from "@/components/ui";
 import type { Document } from "@/lib/api/documents";
 import { useDevices } from "@/lib/devices";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 import { sizes } from "@/lib/theme";
 
 const QR_SIZE = 80;
@@ -11,6 +12,7 @@ const QR_SIZE = 80;
 export function MarkCard({ document }: { document: Pick<Document, "mark" | "uid" | "qr_url"> }) {
   const { t } = useTranslation();
   const { clipboard } = useDevices();
+  const isNarrow = useIsNarrow();
   const { mark, uid, qr_url: qrUrl } = document;
   if (!mark) return null;
 
@@ -19,11 +21,14 @@ export function MarkCard({ document }: { document: Pick<Document, "mark" | "uid"
     showToast(t("common.copied"));
   };
 
+  // On a narrow screen the 15 digits do not fit on one line beside the QR code.
+  const Stack = isNarrow ? VStack : HStack;
+
   return (
     <Card>
-      <HStack gap="md">
+      <Stack gap="md">
         {qrUrl && <QrCode value={qrUrl} size={QR_SIZE} label={t("documents.view.qrCode")} />}
-        <VStack flex={1} gap="sm">
+        <VStack flex={isNarrow ? undefined : 1} gap="sm">
           <HStack gap="xxs">
             <VStack flex={1} gap="xxs">
               <SectionLabel title={t("documents.view.mark")} />
@@ -48,7 +53,7 @@ export function MarkCard({ document }: { document: Pick<Document, "mark" | "uid"
             </VStack>
           )}
         </VStack>
-      </HStack>
+      </Stack>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { Button, Card, EmptyState, KeyValueRow, ProgressBar, QueryView, Screen } from "@/components/ui";
+import { Button, Card, EmptyState, KeyValueRow, ProgressBar, QueryView, Screen, VStack } from "@/components/ui";
 import { translateErrorCode } from "@/lib/api/errors";
 import { useImportJobQuery, type ImportJob, type ImportKind } from "@/lib/api/imports";
 import { formatPercent } from "@/lib/format";
@@ -22,20 +22,20 @@ function JobState({ job }: { job: ImportJob }) {
   }
   if (job.status === "succeeded") {
     return (
-      <>
+      <VStack>
         <EmptyState icon="checkmark-circle-outline" tone="success" title={t("imports.succeeded")} />
         <ImportCounts counts={job} />
-      </>
+      </VStack>
     );
   }
   return (
-    <>
+    <VStack>
       <EmptyState icon="sync-outline" title={t("imports.progress.title")} message={t("imports.progress.message")} />
       <Card>
         <KeyValueRow label={t("imports.progress.label")} value={formatPercent(job.progress_percent)} />
         <ProgressBar label={t("imports.progress.label")} progress={job.progress_percent / 100} />
       </Card>
-    </>
+    </VStack>
   );
 }
 

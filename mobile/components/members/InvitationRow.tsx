@@ -30,6 +30,7 @@ export function InvitationRow({ invitation: { id, email, role, expires_at } }: {
     <>
       <Row
         tile={{ icon: "mail-outline", tone: "neutral" }}
+        isTileOptional
         title={email}
         subtitle={joinDetails(t(`common.roles.${role}`), validity)}
         onPress={actionSheet.open}

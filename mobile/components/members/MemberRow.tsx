@@ -42,6 +42,7 @@ export function MemberRow({ member }: { member: Schemas["Member"] }) {
     <>
       <Row
         tile={{ text: getInitials(name), tone: member.is_owner ? "accent" : "info" }}
+        isTileOptional
         title={isCurrentUser ? t("settings.members.you", { name }) : name}
         subtitle={joinDetails(
           member.is_owner ? t("companies.owner") : t(`common.roles.${member.role}`),

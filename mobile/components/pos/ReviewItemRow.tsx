@@ -31,6 +31,7 @@ export function ReviewItemRow({ item }: { item: Schemas["ReviewItem"] }) {
   return (
     <Row
       tile={{ icon: "flag-outline", tone: item.kind === "unposted_payment" ? "danger" : "warning" }}
+      isTileOptional
       title={title}
       subtitle={t(`pos.review.messages.${item.kind}`, messageValues)}
       numberOfLines={5}

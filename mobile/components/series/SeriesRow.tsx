@@ -19,6 +19,7 @@ export function SeriesRow({ series, hasSiblings, onPress }: SeriesRowProps) {
   return (
     <Row
       tile={{ text: getTypeTileText(documentType), tone: series.is_archived ? "neutral" : "accent" }}
+      isTileOptional
       title={documentType.name}
       subtitle={joinDetails(
         t("series.named", { code: series.code }),

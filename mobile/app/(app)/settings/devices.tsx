@@ -25,6 +25,7 @@ function SessionRow({ session }: { session: Schemas["Session"] }) {
   return (
     <Row
       tile={{ icon: "phone-portrait-outline", tone: session.is_current ? "success" : "neutral" }}
+      isTileOptional
       title={name}
       subtitle={t("settings.devices.lastUsed", { day: formatDayHeading(toAthensDate(session.last_used_at)) })}
       trailing={

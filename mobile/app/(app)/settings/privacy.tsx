@@ -17,15 +17,15 @@ export default function PrivacyScreen() {
       <RowGroup>
         {TOPICS.map(({ name, icon }) => (
           <RowBlock key={name}>
-            <HStack gap="md" align="flex-start">
+            <HStack gap="md">
               <Tile icon={icon} />
-              <VStack flex={1} gap="xs">
+              <VStack flex={1}>
                 <Text role="heading" variant="bodyStrong">
                   {t(`privacy.topics.${name}.title`)}
                 </Text>
-                <Text color="textSecondary">{t(`privacy.topics.${name}.text`)}</Text>
               </VStack>
             </HStack>
+            <Text color="textSecondary">{t(`privacy.topics.${name}.text`)}</Text>
           </RowBlock>
         ))}
       </RowGroup>

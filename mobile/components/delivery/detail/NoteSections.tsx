@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { Badge, type BadgeProps, Card, KeyValueRow, Row, RowGroup, Section, Text } from "@/components/ui";
+import { ProviderMessage } from "@/components/documents/RejectionNotice";
+import { Badge, type BadgeProps, Card, KeyValueRow, Row, RowGroup, Section } from "@/components/ui";
 import type { Note } from "@/lib/api/notes";
 import { formatAddress } from "@/lib/delivery/labels";
 import { formatDate, formatDateTime, formatQuantity, joinDetails } from "@/lib/format";
@@ -105,11 +106,7 @@ function EventRow({ event }: { event: NoteEvent }) {
       accessory={<Badge label={t(`delivery.events.${status}`)} {...EVENT_STYLES[status]} />}
       error={status === "failed" ? explainEvent(event) : undefined}
     >
-      {showsProviderMessage && (
-        <Text variant="caption" color="textSecondary">
-          {event.error_message}
-        </Text>
-      )}
+      {showsProviderMessage && <ProviderMessage message={event.error_message} />}
     </Row>
   );
 }

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 
 import {
   Button,
@@ -17,6 +16,7 @@ import { applyQueuedItems, isOpen, useDeliveryItems } from "@/lib/delivery/statu
 import { useDeliveryActions } from "@/lib/delivery/use-delivery-actions";
 import { type NoteSelection, useNoteSelection } from "@/lib/delivery/use-note-selection";
 import { joinDetails } from "@/lib/format";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 
 import { FailedItemNotices, useOutboxBanner } from "../OutboxNotices";
 import { GroupQrButton } from "./GroupQrButton";
@@ -61,16 +61,14 @@ function SelectionActions({ selection: { selectedNotes } }: { selection: NoteSel
   );
 }
 
-/** Below this width, in points of unscaled text, a labelled button would squeeze the recipient's name. */
-const MIN_WIDTH_FOR_LABEL = 360;
-
+/** On a narrow screen the button has no text, which leaves room for the recipient's name. */
 function DeliverButton({ note }: { note: NoteSummary }) {
   const { t } = useTranslation();
   const { beginDelivery } = useDeliveryActions();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const label = t("delivery.actions.deliverNote", { label: note.label });
   const onPress = () => beginDelivery(note);
-  if (width / fontScale < MIN_WIDTH_FOR_LABEL) {
+  if (isNarrow) {
     return <IconButton icon="camera" color="accentText" label={label} onPress={onPress} />;
   }
   return (

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { ProviderMessage } from "@/components/documents/RejectionNotice";
 import {
   Card,
   HStack,
@@ -31,11 +32,9 @@ export function TransmissionCard({ receipt, isWaiting }: { receipt: Receipt; isW
   }
   if (status === "failed") {
     return (
-      <Notice
-        tone="danger"
-        title={t("pos.status.failed")}
-        message={`${error_message}\n${t("pos.receipt.failedMessage")}`}
-      />
+      <Notice tone="danger" title={t("pos.status.failed")} message={t("pos.receipt.failedMessage")}>
+        <ProviderMessage message={error_message} />
+      </Notice>
     );
   }
   return (

@@ -17,6 +17,7 @@ export function ReceiptRow({ receipt, error }: { receipt: Schemas["ReceiptRow"];
   return (
     <Row
       tile={isReturn ? { icon: "arrow-undo-outline", tone: "danger" } : { icon: paymentIcon, tone: "neutral" }}
+      isTileOptional
       title={joinDetails(isReturn && t("pos.receipt.returnTitle"), getReceiptLabel(receipt))}
       subtitle={joinDetails(formatTime(receipt.sold_at), t(`common.paymentMethods.${receipt.payment_method}`))}
       value={formatMoney(receipt.sign * receipt.gross_cents)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 import { createStyles, sizes, spacing, type ColorName } from "@/lib/theme";
 
 import { Icon, type IconName } from "../base/Icon";
@@ -23,6 +24,8 @@ export interface RowProps extends Pick<TouchableProps, "role" | "aria-checked" |
   error?: string;
   icon?: IconName;
   tile?: TileProps;
+  /** Omits `tile` on a narrow screen, to leave its width to the text. */
+  isTileOptional?: boolean;
   /** Replaces `icon` and `tile`. */
   leading?: ReactNode;
   /** Replaces the chevron, inside the pressable area. */
@@ -39,6 +42,10 @@ export interface RowProps extends Pick<TouchableProps, "role" | "aria-checked" |
   numberOfLines?: number;
   /** Defaults to the row's text. */
   accessibilityLabel?: string;
+}
+
+function OptionalTile(tile: TileProps) {
+  return useIsNarrow() ? null : <Tile {...tile} />;
 }
 
 function RowValue({ value, valueColor }: RowProps) {
@@ -90,10 +97,11 @@ export function Row(props: RowProps) {
   const { icon, tile, leading, hint, accessory, trailing, onPress, value, detail } = props;
   const styles = useStyles();
   const hasChevron = props.hasChevron ?? Boolean(onPress && !value && !detail && !accessory && !trailing);
+  const RowTile = props.isTileOptional ? OptionalTile : Tile;
 
   const content = (
     <>
-      {leading ?? (tile ? <Tile {...tile} /> : icon && <Icon name={icon} color={props.titleColor} />)}
+      {leading ?? (tile ? <RowTile {...tile} /> : icon && <Icon name={icon} color={props.titleColor} />)}
       <RowText {...props} />
       {detail ? null : <RowValue {...props} />}
       {hint ? (

@@ -1,5 +1,6 @@
 import { ActivityIndicator } from "react-native";
 
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 import { createStyles, sizes, spacing, useTheme } from "@/lib/theme";
 
 import { Icon, type IconName } from "../base/Icon";
@@ -28,6 +29,7 @@ function ActionTile({ label, icon, onPress }: Action) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { handlePress, isBusy } = useAsyncPress(onPress);
+  const isNarrow = useIsNarrow();
   return (
     <Touchable aria-label={label} aria-busy={isBusy} onPress={handlePress} style={styles.tile}>
       {isBusy ? (
@@ -35,7 +37,7 @@ function ActionTile({ label, icon, onPress }: Action) {
       ) : (
         <Icon name={icon} color="accentText" size={sizes.iconLarge} />
       )}
-      <Text variant="badge" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={isNarrow ? "tab" : "badge"} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>
@@ -44,8 +46,9 @@ function ActionTile({ label, icon, onPress }: Action) {
 
 /** A row of up to four shortcuts at the top of a detail screen. */
 export function ActionTiles({ actions }: { actions: ActionList }) {
+  const isNarrow = useIsNarrow();
   return (
-    <HStack align="stretch">
+    <HStack align="stretch" gap={isNarrow ? "xs" : "sm"}>
       {getPresentActions(actions).map((action) => (
         <ActionTile key={action.label} {...action} />
       ))}

@@ -16,7 +16,7 @@ export const reports = {
     description: "Εκροές, εισροές και κωδικοί Φ2",
     payable: "ΦΠΑ προς απόδοση",
     credit: "Πιστωτικό υπόλοιπο ΦΠΑ",
-    caption: "Εκροές {{output_vat_cents, money}} · Εισροές {{input_vat_cents, money}}",
+    caption: "ΦΠΑ εκροών {{output_vat_cents, money}} · εισροών {{input_vat_cents, money}}",
     output: "Εκροές",
     exempt: "Εκροές με απαλλαγή",
     input: "Εισροές",
