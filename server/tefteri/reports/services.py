@@ -3,6 +3,7 @@ from datetime import date
 from django.db import transaction
 
 from tefteri.companies.audit import record_audit_entry
+from tefteri.companies.lock_date import acquire_lock_date_for_update
 from tefteri.companies.models import Membership
 from tefteri.core.errors import ConflictError, DomainError
 from tefteri.core.events import publish_event
@@ -14,6 +15,7 @@ from tefteri.documents.selectors import has_unsettled_documents
 def set_lock_date(*, membership: Membership, lock_date: date | None) -> None:
     """Lock every date up to `lock_date`. An earlier date, or None, reopens what was locked."""
     company = membership.company
+    acquire_lock_date_for_update(company)
     previous_lock_date = company.lock_date
     if lock_date == previous_lock_date:
         return

@@ -45,6 +45,7 @@ def test_queued_document_cannot_be_cancelled(membership):
 def test_document_in_a_locked_period_cannot_be_voided(membership, company):
     order = create_issued_document(membership, "order")
     company.lock_date = order.issue_date
+    company.save()
 
     assert catch_errors(request_cancellation, membership, order) == [("period_locked", None)]
 

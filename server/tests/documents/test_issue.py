@@ -130,6 +130,7 @@ def test_note_without_a_dispatch_time_leaves_at_its_issue(membership):
 
 def test_issue_is_refused_on_the_lock_date(membership, company):
     company.lock_date = get_today()
+    company.save()
 
     assert catch_errors(create_issued_document, membership) == [("period_locked", "issue_date")]
 
@@ -182,6 +183,7 @@ def test_sale_refuses_payments_that_differ_from_its_total(membership):
 
 def test_final_sale_is_posted_without_stock_in_a_locked_period(membership, company):
     company.lock_date = get_today()
+    company.save()
     product = create_stocked_product(company, 1)
 
     sale = create_register_sale(membership, lines=[build_line(product, 3)], is_final=True)

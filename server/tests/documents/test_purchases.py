@@ -75,6 +75,7 @@ def test_purchase_cannot_be_dated_in_the_future(membership):
 
 def test_purchase_cannot_be_dated_in_a_locked_period(membership, company):
     company.lock_date = LAST_WEEK
+    company.save()
     fields = {"external_number": "1", "issue_date": LAST_WEEK}
 
     assert catch_errors(create_issued_document, membership, "purchase", **fields) == [("period_locked", "issue_date")]

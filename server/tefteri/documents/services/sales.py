@@ -7,7 +7,7 @@ from uuid import UUID
 from django.db import transaction
 
 from tefteri.accounts.models import User
-from tefteri.companies.lock_date import check_period_is_open
+from tefteri.companies.lock_date import check_period_is_open, pin_lock_date
 from tefteri.companies.models import Company
 from tefteri.core.time import get_local_date
 from tefteri.documents.aggregate import insert_aggregate
@@ -43,7 +43,9 @@ def post_sale(
     aggregate, link_errors = build_aggregate(document, content)
     document.issued_at = document.listed_at = issued_at
     document.issue_date = get_local_date(issued_at)
-    if not is_final:
+    if is_final:
+        pin_lock_date(company=company, date=document.issue_date)
+    else:
         validate_document(aggregate, link_errors=link_errors)
         check_period_is_open(company=company, date=document.issue_date)
 
