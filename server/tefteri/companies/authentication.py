@@ -10,13 +10,18 @@ from tefteri.accounts.tokens import renew_token
 from tefteri.companies.models import Membership
 from tefteri.core.errors import DomainError, NotFoundError
 
+# Every request runs this query, so its joins are built once.
+MEMBERSHIPS_WITH_TOKENS = (
+    Membership.objects.select_related("company", "user")
+    .alias(token_key_hash=F("user__tokens__key_hash"), token_expires_at=F("user__tokens__expires_at"))
+    .annotate(token_last_used_at=F("user__tokens__last_used_at"))
+)
+
 
 def authenticate_membership(*, key_hash: str, company_id: UUID) -> Membership | None:
     """Check the token and load its user's membership, user and company, in one query."""
-    memberships = (
-        Membership.objects.select_related("company", "user")
-        .filter(company_id=company_id, user__tokens__key_hash=key_hash, user__tokens__expires_at__gt=timezone.now())
-        .annotate(token_last_used_at=F("user__tokens__last_used_at"))
+    memberships = MEMBERSHIPS_WITH_TOKENS.filter(
+        company_id=company_id, token_key_hash=key_hash, token_expires_at__gt=timezone.now()
     )
     membership = next(iter(memberships), None)
     if membership is not None:

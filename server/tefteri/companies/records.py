@@ -43,9 +43,11 @@ def create_idempotently(
     if record_id is None:
         return create(uuid4())
     acquire_advisory_lock(str(record_id))
-    existing_record = model._default_manager.filter(id=record_id).first()
-    if existing_record is None:
+    records = model._default_manager.filter(id=record_id)
+    # The record is almost always new, and `exists` has no column list to compile.
+    if not records.exists():
         return create(record_id)
+    existing_record = records.get()
     if existing_record.company_id != company.id:
         raise NotFoundError(field="id")
     return existing_record

@@ -21,6 +21,7 @@ from tefteri.contacts.serializers import (
     serialize_contact_row,
 )
 from tefteri.contacts.services import create_contact, delete_contact, update_contact
+from tefteri.core.serializers import get_shared_serializer
 from tefteri.ledger.services import set_contact_balances
 
 
@@ -37,12 +38,13 @@ class ContactViewSet(CompanyViewSet):
 
     @extend_schema(parameters=[ContactQuerySerializer])
     def list(self, request: Request) -> Response:
-        contacts = search_contacts(company=self.company, **self.validate_query(ContactQuerySerializer))
+        query = get_shared_serializer(ContactQuerySerializer).run_validation(request.query_params)
+        contacts = search_contacts(company=self.company, **query)
         rows = self.paginate_queryset(contacts.values(*CONTACT_COLUMNS, "search_rank")) or []
         return self.get_paginated_response([serialize_contact_row(row) for row in rows])
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
-        return Response(ContactSerializer(self.get_object()).data)
+        return Response(get_shared_serializer(ContactSerializer).to_representation(self.get_object()))
 
     @extend_schema(request=ContactCreateSerializer, responses={201: ContactSerializer})
     def create(self, request: Request) -> Response:

@@ -1,3 +1,4 @@
+import functools
 from decimal import Decimal
 from typing import Any
 
@@ -5,6 +6,15 @@ from django.db import models
 from rest_framework import serializers
 
 from tefteri.core import limits
+
+
+@functools.cache
+def get_shared_serializer(serializer_class: type[serializers.Serializer[Any]]) -> serializers.Serializer[Any]:
+    """Return one instance per process, since building a serializer's fields costs more than a query.
+
+    It has no context. Call only `run_validation` and `to_representation`, which store nothing on the instance.
+    """
+    return serializer_class()
 
 
 class CentsField(serializers.IntegerField):

@@ -12,6 +12,7 @@ from rest_framework.response import Response
 
 from tefteri.companies.api import CompanyViewSet
 from tefteri.companies.roles import ADMIN_ROLES, OFFICE_ROLES, READER_ROLES, SELLER_ROLES
+from tefteri.core.serializers import get_shared_serializer
 from tefteri.documents.aggregate import DocumentAggregate, get_document, load_aggregate
 from tefteri.documents.api import requests
 from tefteri.documents.api.filters import DocumentQuerySerializer, filter_documents
@@ -34,9 +35,10 @@ from tefteri.provider.document_xml import build_document_xml
 
 VIEWER_ROLES = READER_ROLES | SELLER_ROLES
 
-# Output serializers hold no state, and building their fields costs more than a query.
-DOCUMENT_SERIALIZER = DocumentSerializer()
-ROW_SERIALIZER = DocumentRowSerializer()
+DOCUMENT_SERIALIZER = get_shared_serializer(DocumentSerializer)
+ROW_SERIALIZER = get_shared_serializer(DocumentRowSerializer)
+INPUT_SERIALIZER = get_shared_serializer(requests.DocumentInputSerializer)
+QUERY_SERIALIZER = get_shared_serializer(DocumentQuerySerializer)
 
 
 class DocumentViewSet(CompanyViewSet):
@@ -53,7 +55,7 @@ class DocumentViewSet(CompanyViewSet):
 
     @extend_schema(parameters=[DocumentQuerySerializer], responses=DocumentRowSerializer(many=True))
     def list(self, request: Request) -> Response:
-        query = self.validate_query(DocumentQuerySerializer)
+        query = QUERY_SERIALIZER.run_validation(request.query_params)
         documents = filter_documents(get_visible_documents(self.membership), company=self.company, query=query)
         rows = self.paginate_queryset(documents.order_by(*NEWEST_FIRST).values(*ROW_SERIALIZER.fields)) or []
         return self.get_paginated_response([ROW_SERIALIZER.to_representation(row) for row in rows])
@@ -63,7 +65,7 @@ class DocumentViewSet(CompanyViewSet):
 
     @extend_schema(request=requests.DocumentInputSerializer, responses={201: DocumentSerializer})
     def create(self, request: Request) -> Response:
-        data = self.validate_body(requests.DocumentInputSerializer)
+        data = INPUT_SERIALIZER.run_validation(request.data)
         document_id = data.pop("id", None)
         aggregate = create_draft(
             company=self.company, user=self.user, content=DocumentContent(**data), document_id=document_id
@@ -73,7 +75,7 @@ class DocumentViewSet(CompanyViewSet):
     @extend_schema(request=requests.DocumentInputSerializer)
     def update(self, request: Request, pk: UUID) -> Response:
         """Replace a draft's content, which may be incomplete, or a failed document's, which must be valid."""
-        data = self.validate_body(requests.DocumentInputSerializer)
+        data = INPUT_SERIALIZER.run_validation(request.data)
         data.pop("id", None)
         changes = vars(DocumentContent(**data))
         return self.build_response(

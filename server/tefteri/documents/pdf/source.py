@@ -58,7 +58,7 @@ def load_pdf_source(document: Document, *, hides_prices: bool = False) -> PdfSou
         wording=get_wording(document),
         shows_prices=shows_prices,
         lines=list(document.lines.all()),
-        other_taxes=list(document.other_taxes.all()) if shows_prices else [],
+        other_taxes=list(document.other_taxes.all()) if shows_prices and document.has_other_taxes else [],
         payments=list(document.payments.all()) if shows_prices else [],
         shipment=getattr(document, "shipment", None),
     )
