@@ -97,7 +97,11 @@ def get_open_entries(*, company_id: UUID, side: str | None = None) -> QuerySet[L
 
 
 def get_overdue_entries(*, company_id: UUID, side: str | None = None) -> QuerySet[LedgerEntry]:
-    return get_open_entries(company_id=company_id, side=side).filter(IS_DEBT, due_date__lt=get_today())
+    # IS_DEBT implies the condition of `get_open_entries`. With both, PostgreSQL underestimates the row count tenfold.
+    entries = LedgerEntry.objects.filter(
+        IS_DEBT, company_id=company_id, contact__isnull=False, due_date__lt=get_today()
+    )
+    return entries.filter(side=side) if side else entries
 
 
 def get_open_document_ids(*, company_id: UUID, overdue_only: bool = False) -> QuerySet[LedgerEntry, Any]:
@@ -118,25 +122,34 @@ def get_open_totals(*, company_id: UUID, side: str, contact_id: UUID | None = No
     return OpenTotals(**totals)
 
 
-def get_aging(*, company_id: UUID, side: str) -> list[AgingRow]:
+def get_aging(*, company_id: UUID, side: str, limit: int | None = None) -> list[AgingRow]:
     """Return each contact's open amounts by days past due, largest total first."""
-    today = get_today()
-    days_ago_30, days_ago_60, days_ago_90 = (today - datetime.timedelta(days=days) for days in (30, 60, 90))
-    rows = (
+    rows: QuerySet[Any] = (
         get_open_entries(company_id=company_id, side=side)
         .values("contact_id", contact_name=F("contact__name"))
-        .annotate(
-            not_due_cents=_sum_open_amounts(side, IS_DEBT & Q(due_date__gte=today)),
-            days_1_30_cents=_sum_open_amounts(side, IS_DEBT & Q(due_date__gte=days_ago_30, due_date__lt=today)),
-            days_31_60_cents=_sum_open_amounts(side, IS_DEBT & Q(due_date__gte=days_ago_60, due_date__lt=days_ago_30)),
-            days_61_90_cents=_sum_open_amounts(side, IS_DEBT & Q(due_date__gte=days_ago_90, due_date__lt=days_ago_60)),
-            over_90_cents=_sum_open_amounts(side, IS_DEBT & Q(due_date__lt=days_ago_90)),
-            unallocated_cents=_sum_open_amounts(side, ~IS_DEBT),
-            total_cents=_sum_open_amounts(side),
-        )
-        .order_by("-total_cents", "contact_id")
+        .annotate(**_build_aging_sums(side))
     )
-    return [AgingRow(**row) for row in rows]
+    return [AgingRow(**row) for row in rows.order_by("-total_cents", "contact_id")[:limit]]
+
+
+def get_aging_totals(*, company_id: UUID, side: str) -> dict[str, int]:
+    """Return the sum of each amount of `AgingRow` over all contacts."""
+    return get_open_entries(company_id=company_id, side=side).aggregate(**_build_aging_sums(side))
+
+
+def _build_aging_sums(side: str) -> dict[str, Sum]:
+    today = get_today()
+    days_ago_30, days_ago_60, days_ago_90 = (today - datetime.timedelta(days=days) for days in (30, 60, 90))
+    conditions = {
+        "not_due_cents": IS_DEBT & Q(due_date__gte=today),
+        "days_1_30_cents": IS_DEBT & Q(due_date__gte=days_ago_30, due_date__lt=today),
+        "days_31_60_cents": IS_DEBT & Q(due_date__gte=days_ago_60, due_date__lt=days_ago_30),
+        "days_61_90_cents": IS_DEBT & Q(due_date__gte=days_ago_90, due_date__lt=days_ago_60),
+        "over_90_cents": IS_DEBT & Q(due_date__lt=days_ago_90),
+        "unallocated_cents": ~IS_DEBT,
+        "total_cents": None,
+    }
+    return {name: _sum_open_amounts(side, condition) for name, condition in conditions.items()}
 
 
 def _sum_open_amounts(side: str, condition: Q | None = None) -> Sum:

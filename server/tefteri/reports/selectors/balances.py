@@ -1,10 +1,9 @@
 """Reports on the present state: open amounts and stock."""
 
-from collections.abc import Sequence
 from dataclasses import fields
 from typing import Any
 
-from django.db.models import BigIntegerField, Count, F, Q, QuerySet, Sum
+from django.db.models import BigIntegerField, Count, F, Func, Q, QuerySet, Sum, Window
 from django.db.models.functions import Cast, Round
 
 from tefteri.catalog.models import Product
@@ -13,10 +12,6 @@ from tefteri.ledger.models import Side
 from tefteri.ledger.selectors import AgingRow, get_open_entries
 
 AGING_AMOUNT_FIELDS = [field.name for field in fields(AgingRow) if field.name.endswith("_cents")]
-
-
-def sum_aging_rows(rows: Sequence[AgingRow]) -> dict[str, int]:
-    return {field: sum(getattr(row, field) for row in rows) for field in AGING_AMOUNT_FIELDS}
 
 
 def get_largest_debtors(*, company: Company, limit: int) -> list[tuple[str, int]]:
@@ -38,9 +33,19 @@ def get_stock_values(*, company: Company) -> QuerySet[Any]:
     )
 
 
-def get_stock_totals(*, company: Company) -> dict[str, int]:
-    return get_stock_values(company=company).aggregate(
-        total_value_cents=Sum("value_cents", default=0),
-        product_count=Count("id"),
-        without_cost_count=Count("id", filter=Q(cost_cents=0)),
-    )
+class SumOverGroups(Func):
+    """SUM as a window function over grouped rows. Django's `Sum` refuses an aggregate as its argument."""
+
+    function = "SUM"
+    window_compatible = True
+
+
+def get_largest_stock_values(*, company: Company, limit: int) -> tuple[list[Any], dict[str, int]]:
+    """Return the first `limit` rows of `get_stock_values` and the totals of all its rows, in one query."""
+    totals = {
+        "total_value_cents": Window(SumOverGroups("value_cents")),
+        "product_count": Window(Count("id")),
+        "without_cost_count": Window(Count("id", filter=Q(cost_cents=0))),
+    }
+    rows = list(get_stock_values(company=company).annotate(**totals)[:limit])
+    return rows, {name: rows[0][name] if rows else 0 for name in totals}

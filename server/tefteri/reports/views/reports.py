@@ -12,11 +12,12 @@ from rest_framework.response import Response
 from tefteri.companies.api import CompanyViewSet
 from tefteri.companies.roles import READER_ROLES
 from tefteri.core.csv_export import build_csv_response
+from tefteri.core.serializers import get_shared_serializer
 from tefteri.core.time import get_today
-from tefteri.ledger.selectors import get_aging
+from tefteri.ledger.selectors import get_aging, get_aging_totals
 from tefteri.reports import exports
 from tefteri.reports.periods import Period
-from tefteri.reports.selectors.balances import get_stock_totals, get_stock_values, sum_aging_rows
+from tefteri.reports.selectors.balances import get_largest_stock_values, get_stock_values
 from tefteri.reports.selectors.classifications import get_e3_rows, get_tax_rows
 from tefteri.reports.selectors.journal import get_journal_documents, get_journal_entries, get_journal_totals
 from tefteri.reports.selectors.sales import SalesGrouping, SalesScope, get_sales_rows, get_sales_totals
@@ -54,7 +55,9 @@ class ReportViewSet(CompanyViewSet):
     }
 
     def get_period(self) -> Period:
-        period: Period = self.validate_query(PeriodQuerySerializer)["period"]
+        period: Period = get_shared_serializer(PeriodQuerySerializer).run_validation(self.request.query_params)[
+            "period"
+        ]
         return period
 
     @extend_schema(parameters=[PeriodQuerySerializer], responses=serializers.VatReportSerializer)
@@ -63,7 +66,8 @@ class ReportViewSet(CompanyViewSet):
         period = self.get_period()
         report = vars(get_vat_report(company=self.company, period=period))
         count = count_untransmitted_documents(company=self.company, period=period)
-        return Response(serializers.VatReportSerializer({**report, "untransmitted_document_count": count}).data)
+        serializer = get_shared_serializer(serializers.VatReportSerializer)
+        return Response(serializer.to_representation({**report, "untransmitted_document_count": count}))
 
     @extend_schema(parameters=[PeriodQuerySerializer], responses=CSV_RESPONSES)
     @action(detail=False, url_path="vat/csv")
@@ -139,8 +143,10 @@ class ReportViewSet(CompanyViewSet):
     @extend_schema(parameters=[AgingQuerySerializer], responses=serializers.AgingReportSerializer)
     @action(detail=False, url_path="aging")
     def get_aging(self, request: Request) -> Response:
-        rows = get_aging(company_id=self.company.id, **self.validate_query(AgingQuerySerializer))
-        return Response(serializers.AgingReportSerializer({**truncate_rows(rows), "totals": sum_aging_rows(rows)}).data)
+        side = self.validate_query(AgingQuerySerializer)["side"]
+        rows = get_aging(company_id=self.company.id, side=side, limit=MAX_RANKED_ROW_COUNT + 1)
+        totals = get_aging_totals(company_id=self.company.id, side=side)
+        return Response(serializers.AgingReportSerializer({**truncate_rows(rows), "totals": totals}).data)
 
     @extend_schema(parameters=[AgingQuerySerializer], responses=CSV_RESPONSES)
     @action(detail=False, url_path="aging/csv")
@@ -151,9 +157,8 @@ class ReportViewSet(CompanyViewSet):
     @extend_schema(responses=serializers.StockReportSerializer)
     @action(detail=False, url_path="stock")
     def get_stock(self, request: Request) -> Response:
-        rows = get_stock_values(company=self.company)[: MAX_RANKED_ROW_COUNT + 1]
-        report = {**truncate_rows(rows), **get_stock_totals(company=self.company)}
-        return Response(serializers.StockReportSerializer(report).data)
+        rows, totals = get_largest_stock_values(company=self.company, limit=MAX_RANKED_ROW_COUNT + 1)
+        return Response(serializers.StockReportSerializer({**truncate_rows(rows), **totals}).data)
 
     @extend_schema(responses=CSV_RESPONSES)
     @action(detail=False, url_path="stock/csv")
