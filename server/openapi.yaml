@@ -10419,7 +10419,7 @@ components:
           type: string
         dispatch_time:
           type: string
-          format: time
+          pattern: ^[0-9]{2}:[0-9]{2}(:[0-9]{2}(\.[0-9]+)?)?$
           nullable: true
         loading_address:
           $ref: '#/components/schemas/NoteAddress'
@@ -13102,7 +13102,7 @@ components:
           nullable: true
         dispatch_time:
           type: string
-          format: time
+          pattern: ^[0-9]{2}:[0-9]{2}(:[0-9]{2}(\.[0-9]+)?)?$
           nullable: true
         loading_address:
           $ref: '#/components/schemas/DocumentPartyAddress'
@@ -13162,7 +13162,7 @@ components:
           nullable: true
         dispatch_time:
           type: string
-          format: time
+          pattern: ^[0-9]{2}:[0-9]{2}(:[0-9]{2}(\.[0-9]+)?)?$
           nullable: true
         loading_address:
           allOf:

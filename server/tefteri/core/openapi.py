@@ -2,6 +2,7 @@ from typing import Any
 
 from django.db.models import Choices
 from drf_spectacular import openapi
+from drf_spectacular.extensions import OpenApiSerializerFieldExtension
 from drf_spectacular.hooks import postprocess_schema_enums
 from drf_spectacular.settings import patched_settings
 from drf_spectacular.utils import OpenApiParameter
@@ -27,6 +28,15 @@ class AutoSchema(openapi.AutoSchema):
             error_response = {"description": "Error", "content": {"application/json": {"schema": error_schema}}}
             operation["responses"].update({"4XX": error_response, "5XX": error_response})
         return operation
+
+
+class LocalTimeExtension(OpenApiSerializerFieldExtension):
+    """A time of day in Greece has no UTC offset, which OpenAPI's `time` format requires."""
+
+    target_class = "rest_framework.fields.TimeField"
+
+    def map_serializer_field(self, auto_schema: openapi.AutoSchema, direction: Any) -> dict[str, Any]:
+        return {"type": "string", "pattern": r"^[0-9]{2}:[0-9]{2}(:[0-9]{2}(\.[0-9]+)?)?$"}
 
 
 def find_choices_classes(base_class: type[Choices]) -> list[type[Choices]]:

@@ -33,6 +33,9 @@ def prepare_return(
     """Return the unsaved operation. A card gets back at most what it paid, and the rest is refunded in cash."""
     receipts = Receipt.objects.select_for_update(no_key=True)
     original = get_company_record(receipts, company=register.company, record_id=receipt_id, field="receipt_id")
+    if not original.document.mark:
+        message = f"Receipt {receipt_id} has no MARK."
+        raise DomainError(code="original_not_transmitted", message=message, field="receipt_id")
     if original.returns.filter(status=OperationStatus.PENDING).exists():
         raise ConflictError(code="refund_pending", message=f"Receipt {receipt_id} has a refund in progress.")
 
