@@ -57,6 +57,7 @@ test("stock follows the visitor's invoice, sale and delivery", async ({ page }) 
   await tapButton(page, "Παράδοση");
   await fillProof(page, "Άννα Σταύρου");
   await pressButton(page, "Ολοκλήρωση παράδοσης");
+  await expectText(page, "Άννα Σταύρου");
   await expect(page.getByRole("img", { name: /Φωτογραφία/ })).toBeVisible();
 
   await page.goto("/assistant");
