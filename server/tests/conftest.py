@@ -1,3 +1,5 @@
+from datetime import UTC, datetime
+
 import hypothesis
 import pytest
 from django.core.cache import cache
@@ -70,3 +72,9 @@ def api_client(membership):
 def create_role_client(company):
     """A function that returns a client for a new member of `company` with the given role."""
     return lambda role: create_member_client(MembershipFactory(company=company, role=Role(role)))
+
+
+@pytest.fixture
+def midday(time_machine):
+    """Set the clock to noon. Shortly before midnight, a posting runs two more queries for the lock date."""
+    time_machine.move_to(datetime(2027, 1, 10, 10, tzinfo=UTC))

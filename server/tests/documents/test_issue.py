@@ -192,6 +192,7 @@ def test_final_sale_is_posted_without_stock_in_a_locked_period(membership, compa
 
 
 @pytest.mark.parametrize("line_count", [1, 40])
+@pytest.mark.usefixtures("midday")
 def test_query_counts_do_not_grow_with_lines(api_client, membership, company, line_count):
     contact = create_issued_document(membership).contact
     lines = [{"product_id": create_stocked_product(company, 5).id} for _ in range(line_count)]
@@ -211,3 +212,9 @@ def test_control_characters_and_markup_stay_text_in_the_xml(api_client, membersh
     root = etree.fromstring(api_client.get(get_url(note, "xml")).content)
 
     assert root.findtext(".//{*}itemDescr").strip() == "<b>Α&Β</b>"
+
+
+def test_null_body_is_refused(api_client):
+    response = api_client.post("/api/v1/documents", "null", content_type="application/json")
+
+    assert (response.status_code, response.json()["errors"][0]["code"]) == (400, "null")

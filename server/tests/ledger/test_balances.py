@@ -32,6 +32,7 @@ def test_unchanged_balance_posts_nothing(company, contact):
     assert not LedgerEntry.objects.exists()
 
 
+@pytest.mark.usefixtures("midday")
 def test_many_opening_balances_take_five_queries(company, django_assert_num_queries):
     contacts = ContactFactory.create_batch(30, company=company, kind="supplier")
 
