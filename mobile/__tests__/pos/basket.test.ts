@@ -80,6 +80,12 @@ test("an invoice from the basket prices without VAT", () => {
   expect(draft).toMatchObject({ document_type: "1.1", lines: [{ unit_price_cents: 1000 }] });
 });
 
+test("a free line stays free on an invoice from the basket", () => {
+  const line = createBasketLine(COFFEE, { quantity: "3", unitPriceCents: 199, discount: { percent: "100" } });
+
+  expect(buildInvoiceDraft([line]).lines).toMatchObject([{ unit_price_cents: 160, discount_cents: 480 }]);
+});
+
 test.each([
   [1841, [1900, 2000, 5000]],
   [2000, [5000, 10_000, 20_000]],
