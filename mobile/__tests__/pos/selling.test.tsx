@@ -6,9 +6,9 @@ import PosRoute from "@/app/(app)/(tabs)/pos";
 import BasketRoute from "@/app/(app)/pos/basket";
 import PaymentRoute from "@/app/(app)/pos/payment";
 import ReceiptRoute from "@/app/(app)/pos/receipts/[id]/index";
-import { getTill } from "@/lib/store/till";
+import { getTill, updateTill } from "@/lib/store/till";
 
-import { COMPANY_ID, REGISTER_ROUTES } from "./fixtures";
+import { COFFEE, COMPANY_ID, createBasketLine, REGISTER_ROUTES } from "./fixtures";
 
 type Options = NonNullable<Parameters<typeof renderScreen>[1]>;
 
@@ -65,6 +65,16 @@ test("a split payment charges the rest to the card", async () => {
   await press("Χρέωση 2,49 €");
 
   expect(api.getRequests("POST /pos/card-sales")[0]?.body).toMatchObject({ method: "card", amount_cents: 249 });
+});
+
+test("the charge includes lines that a declined sale put back while the payment screen was open", async () => {
+  await renderPos();
+  await openPayment("Κάρτα");
+  const restoredLine = createBasketLine(COFFEE, { key: "restored", unitPriceCents: 100 });
+
+  await act(() => updateTill(COMPANY_ID, ({ lines }) => ({ lines: [restoredLine, ...lines] })));
+
+  expect(screen.getByRole("button", { name: "Χρέωση 8,49 €" })).toBeOnTheScreen();
 });
 
 test("IRIS asks for its transaction code before any request", async () => {

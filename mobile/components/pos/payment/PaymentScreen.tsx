@@ -7,7 +7,7 @@ import { Button, Columns, HeroFigure, Screen, SegmentedControl, Text } from "@/c
 import { useIsOnline } from "@/lib/api/online";
 import { formatMoney, joinDetails, parseMoney } from "@/lib/format";
 import type { RegisterProfile } from "@/lib/offline/register-snapshot";
-import { countItems, getBasketTotals } from "@/lib/pos/basket";
+import { type BasketLine, countItems, getBasketTotals } from "@/lib/pos/basket";
 import { applyKeypadKey } from "@/lib/pos/cash";
 import { useBasketLines } from "@/lib/pos/use-basket";
 import { useActiveSaleId, useCheckout } from "@/lib/pos/use-checkout";
@@ -20,13 +20,20 @@ import { Keypad } from "./Keypad";
 
 export type PaymentMode = "cash" | "card" | "iris" | "split";
 
+/** Returns the basket, or its last lines once paying has emptied it, which happens before the screen closes. */
+function usePayableLines(): BasketLine[] {
+  const basketLines = useBasketLines();
+  const [lines, setLines] = useState(basketLines);
+  if (basketLines.length > 0 && basketLines !== lines) setLines(basketLines);
+  return lines;
+}
+
 export function PaymentScreen({ profile, initialMode }: { profile: RegisterProfile; initialMode: PaymentMode }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isPaying = useActiveSaleId() !== null;
   const { payWithCash, payWithCard } = useCheckout(profile);
-  // Paying empties the basket before this screen closes, so it keeps the lines that it opened with.
-  const [lines] = useState(useBasketLines());
+  const lines = usePayableLines();
   const [mode, setMode] = useState(initialMode);
   const [cashEntry, setCashEntry] = useState(EXACT_CASH);
   const [splitCashText, setSplitCashText] = useState("");
