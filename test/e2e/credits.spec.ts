@@ -20,7 +20,8 @@ test("acceptance 7: a credit links to its invoice and lowers the customer's bala
 
   await expect(page.getByRole("heading", { name: "ΠΤ 1" })).toBeVisible();
   await expectStatus(page, "Διαβιβάστηκε");
-  await pressButton(page, /ΤΠ 1/);
+  // The settlement section also names the invoice. The linked documents follow it.
+  await page.getByRole("button", { name: /ΤΠ 1/ }).last().click();
   await expect(page.getByRole("heading", { name: "ΤΠ 1" })).toBeVisible();
   await page.goto(`/contacts/${customer.id}`);
   await expect(page.getByText("12,40 €").first()).toBeVisible();

@@ -87,6 +87,7 @@ test("a proof taken offline survives a restart and arrives once", async ({ page,
   await fillProof(page, "Άννα Σταύρου");
   await page.getByRole("button", { name: "Ολοκλήρωση παράδοσης" }).click();
   await expect(page.getByText("Η παράδοση καταχωρίστηκε")).toBeVisible();
+  await expect(page).toHaveURL(/\/deliveries$/);
   await page.reload();
   await expect(page.getByText("Στη συσκευή")).toBeVisible();
   await reconnectApi();

@@ -8,10 +8,11 @@ import {
   chooseOption,
   pressButton,
 } from "@/__tests__/documents/fixtures";
-import { createErrorReply, createPage, type FakeRoutes, renderScreen } from "@/__tests__/support";
+import { createErrorReply, createPage, type FakeRoutes, NETWORK_FAILURE, renderScreen } from "@/__tests__/support";
 import DeliveriesScreen from "@/app/(app)/(tabs)/deliveries";
 import NoteRoute from "@/app/(app)/notes/[id]";
 import NewNoteScreen from "@/app/(app)/notes/new";
+import type { Devices } from "@/lib/devices";
 
 import { buildNote, DRIVER } from "./fixtures";
 
@@ -34,9 +35,9 @@ const API: FakeRoutes = {
   "POST /documents/{id}/issue": buildDocument({ id: "note-1", document_type: "9.3" }),
 };
 
-function renderEditor(type: string, api: FakeRoutes = {}) {
+function renderEditor(type: string, api: FakeRoutes = {}, devices?: Devices) {
   const url = `/notes/new?type=${type}&contactId=contact-1`;
-  return renderScreen(NewNoteScreen, { route: "notes/new", url, api: { ...API, ...api } });
+  return renderScreen(NewNoteScreen, { route: "notes/new", url, api: { ...API, ...api }, devices });
 }
 
 async function addProduct() {
@@ -143,4 +144,16 @@ test("an event that could not be reported is explained to the office", async () 
 
   expect(await screen.findByText(/πήρε ΜΑΡΚ χωρίς QR/)).toBeVisible();
   expect(screen.getByRole("button", { name: "Το έλεγξα" })).toBeVisible();
+});
+
+test("a note that could not be saved is restored after a restart", async () => {
+  const { devices } = await renderEditor("9.3", { "POST /documents": () => NETWORK_FAILURE });
+  await addProduct();
+  await screen.findByText("Δεν αποθηκεύτηκε", {}, { timeout: 5000 });
+  await screen.unmount();
+  await renderEditor("9.3", {}, devices);
+
+  await pressButton("Επαναφορά");
+
+  expect(await screen.findByText("Καφές φίλτρου")).toBeOnTheScreen();
 });

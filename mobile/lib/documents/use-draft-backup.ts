@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useDevices } from "@/lib/devices";
 import { useSessionStore } from "@/lib/store/session";
+import { getDocumentType } from "@/lib/tax";
 
 import type { Draft } from "./draft";
 
@@ -18,6 +19,11 @@ export function getDraftBackupDirectory(companyId: string): string {
   return `drafts/${companyId}`;
 }
 
+/** The note editor cannot change its type, so each type of note has a file of its own. */
+function getNewDraftName({ document_type: typeCode }: Draft): string {
+  return getDocumentType(typeCode).hasValues ? "new" : `new-${typeCode}`;
+}
+
 /**
  * Keeps changes that cannot reach the server in a file, so they survive a restart or an expired session.
  * `recoveredDraft` is the content that an earlier editor of the same user and document left there.
@@ -26,7 +32,7 @@ export function useDraftBackup({ draft, documentId, hasUnsavedChanges, canReachS
   const { files } = useDevices();
   // The session is read once, because a write can finish after it has changed.
   const [{ user, company }] = useState(useSessionStore.getState);
-  const path = `${getDraftBackupDirectory(company?.id ?? "")}/${user?.id}-${documentId ?? "new"}.json`;
+  const path = `${getDraftBackupDirectory(company?.id ?? "")}/${user?.id}-${documentId ?? getNewDraftName(draft)}.json`;
   const [initialPath] = useState(path);
   const [isRecoveryAnswered, setIsRecoveryAnswered] = useState(false);
   const backup = useRef({ path: null as string | null, lastOperation: Promise.resolve() });

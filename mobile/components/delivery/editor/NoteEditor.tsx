@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { RecoveryNotice } from "@/components/documents/editor/RecoveryNotice";
 import { SaveStatus } from "@/components/documents/editor/SaveStatus";
 import { RejectionNotice } from "@/components/documents/RejectionNotice";
 import { Button, FormError, Screen, SelectField, showToast, TextField, useUnsavedChangesGuard } from "@/components/ui";
@@ -49,23 +50,31 @@ export function NoteEditor({ initialDraft, storedDocument }: NoteEditorProps) {
     name: ["contact_id", "warehouse_id", "shipment.movement_purpose"],
   });
 
+  const [baseDraft, setBaseDraft] = useState(initialDraft);
   const [draft, setDraft] = useState(() => applyNoteValues(initialDraft, getValues()));
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => setDraft(applyNoteValues(initialDraft, values)),
+        callback: ({ values }) => setDraft(applyNoteValues(baseDraft, values)),
       }),
-    [initialDraft, subscribe],
+    [baseDraft, subscribe],
   );
   const saver = useDraftSaver(draft, storedDocument);
   const allowLeaving = useUnsavedChangesGuard(
     saver.hasUnsavedChanges,
     saver.isAutosaved ? saver.trySaveDraft : undefined,
+    saver.backup.deleteBackup,
   );
   const issueDocument = useIssueDocument();
   const retryDocument = useRetryDocument();
   const series = (useSeriesQuery().data ?? []).filter((item) => item.document_type === rules.code && !item.is_archived);
+
+  function restoreDraft(recoveredDraft: Draft) {
+    form.reset(createNoteValues(recoveredDraft));
+    setBaseDraft(recoveredDraft);
+    setDraft(recoveredDraft);
+  }
 
   const submitNote = form.handleSubmit(async () => {
     try {
@@ -90,6 +99,7 @@ export function NoteEditor({ initialDraft, storedDocument }: NoteEditorProps) {
     >
       <FormProvider {...form}>
         {isRejected && <RejectionNotice document={storedDocument} />}
+        <RecoveryNotice backup={saver.backup} onRestore={restoreDraft} />
         <FormError control={control} />
         {rules.requiresOriginal && <OriginalField rules={rules} />}
         <PurposeFields rules={rules} warehouseId={warehouseId} />

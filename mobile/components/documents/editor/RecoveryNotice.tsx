@@ -8,6 +8,7 @@ export function RecoveryNotice({ backup, onRestore }: { backup: DraftBackup; onR
   const { t } = useTranslation();
   const { recoveredDraft, acceptRecovery, discardRecovery } = backup;
   if (recoveredDraft === null) return null;
+  const amount = calculateDraftTotals(recoveredDraft).grossCents;
 
   function restoreDraft(draft: Draft) {
     acceptRecovery();
@@ -18,7 +19,9 @@ export function RecoveryNotice({ backup, onRestore }: { backup: DraftBackup; onR
     <Notice
       tone="warning"
       title={t("documents.editor.recoveryTitle")}
-      message={t("documents.editor.recoveryMessage", { amount: calculateDraftTotals(recoveredDraft).grossCents })}
+      message={t(amount ? "documents.editor.recoveryMessage" : "documents.editor.recoveryMessageWithoutAmount", {
+        amount,
+      })}
     >
       <Columns>
         <Button size="small" label={t("documents.editor.restore")} onPress={() => restoreDraft(recoveredDraft)} />

@@ -75,6 +75,7 @@ export const documents = {
     fixTitle: "Διόρθωση {{label}}",
     saving: "Αποθήκευση…",
     saveFailed: "Δεν αποθηκεύτηκε",
+    recoveryMessageWithoutAmount: "Κρατήθηκαν σε αυτή τη συσκευή όσο δεν υπήρχε σύνδεση.",
     recoveryTitle: "Βρέθηκαν αλλαγές που δεν στάλθηκαν",
     recoveryMessage: "Ένα παραστατικό αξίας {{amount, money}} έμεινε σε αυτή τη συσκευή όταν χάθηκε η σύνδεση.",
     restore: "Επαναφορά",
