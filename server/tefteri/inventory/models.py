@@ -70,7 +70,7 @@ class StockMovement(models.Model):
     transit_quantity = QuantityField(default=0)
     reason = models.CharField(max_length=9, choices=MovementReason.choices)
     document_id = models.UUIDField(null=True, blank=True)
-    # The client-generated ID of a manual operation, which makes a repeated request idempotent.
+    # The client-generated ID of the manual operation that posted it.
     operation_id = models.UUIDField(null=True, blank=True)
     note = models.CharField(max_length=200, blank=True, default="")
     created_by = models.ForeignKey(
@@ -88,10 +88,14 @@ class StockMovement(models.Model):
                 fields=["document_id"],
                 condition=models.Q(document_id__isnull=False),
             ),
-            models.Index(
-                name="stock_movement_operation_index",
-                fields=["operation_id"],
-                condition=models.Q(operation_id__isnull=False),
-            ),
         ]
         triggers = [pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete)]
+
+
+class PostedStockOperation(CompanyModel):
+    """Makes a manual operation idempotent, including a count with no differences, which posts no movement."""
+
+    operation_id = models.UUIDField()
+
+    class Meta:
+        constraints = [models.UniqueConstraint(name="stock_operation_unique", fields=["company", "operation_id"])]

@@ -11,9 +11,8 @@ from tefteri.catalog.models import Product
 from tefteri.companies.lock_date import check_period_is_open
 from tefteri.companies.models import Company
 from tefteri.core.errors import DomainError, NotFoundError
-from tefteri.core.locks import acquire_advisory_lock
 from tefteri.core.time import get_today
-from tefteri.inventory.models import MovementReason, StockLevel, StockMovement, Warehouse
+from tefteri.inventory.models import MovementReason, PostedStockOperation, StockLevel, Warehouse
 from tefteri.inventory.selectors import get_nonzero_levels
 from tefteri.inventory.services import StockChange, get_default_warehouse, lock_products, post_stock_movements
 
@@ -53,8 +52,8 @@ class StockOperation:
 @transaction.atomic
 def post_stock_operation(*, company: Company, operation: StockOperation, created_by_id: UUID | None = None) -> None:
     """Post every line or none. A repeated call with the same `operation.id` posts nothing."""
-    acquire_advisory_lock(str(operation.id))
-    if StockMovement.objects.filter(company=company, operation_id=operation.id).exists():
+    _, is_created = PostedStockOperation.objects.get_or_create(company=company, operation_id=operation.id)
+    if not is_created:
         return
     check_period_is_open(company=company, date=get_today())
     _lock_and_check_lines(company, operation)

@@ -60,6 +60,9 @@ def _save_warehouse(warehouse: Warehouse, fields: Mapping[str, Any]) -> None:
         raise _build_default_required_error()
     if fields.get("is_archived") and get_nonzero_levels().filter(warehouse=warehouse).exists():
         raise DomainError(code="warehouse_has_stock", message=f"Warehouse {warehouse.id} still has stock.")
+    if fields.get("is_archived") and warehouse.incoming_shipments.filter(transit_state="in_transit").exists():
+        message = f"Warehouse {warehouse.id} is the destination of a transfer in transit."
+        raise DomainError(code="warehouse_has_incoming_transfer", message=message)
 
     if warehouse.is_default:
         other_warehouses.update(is_default=False)

@@ -202,3 +202,11 @@ def test_invoice_is_cancelled_when_its_failed_earlier_credit_is_transmitted(memb
     transmit(invoice)
 
     assert (invoice.status, get_balance_cents(invoice)) == ("cancelled", 0)
+
+
+def test_anonymous_receipt_is_refunded_by_its_payment_method(membership):
+    receipt = create_transmitted_document(membership, "11.1", contact=None, payment_method="card")
+
+    request_cancellation(membership, receipt)
+
+    assert Document.objects.get(cancels_original=True).payments.get().method == "card"

@@ -216,3 +216,15 @@ def test_retried_credit_keeps_its_goods_after_the_shipment_was_refused(membershi
     resubmit_document(membership, credit)
 
     assert get_stock_quantity(product) == 10
+
+
+@pytest.mark.parametrize(("service", "expected_quantity"), [(return_shipment, 10), (complete_shipment, 7)])
+def test_voided_credit_leaves_the_stock_of_the_shipment_outcome(membership, product, service, expected_quantity):
+    invoice = create_transmitted_document(membership, lines=[build_line(product, 3)], shipment=build_shipment())
+    credit = credit_document(membership, invoice, 1, goods_returned=True)
+    transmit(credit, build_rejection())
+    end_shipment(membership, invoice, service)
+
+    request_cancellation(membership, credit)
+
+    assert get_stock_quantity(product) == expected_quantity

@@ -7,6 +7,7 @@ from tefteri.inventory.models import Warehouse
 from tefteri.inventory.services import get_default_warehouse
 from tests.catalog.factories import ProductFactory
 from tests.clients import get_errors
+from tests.documents.factories import build_line, build_shipment, create_issued_document
 from tests.inventory.factories import WarehouseFactory, create_stocked_product, get_stock_quantity
 
 MOVEMENTS_URL = "/api/v1/stock-movements"
@@ -125,3 +126,23 @@ def test_warehouse_with_stock_cannot_be_archived(api_client, company):
     response = api_client.patch(f"{WAREHOUSES_URL}/{warehouse.id}", {"is_archived": True}, format="json")
 
     assert get_errors(response) == [("warehouse_has_stock", None)]
+
+
+def test_destination_of_a_transfer_in_transit_cannot_be_archived(api_client, membership, company, product):
+    warehouse = WarehouseFactory(company=company, street="Ερμού", street_number="1", postal_code="10563", city="Αθήνα")
+    shipment = build_shipment(movement_purpose=8, destination_warehouse_id=warehouse.id)
+    create_issued_document(membership, "9.3", contact=None, lines=[build_line(product, 3)], shipment=shipment)
+
+    response = api_client.patch(f"{WAREHOUSES_URL}/{warehouse.id}", {"is_archived": True}, format="json")
+
+    assert get_errors(response) == [("warehouse_has_incoming_transfer", None)]
+
+
+def test_repeated_count_with_no_differences_posts_nothing(api_client, product):
+    operation_id = uuid4()
+    post_operation(api_client, "adjustment", (product, "10"), id=operation_id)
+    post_operation(api_client, "issue", (product, "3"))
+
+    post_operation(api_client, "adjustment", (product, "10"), id=operation_id)
+
+    assert get_stock_quantity(product) == 7

@@ -43,7 +43,7 @@ export function createCredit(
     ...request,
     document_type: creditType,
     related_document_id: original.id,
-    payment_method: request.payment_method ?? (original.contact_id ? "credit" : null),
+    payment_method: request.payment_method ?? (original.contact_id ? "credit" : original.payment_method),
     lines: [...quantities, ...rebateLines],
   };
   return issueDocument(state, saveDraft(state, input, options.now), options);

@@ -116,7 +116,7 @@ class Shipment(models.Model):
     delivery_address = models.JSONField()
     # Receives the goods of an internal transfer.
     destination_warehouse = models.ForeignKey(
-        "inventory.Warehouse", on_delete=models.RESTRICT, null=True, related_name="+"
+        "inventory.Warehouse", on_delete=models.RESTRICT, null=True, related_name="incoming_shipments"
     )
     is_recipient_non_obligated = models.BooleanField(default=False)
     driver = models.ForeignKey("companies.Membership", on_delete=models.SET_NULL, null=True, related_name="+")

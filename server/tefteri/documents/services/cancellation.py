@@ -30,7 +30,7 @@ from tefteri.tax.document_types import DocumentGroup
 def cancel_document(*, company: Company, user: User, document_id: UUID, refund_method: str | None = None) -> None:
     """Cancel a document by its `CancellationMethod`. A repeated call does nothing.
 
-    `refund_method` applies to a cancellation by credit, which otherwise stays on the contact's account.
+    `refund_method` applies to a cancellation by credit, as `payment_method` does in `issue_credit`.
     """
     acquire_advisory_lock(f"cancellation:{document_id}")
     document = get_document(company=company, document_id=document_id)

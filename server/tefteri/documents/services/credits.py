@@ -35,8 +35,8 @@ def issue_credit(
 ) -> Document:
     """Issue a credit of `quantities` and `rebates_cents`, by original line ID, or with neither of all that remains.
 
-    It stays on the contact's account unless `payment_method` or `payments` refund it. A repeated `document_id`
-    returns the existing credit.
+    It stays on the contact's account unless `payment_method` or `payments` refund it. With no contact it is
+    refunded by the original's `payment_method`. A repeated `document_id` returns the existing credit.
     """
 
     def create(new_id: UUID) -> Document:
@@ -48,7 +48,7 @@ def issue_credit(
         content = DocumentContent(
             document_type=credit_type,
             related_document_id=original.id,
-            payment_method=payment_method or (PaymentMethod.CREDIT if original.contact_id else None),
+            payment_method=payment_method or (PaymentMethod.CREDIT if original.contact_id else original.payment_method),
             external_number=external_number,
             notes=notes,
             goods_returned=goods_returned,

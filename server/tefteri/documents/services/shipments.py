@@ -10,11 +10,17 @@ from tefteri.accounts.models import User
 from tefteri.documents.aggregate import DocumentAggregate, get_shipment, load_aggregate
 from tefteri.documents.errors import DocumentStateError
 from tefteri.documents.history import publish_document_change
-from tefteri.documents.models import Document, Shipment, TransitState, TransmissionOperation
+from tefteri.documents.models import Document, DocumentLine, Shipment, TransitState, TransmissionOperation
 from tefteri.documents.remainders import get_returned_quantities
 from tefteri.documents.transmission.queue import enqueue_transmission
 from tefteri.inventory.models import MovementReason
-from tefteri.inventory.services import StockChange, complete_transit, post_stock_movements, return_from_transit
+from tefteri.inventory.services import (
+    StockChange,
+    complete_transit,
+    lock_products,
+    post_stock_movements,
+    return_from_transit,
+)
 from tefteri.provider.payloads import DeliveryOutcome
 
 # It has no single recipient, so the issuer closes it with a return confirmation and no outcome.
@@ -83,6 +89,35 @@ def _post_return(aggregate: DocumentAggregate, user_id: UUID | None) -> None:
     post_stock_movements(
         company=company, changes=changes, reason=MovementReason.RETURN, document_id=document.id, created_by_id=user_id
     )
+
+
+def repost_returns_on_refused_shipments(document: Document, *, user: User | None) -> None:
+    """Before `document` is voided, post the goods that it took back from a refused shipment on that shipment.
+
+    The refusal returned only the rest, and these goods are in the warehouse with or without `document`.
+    """
+    returning_lines = DocumentLine.objects.filter(document=document, goods_line__isnull=False, goods_quantity__gt=0)
+    sources = Document.objects.filter(id__in=returning_lines.values("goods_line__document_id"), is_void=False)
+    # The lock serializes this with a concurrent refusal.
+    source_ids = list(sources.order_by("id").select_for_update(no_key=True).values_list("id", flat=True))
+    refused_sources = Document.objects.filter(id__in=source_ids, shipment__transit_state=TransitState.RETURNED)
+    if not refused_sources:
+        return
+    product_ids = document.lines.values_list("product_id", flat=True)
+    lock_products(company=document.company, product_ids=filter(None, product_ids))
+    for source in refused_sources:
+        changes = [
+            StockChange(line.product_id, source.warehouse_id, line.goods_quantity)
+            for line in returning_lines.filter(goods_line__document=source)
+            if line.product_id and source.warehouse_id
+        ]
+        post_stock_movements(
+            company=document.company,
+            changes=changes,
+            reason=MovementReason.RETURN,
+            document_id=source.id,
+            created_by_id=user.id if user else None,
+        )
 
 
 def _get_shipment_in_transit(document: Document) -> Shipment:

@@ -6,7 +6,7 @@ from tefteri.documents.history import publish_document_change, record_document_e
 from tefteri.documents.models import Document, DocumentEventKind, DocumentStatus, TransitState, TransmissionStatus
 from tefteri.documents.remainders import get_line_remainders, has_creditable_amount
 from tefteri.documents.selectors import UNSETTLED_STATUSES
-from tefteri.documents.services.shipments import end_transit
+from tefteri.documents.services.shipments import end_transit, repost_returns_on_refused_shipments
 from tefteri.documents.summaries.services import remove_document_from_summaries
 from tefteri.inventory.services import reverse_document_movements
 from tefteri.ledger.services import reverse_document
@@ -14,6 +14,7 @@ from tefteri.ledger.services import reverse_document
 
 def void_document(document: Document, *, user: User | None, cancellation_mark: str = "") -> None:
     """Keep the number and reverse the postings. With no `user` the provider has cancelled it: nothing may refuse."""
+    repost_returns_on_refused_shipments(document, user=user)
     reverse_document_movements(
         company=document.company,
         document_id=document.id,

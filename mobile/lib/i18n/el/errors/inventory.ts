@@ -7,5 +7,6 @@ export const inventoryErrors = {
   product_repeated: "Το είδος «{{product_name}}» υπάρχει ήδη σε άλλη γραμμή.",
   same_warehouse: "Επιλέξτε διαφορετική αποθήκη προορισμού.",
   stock_limit_exceeded: "Το απόθεμα του είδους θα ξεπερνούσε το όριο του 999.999.999.",
+  warehouse_has_incoming_transfer: "Μια ενδοδιακίνηση προς την αποθήκη είναι σε εξέλιξη. Ολοκληρώστε την πρώτα.",
   warehouse_has_stock: "Η αποθήκη έχει ακόμη απόθεμα. Μεταφέρετέ το πρώτα σε άλλη.",
 } as const;
