@@ -81,3 +81,20 @@ def test_ignored_movement_leaves_the_pending_list(api_client, account):
 
     assert api_client.get("/api/v1/bank-movements", {"state": "pending"}).json()["results"] == []
     assert len(api_client.get("/api/v1/bank-movements", {"state": "done"}).json()["results"]) == 1
+
+
+def test_opening_balance_before_a_locked_movement_cannot_change(api_client, company, account):
+    company.lock_date = BankMovementFactory(account=account, date=date(2025, 12, 31)).date
+    company.save()
+
+    response = api_client.patch(f"/api/v1/bank-accounts/{account.id}", {"opening_balance_cents": 1})
+
+    assert get_errors(response) == [("period_locked", "opening_balance_cents")]
+
+
+def test_account_with_a_locked_movement_can_be_renamed(api_client, company, account):
+    company.lock_date = BankMovementFactory(account=account, date=date(2025, 12, 31)).date
+    company.save()
+    body = {"name": "Μισθοδοσίας", "opening_balance_cents": account.opening_balance_cents}
+
+    assert api_client.patch(f"/api/v1/bank-accounts/{account.id}", body).json()["name"] == "Μισθοδοσίας"

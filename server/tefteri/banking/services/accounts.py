@@ -5,6 +5,7 @@ from django.db import IntegrityError, transaction
 
 from tefteri.banking.models import BankAccount
 from tefteri.banking.services.changes import record_bank_change
+from tefteri.companies.lock_date import check_period_is_open
 from tefteri.companies.models import Membership
 from tefteri.core.errors import ConflictError, DomainError
 
@@ -19,6 +20,8 @@ def create_account(*, membership: Membership, account_id: UUID, **values: Any) -
 @transaction.atomic
 def update_account(*, membership: Membership, account: BankAccount, **values: Any) -> None:
     account = lock_account(account)
+    if values.get("opening_balance_cents", account.opening_balance_cents) != account.opening_balance_cents:
+        _check_opening_balance_is_unlocked(account, membership=membership)
     for name, value in values.items():
         setattr(account, name, value)
     _save_account(account, membership=membership, action="bank_account.updated")
@@ -34,6 +37,12 @@ def delete_account(*, membership: Membership, account: BankAccount) -> None:
 
 def lock_account(account: BankAccount) -> BankAccount:
     return BankAccount.objects.select_for_update().get(id=account.id)
+
+
+def _check_opening_balance_is_unlocked(account: BankAccount, *, membership: Membership) -> None:
+    """The balance after every movement includes the opening balance, so the first movement's period must be open."""
+    if first_movement := account.movements.order_by("date").first():
+        check_period_is_open(company=membership.company, date=first_movement.date, field="opening_balance_cents")
 
 
 def _save_account(account: BankAccount, *, membership: Membership, action: str) -> None:
