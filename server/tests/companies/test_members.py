@@ -4,7 +4,7 @@ import pytest
 from django.core import mail
 from django.utils import timezone
 
-from tefteri.companies.models import Membership, Plan
+from tefteri.companies.models import Invitation, Membership, Plan
 from tefteri.companies.services import invitations
 from tests.accounts.factories import UserFactory
 from tests.clients import create_member_client, create_user_client, get_errors, run_concurrently
@@ -145,3 +145,22 @@ def test_concurrent_transfer_and_removal_keep_an_admin_owner(api_client, create_
 
     company.refresh_from_db()
     assert Membership.objects.get(company=company, user=company.owner).role == "admin"
+
+
+def test_removing_an_admin_revokes_only_their_invitations(api_client, company):
+    admin = MembershipFactory(company=company, role="admin")
+    InvitationFactory(company=company, invited_by=admin.user)
+    owner_invitation = InvitationFactory(company=company)
+
+    api_client.delete(f"/api/v1/members/{admin.id}")
+
+    assert list(Invitation.objects.all()) == [owner_invitation]
+
+
+def test_demoting_an_admin_revokes_their_invitations(api_client, company):
+    admin = MembershipFactory(company=company, role="admin")
+    InvitationFactory(company=company, invited_by=admin.user)
+
+    api_client.put(f"/api/v1/members/{admin.id}/role", {"role": "cashier"})
+
+    assert not Invitation.objects.exists()

@@ -45,6 +45,12 @@ def revoke_invitation(*, actor: Membership, invitation_id: UUID) -> None:
     invitation.delete()
 
 
+def revoke_sent_invitations(*, actor: Membership, inviter: User) -> None:
+    """Revoke the invitations of `inviter`, who is no longer an admin of the actor's company."""
+    for invitation in Invitation.objects.filter(company=actor.company, invited_by=inviter).select_for_update():
+        revoke_invitation(actor=actor, invitation_id=invitation.id)
+
+
 @transaction.atomic
 def accept_invitation(*, user: User, invitation_id: UUID) -> Membership:
     invitation = consume_invitation(user=user, invitation_id=invitation_id, action="invitation.accepted")

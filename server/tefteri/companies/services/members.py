@@ -9,6 +9,7 @@ from tefteri.companies.models import Company, Membership, Role
 from tefteri.companies.records import get_company_record
 from tefteri.companies.roles import OFFICE_ROLES
 from tefteri.companies.services.companies import check_tax_id_is_unused
+from tefteri.companies.services.invitations import revoke_sent_invitations
 from tefteri.companies.services.plans import can_own_another_company, get_owner_plan, lock_owned_companies
 from tefteri.core.errors import ConflictError, ForbiddenError
 from tefteri.core.events import publish_access_change, publish_event
@@ -23,6 +24,8 @@ def change_member_role(*, actor: Membership, member_id: UUID, role: Role) -> Mem
         member.role = role
         member.save(update_fields=["role"])
         record_member_change(actor=actor, member=member, action="member.role_changed")
+        if role != Role.ADMIN:
+            revoke_sent_invitations(actor=actor, inviter=member.user)
     return member
 
 
@@ -32,6 +35,7 @@ def remove_member(*, actor: Membership, member_id: UUID) -> None:
     member = lock_member(company=actor.company, member_id=member_id)
     check_member_is_not_owner(member)
     record_member_change(actor=actor, member=member, action="member.left" if member == actor else "member.removed")
+    revoke_sent_invitations(actor=actor, inviter=member.user)
     member.delete()
 
 
