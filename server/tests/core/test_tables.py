@@ -201,3 +201,11 @@ def test_arbitrary_rows_are_read_or_refused_without_a_crash(text):
         assert error.code in {"file_unreadable", "file_malformed_row"}  # noqa: PT017
     else:
         assert all(row.errors or "name" in row.values for row in table.rows if "name" in table.mapping)
+
+
+def test_last_row_named_total_with_a_code_is_a_record():
+    assert read_values(CLEAN_TEXT + "Total;T-1;5,00\n")[-1] == {"name": "Total", "code": "T-1", "amount": 500}
+
+
+def test_row_named_total_before_another_record_is_a_record():
+    assert read_values("Περιγραφή\nΣύνολο\nΦέτα\n") == [{"name": "Σύνολο"}, {"name": "Φέτα"}]

@@ -93,17 +93,19 @@ def read_table(content: bytes, columns: Sequence[Column], options: TableOptions 
     """Read a CSV or XLSX file as `columns`.
 
     A file that cannot be read raises a `DomainError`. An invalid cell is recorded in its row's `errors`.
-    Titles above the header, empty rows, rules of dashes, repeated headers and total rows are skipped.
+    Titles above the header, empty rows, rules of dashes, repeated headers and trailing total rows are skipped.
     """
     options = options or TableOptions()
     file_rows = read_rows(content, columns)
     header = _find_header(file_rows, columns, options.header_row_number)
     data_rows = [row for row in file_rows if row.number > header.number and not _is_decoration(row, header)]
+    mapping = match_columns(header.cells, columns) if options.mapping is None else options.mapping
+    mapped_columns = [(column, mapping[column.key]) for column in columns if column.key in mapping]
+    while data_rows and _is_total_row(data_rows[-1], mapped_columns):
+        data_rows.pop()
     if len(data_rows) > MAX_IMPORT_ROWS:
         raise build_too_many_rows_error()
 
-    mapping = match_columns(header.cells, columns) if options.mapping is None else options.mapping
-    mapped_columns = [(column, mapping[column.key]) for column in columns if column.key in mapping]
     numeric_indexes = [index for column, index in mapped_columns if column.value_type in NUMERIC_VALUE_TYPES]
     decimal_mark = options.decimal_mark or detect_decimal_mark(
         row.get_cell(index) for row in data_rows for index in numeric_indexes
@@ -132,8 +134,15 @@ def _find_header(rows: Sequence[TableRow], columns: Sequence[Column], row_number
 
 
 def _is_decoration(row: TableRow, header: TableRow) -> bool:
-    first_label = next(filter(None, (normalize_label(format_cell(cell)) for cell in row.cells)), None)
-    return first_label is None or first_label in TOTAL_ROW_LABELS or row.cells == header.cells
+    return not any(normalize_label(format_cell(cell)) for cell in row.cells) or row.cells == header.cells
+
+
+def _is_total_row(row: TableRow, mapped_columns: Sequence[tuple[Column, int]]) -> bool:
+    """Recognize a total label followed only by numbers. A row that also has a code, a tax ID or text is a record."""
+    labels = {index: label for index, cell in enumerate(row.cells) if (label := normalize_label(format_cell(cell)))}
+    if labels.pop(min(labels)) not in TOTAL_ROW_LABELS:
+        return False
+    return all(column.value_type in NUMERIC_VALUE_TYPES for column, index in mapped_columns if index in labels)
 
 
 def _parse_row(table: Table, row: ParsedRow, mapped_columns: Sequence[tuple[Column, int]]) -> None:
