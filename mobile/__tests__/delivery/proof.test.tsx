@@ -93,6 +93,17 @@ test("a proof that the server refuses stays on the device and says so", async ()
   expect(useOutboxStore.getState().items).toHaveLength(1);
 });
 
+test("a proof that the server stored for a reassigned note leaves the device", async () => {
+  const { devices } = await openProofForm({
+    "POST /notes/{id}/proof": createErrorReply(409, { code: "note_reassigned" }),
+  });
+
+  await submitProof();
+
+  await waitFor(() => expect(devices.files.deletePath).toHaveBeenCalled());
+  expect(useOutboxStore.getState().items).toEqual([]);
+});
+
 test("a proof needs a photo and a signature", async () => {
   await openProofForm();
 

@@ -59,7 +59,9 @@ export const deliveryOutboxHandler: OutboxHandler<DeliveryPayload> = {
       updateCachedNote(queryClient, await sendAction(item, files, headers));
     } catch (error) {
       // The start of a note that has since gone to another driver holds nothing worth keeping.
-      if (item.payload.type !== "start" || !hasErrorCode(error, "not_found")) {
+      const isObsoleteStart = item.payload.type === "start" && hasErrorCode(error, "not_found");
+      // With `note_reassigned`, the server has stored the outcome for review.
+      if (!isObsoleteStart && !hasErrorCode(error, "note_reassigned")) {
         throw error;
       }
     }

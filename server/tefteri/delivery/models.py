@@ -3,7 +3,7 @@
 from django.conf import settings
 from django.db import models
 
-from tefteri.companies.models import CompanyModel
+from tefteri.companies.models import CompanyModel, Membership
 from tefteri.documents.models import Document
 
 
@@ -32,7 +32,7 @@ class Outcome(CompanyModel):
 
     document = models.ForeignKey(Document, on_delete=models.CASCADE, related_name="delivery_outcomes")
     kind = models.CharField(max_length=10, choices=OutcomeKind)
-    # False when the note was cancelled or finished before this arrived. It is then kept for review only.
+    # False when the note was cancelled, finished or reassigned before this arrived. It is then kept for review only.
     is_applied = models.BooleanField()
     occurred_at = models.DateTimeField()
     recorded_by = models.ForeignKey(
@@ -66,6 +66,13 @@ class Outcome(CompanyModel):
             models.Index(name="outcome_unapplied", fields=["company"], condition=models.Q(is_applied=False)),
             models.Index(name="outcome_newest", fields=["company", "created_at"]),
         ]
+
+
+class PastAssignment(CompanyModel):
+    """An assignment that a later one replaced. It permits `driver` to send an outcome for review, and nothing else."""
+
+    document = models.ForeignKey(Document, on_delete=models.CASCADE, related_name="+")
+    driver = models.ForeignKey(Membership, on_delete=models.CASCADE, related_name="+")
 
 
 class Acknowledgement(CompanyModel):

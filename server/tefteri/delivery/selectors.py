@@ -7,7 +7,7 @@ from django.db.models import Prefetch, Q, QuerySet
 from tefteri.companies.models import Company, Membership, Role
 from tefteri.companies.roles import OFFICE_ROLES
 from tefteri.core.time import ATHENS, get_today
-from tefteri.delivery.models import Acknowledgement, DeliveryStatus, Outcome, OutcomeKind
+from tefteri.delivery.models import Acknowledgement, DeliveryStatus, Outcome, OutcomeKind, PastAssignment
 from tefteri.documents.models import (
     Document,
     DocumentStatus,
@@ -60,11 +60,17 @@ def get_instructions(note: Document) -> str:
     return "" if note.type_rules.has_values else note.notes
 
 
-def get_visible_notes(membership: Membership) -> QuerySet[Document]:
-    """Return the company's notes, newest first. A driver sees only the issued ones assigned to them."""
+def get_visible_notes(membership: Membership, *, includes_reassigned: bool = False) -> QuerySet[Document]:
+    """Return the company's notes, newest first. A driver sees only the issued ones assigned to them.
+
+    `includes_reassigned` adds a driver's past assignments. It is for recording outcomes, never for a reply.
+    """
     notes = Document.objects.filter(company_id=membership.company_id, has_shipment=True)
     if membership.role == Role.DRIVER:
-        notes = notes.filter(shipment__driver=membership, number__isnull=False)
+        assignment_filter = Q(shipment__driver=membership)
+        if includes_reassigned:
+            assignment_filter |= Q(id__in=PastAssignment.objects.filter(driver=membership).values("document_id"))
+        notes = notes.filter(assignment_filter, number__isnull=False)
     notes = notes.select_related("shipment__driver__user", "shipment__destination_warehouse")
     return notes.order_by("-issue_date", "-listed_at", "-id")
 

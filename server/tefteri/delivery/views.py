@@ -13,6 +13,7 @@ from tefteri.companies.api import CompanyViewSet
 from tefteri.companies.models import Role
 from tefteri.companies.records import get_company_record
 from tefteri.companies.roles import OFFICE_ROLES, READER_ROLES
+from tefteri.core.errors import ConflictError, NotFoundError
 from tefteri.core.parsers import LimitedMultiPartParser
 from tefteri.core.pdf.rendering import PDF_CONTENT_TYPE, build_pdf_response
 from tefteri.delivery import selectors, serializers
@@ -103,15 +104,24 @@ class NoteViewSet(NoteBaseViewSet):
     @extend_schema(request=serializers.NoteProofSerializer, responses=serializers.NoteSerializer)
     @action(detail=True, methods=["post"], parser_classes=[LimitedMultiPartParser])
     def proof(self, request: Request, pk: UUID) -> Response:
-        self.get_note(pk)
+        notes = selectors.get_visible_notes(self.membership, includes_reassigned=True)
+        get_company_record(notes, company=self.company, record_id=pk)
         record_proof(membership=self.membership, note_id=pk, **self.validate_body(serializers.NoteProofSerializer))
-        return self.retrieve(request, pk)
+        return self.build_outcome_response(request, pk)
 
     @extend_schema(request=serializers.NoteRefusalSerializer, responses=serializers.NoteSerializer)
     @action(detail=True, methods=["post"])
     def refusal(self, request: Request, pk: UUID) -> Response:
         record_refusal(membership=self.membership, note_id=pk, **self.validate_body(serializers.NoteRefusalSerializer))
-        return self.retrieve(request, pk)
+        return self.build_outcome_response(request, pk)
+
+    def build_outcome_response(self, request: Request, note_id: UUID) -> Response:
+        """Return the note. A driver who may no longer read it is told only that the outcome was stored."""
+        try:
+            return self.retrieve(request, note_id)
+        except NotFoundError:
+            message = f"Note {note_id} was reassigned. The outcome was stored for review and not applied."
+            raise ConflictError(code="note_reassigned", message=message) from None
 
     @extend_schema(request=None, responses={204: None})
     @action(detail=True, methods=["post"])

@@ -8,16 +8,25 @@ from pypdf import PdfReader
 
 from tefteri.core.limits import MAX_IMAGE_BYTES
 from tefteri.delivery.models import Outcome
+from tefteri.delivery.services.notes import assign_notes
 from tefteri.documents.services.cancellation import cancel_document
 from tefteri.provider.errors import RejectedError, RejectionReason
 from tests.clients import create_member_client, get_errors, run_concurrently
-from tests.companies.factories import create_image_upload
+from tests.companies.factories import MembershipFactory, create_image_upload
 from tests.delivery.factories import create_note, create_proof, get_note, list_note_ids, post_proof, post_refusal
 from tests.documents.factories import create_document_draft, transmit
 
 
 def request_cancellation(membership, note):
     cancel_document(company=membership.company, user=membership.user, document_id=note.id)
+
+
+@pytest.fixture
+def reassigned_note(membership, note):
+    """A pending note that went from `driver` to another driver."""
+    new_driver = MembershipFactory(company=membership.company, role="driver")
+    assign_notes(membership=membership, note_ids=[note.id], driver_id=new_driver.id)
+    return note
 
 
 def get_image(client, proof_id, name):
@@ -168,3 +177,27 @@ def test_refused_delivery_event_is_listed_until_it_is_reviewed(api_client, compa
     api_client.post(f"/api/v1/notes/{note.id}/review")
 
     assert list_note_ids(api_client, needs_review=True) == []
+
+
+@pytest.mark.parametrize("post_outcome", [post_proof, post_refusal])
+def test_outcome_of_a_reassigned_note_is_kept_for_review(api_client, driver_client, reassigned_note, post_outcome):
+    response = post_outcome(driver_client, reassigned_note, id=uuid4())
+
+    assert get_errors(response) == [("note_reassigned", None)]
+    reply = get_note(api_client, reassigned_note)
+    assert (reply["delivery_status"], reply["needs_review"]) == ("pending", True)
+
+
+def test_previous_driver_cannot_read_the_note_or_its_proof(driver_client, reassigned_note):
+    proof_id = uuid4()
+    post_proof(driver_client, reassigned_note, id=proof_id)
+
+    paths = [f"notes/{reassigned_note.id}", f"notes/{reassigned_note.id}/pdf", f"proofs/{proof_id}/pdf"]
+    assert [driver_client.get(f"/api/v1/{path}").status_code for path in paths] == [404, 404, 404]
+
+
+@pytest.mark.parametrize("post_outcome", [post_proof, post_refusal])
+def test_driver_who_was_never_assigned_cannot_send_an_outcome(create_role_client, reassigned_note, post_outcome):
+    response = post_outcome(create_role_client("driver"), reassigned_note, id=uuid4())
+
+    assert (response.status_code, Outcome.objects.count()) == (404, 0)

@@ -12,18 +12,21 @@ from tefteri.companies.models import Membership
 from tefteri.companies.records import get_company_record, get_company_records
 from tefteri.core.errors import ConflictError
 from tefteri.core.events import publish_event
-from tefteri.delivery.models import OPEN_STATUSES, Acknowledgement, DeliveryStatus
+from tefteri.delivery.models import OPEN_STATUSES, Acknowledgement, DeliveryStatus, PastAssignment
 from tefteri.delivery.selectors import CARRIER_ROLES, get_delivery_status, get_review_items, get_visible_notes
 from tefteri.documents.models import Document, Shipment
 from tefteri.documents.services.shipments import report_transfer_start
 
 
-def lock_notes(*, membership: Membership, note_ids: Sequence[UUID]) -> list[Document]:
+def lock_notes(
+    *, membership: Membership, note_ids: Sequence[UUID], includes_reassigned: bool = False
+) -> list[Document]:
     """Lock the notes and return them in the order of `note_ids`. One that the member may not see is a 404."""
     documents = Document.objects.filter(company=membership.company, id__in=note_ids)
     # The lock is a query of its own, because PostgreSQL does not reread joined rows after waiting for it.
     list(documents.order_by("id").select_for_update(no_key=True).values("id"))
-    notes = get_company_records(get_visible_notes(membership), company=membership.company, record_ids=note_ids)
+    visible_notes = get_visible_notes(membership, includes_reassigned=includes_reassigned)
+    notes = get_company_records(visible_notes, company=membership.company, record_ids=note_ids)
     for note in notes.values():
         note.company = membership.company
     return [notes[note_id] for note_id in dict.fromkeys(note_ids)]
@@ -60,6 +63,11 @@ def assign_notes(*, membership: Membership, note_ids: Sequence[UUID], driver_id:
     for note in notes:
         if get_delivery_status(note) not in OPEN_STATUSES:
             raise build_status_error(note)
+    PastAssignment.objects.bulk_create(
+        PastAssignment(company=company, document=note, driver=note.shipment.driver)
+        for note in notes
+        if note.shipment.driver
+    )
     Shipment.objects.filter(document__in=notes).update(driver=driver)
     record_audit_entry(
         company=company,

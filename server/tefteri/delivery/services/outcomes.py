@@ -11,7 +11,7 @@ from django.core.files.uploadedfile import UploadedFile
 from PIL import Image
 
 from tefteri.companies.audit import record_audit_entry
-from tefteri.companies.models import Membership, get_company_directory
+from tefteri.companies.models import Membership, Role, get_company_directory
 from tefteri.companies.records import create_idempotently
 from tefteri.core.errors import NotFoundError
 from tefteri.core.images import validate_image
@@ -83,18 +83,19 @@ def _record_outcome(
     complete_outcome: Callable[[Outcome], None],
 ) -> Outcome:
     def create_outcome(new_id: UUID) -> Outcome:
-        (note,) = lock_notes(membership=membership, note_ids=[note_id])
+        (note,) = lock_notes(membership=membership, note_ids=[note_id], includes_reassigned=outcome_id is not None)
         status = get_delivery_status(note)
-        is_applied = status in OPEN_STATUSES
+        is_reassigned = membership.role == Role.DRIVER and note.shipment.driver_id != membership.id
+        is_applied = status in OPEN_STATUSES and not is_reassigned
         # A device's outbox always names the outcome. What it recorded happened, whatever the office did meanwhile.
         is_kept = status == DeliveryStatus.CANCELLED or (
             outcome_id is not None and status in (DeliveryStatus.DELIVERED, DeliveryStatus.REFUSED)
         )
-        if not (is_applied or is_kept):
+        if not (is_applied or is_kept or is_reassigned):
             raise build_status_error(note)
 
-        start_if_pending(note, occurred_at)
         if is_applied:
+            start_if_pending(note, occurred_at)
             finish_shipment = complete_shipment if kind == OutcomeKind.PROOF else return_shipment
             finish_shipment(document=note, user=membership.user)
         outcome = Outcome(
