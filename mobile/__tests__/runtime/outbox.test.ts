@@ -20,7 +20,8 @@ async function addItems(ids: string[], owner = { companyId: "company-1", userId:
   }
 }
 
-const flush = () => flushOutbox([handler], { files: createFakeDevices().files, queryClient: new QueryClient() });
+const flush = (handlers = [handler]) =>
+  flushOutbox(handlers, { files: createFakeDevices().files, queryClient: new QueryClient() });
 const getWaitingIds = () => useOutboxStore.getState().items.map(({ id }) => id);
 
 test("items are sent in order after a restart", async () => {
@@ -83,4 +84,14 @@ test.each([
   await flush();
 
   expect(getWaitingIds()).toEqual(expectedIds);
+});
+
+test("an upload that fails at network level does not block items of another kind", async () => {
+  startTestSession({ "POST /items": ({ body }: FakeRequest) => (body.id === "photo" ? NETWORK_FAILURE : {}) });
+  await addOutboxItem({ id: "photo", kind: "upload", payload: null, companyId: "company-1", userId: "user-1" });
+  await addItems(["a"]);
+
+  await flush([{ ...handler, kind: "upload" }, handler]);
+
+  expect(getWaitingIds()).toEqual(["photo"]);
 });

@@ -27,7 +27,7 @@ export interface OutboxHandler<Payload = unknown> {
 }
 
 const heldItemIds = new Set<string>();
-let lastFlush: Promise<void> = Promise.resolve();
+const lastFlushByKind = new Map<string, Promise<void>>();
 
 /** Keeps `flushOutbox` from sending the item while `action` makes its own first attempt. */
 export async function holdOutboxItem<Result>(itemId: string, action: () => Promise<Result>): Promise<Result> {
@@ -45,18 +45,17 @@ function canSendItem(item: OutboxItem, handler: OutboxHandler): boolean {
   return !heldItemIds.has(item.id) && (user?.id === item.userId || isPermittedMember);
 }
 
-/** False when the failure would also stop every later item: no connection, an expired token or an outage. */
+/** False when the failure would also stop later items of that kind: no connection, an expired token or an outage. */
 function isItemFailure(error: unknown): boolean {
   return !isAxiosError(error) || isRefusal(error) || error.response?.status === 500;
 }
 
-async function sendItems(handlers: readonly OutboxHandler[], context: OutboxContext): Promise<void> {
+async function sendItems(handler: OutboxHandler, context: OutboxContext): Promise<void> {
   await loadOutbox();
   const changedResources = new Set<string>();
 
   for (const item of useOutboxStore.getState().items) {
-    const handler = handlers.find(({ kind }) => kind === item.kind);
-    if (handler === undefined || !useOutboxStore.getState().items.includes(item) || !canSendItem(item, handler)) {
+    if (item.kind !== handler.kind || !useOutboxStore.getState().items.includes(item) || !canSendItem(item, handler)) {
       continue;
     }
     try {
@@ -75,10 +74,16 @@ async function sendItems(handlers: readonly OutboxHandler[], context: OutboxCont
   invalidateResources(context.queryClient, changedResources);
 }
 
-/** Attempts each item once, oldest first. A call waits for the previous one, so no item is sent twice at once. */
-export function flushOutbox(handlers: readonly OutboxHandler[], context: OutboxContext): Promise<void> {
-  lastFlush = lastFlush
-    .then(() => sendItems(handlers, context))
+/** A call waits for the previous one of the same kind, so no item is sent twice at once. */
+function flushKind(handler: OutboxHandler, context: OutboxContext): Promise<void> {
+  const flush = (lastFlushByKind.get(handler.kind) ?? Promise.resolve())
+    .then(() => sendItems(handler, context))
     .catch((error: unknown) => console.warn("Could not read the outbox from storage.", error));
-  return lastFlush;
+  lastFlushByKind.set(handler.kind, flush);
+  return flush;
+}
+
+/** Attempts each item once, oldest first. Kinds are sent concurrently, so a slow upload does not delay a sale. */
+export async function flushOutbox(handlers: readonly OutboxHandler[], context: OutboxContext): Promise<void> {
+  await Promise.all(handlers.map((handler) => flushKind(handler, context)));
 }
