@@ -30,14 +30,18 @@ export function useReceiptQuery(id: string, { enabled = true } = {}) {
   });
 }
 
-/** A repeated call with the same `id` moves no more money, and asks the gateway again if the first is pending. */
 export function useCreateReturn() {
   return useApiMutation({
-    async mutationFn(body: Schemas["ReturnRequest"]) {
-      const operation = await api.post("/pos/returns", { body, timeout: OPERATION_TIMEOUT_MS });
-      if (operation.status !== "pending") return operation;
-      return api.post("/pos/operations/{id}/resolve", { path: { id: body.id } });
-    },
+    mutationFn: (body: Schemas["ReturnRequest"]) => api.post("/pos/returns", { body, timeout: OPERATION_TIMEOUT_MS }),
+    invalidates: SALE_RESOURCES,
+  });
+}
+
+/** Asks for a return's outcome, at the gateway if it is pending. The server voids an `id` that it never received. */
+export function useResolveReturn() {
+  return useApiMutation({
+    mutationFn: (id: string) =>
+      api.post("/pos/operations/{id}/resolve", { path: { id }, timeout: OPERATION_TIMEOUT_MS }),
     invalidates: SALE_RESOURCES,
   });
 }

@@ -25,6 +25,8 @@ export interface Till {
   /** By `getSeriesKey`. */
   nextNumbers: Record<string, number>;
   frozenSales: FrozenSale[];
+  /** The ID of each return whose outcome is unknown, by the ID of its original receipt. */
+  unsettledReturnIds?: Record<string, string>;
   /** Lets the latest receipt be shown and printed with no connection. */
   lastSale: CashSale | null;
   hasKeyboardScanner: boolean;

@@ -12,6 +12,7 @@ import { useFlushOutbox } from "@/lib/offline/use-outbox-sync";
 import { CASH_SALE_KIND } from "@/lib/pos/cash-sale";
 import { buildLocalReceipt, getReceiptLabel, type Receipt } from "@/lib/pos/receipt";
 import { createReceiptPrintout } from "@/lib/pos/receipt-printout";
+import { useUnsettledReturnId } from "@/lib/pos/unsettled-returns";
 import { type CashSale, useTill } from "@/lib/store/till";
 
 import { PosBanner } from "../PosBanner";
@@ -46,6 +47,7 @@ function ReceiptActions({ receipt, isWaiting }: { receipt: Receipt; isWaiting: b
   const canWrite = useCanWrite();
   const { printing, sharing } = useDevices();
   const { id } = receipt.document;
+  const hasUnsettledReturn = useUnsettledReturnId(id) !== undefined;
 
   function printReceipt() {
     const { html, pageSize } = createReceiptPrintout(receipt);
@@ -64,7 +66,7 @@ function ReceiptActions({ receipt, isWaiting }: { receipt: Receipt; isWaiting: b
       actions={[
         { icon: "print-outline", label: t("common.print"), onPress: printReceipt },
         { icon: "share-outline", label: t("common.share"), onPress: shareReceipt },
-        receipt.is_returnable && {
+        (receipt.is_returnable || hasUnsettledReturn) && {
           icon: "arrow-undo-outline",
           label: t("pos.return.title"),
           onPress: () => router.push(`/pos/receipts/${id}/return`),

@@ -23,7 +23,7 @@ import { useReturnSubmission } from "./use-return-submission";
 
 export function ReturnScreen({ receipt, registerId }: { receipt: Receipt; registerId: string }) {
   const { t } = useTranslation();
-  const { submitReturn, isOutcomeUnknown } = useReturnSubmission();
+  const { submitReturn, checkOutcome, isOutcomeUnknown } = useReturnSubmission(receipt.document.id);
   const cardLimitCents = receipt.card_refundable_cents;
   const [quantities, setQuantities] = useState<ReturnQuantities>({});
   const [areGoodsReturned, setAreGoodsReturned] = useState(true);
@@ -39,7 +39,6 @@ export function ReturnScreen({ receipt, registerId }: { receipt: Receipt; regist
   const submitForm = () =>
     submitReturn({
       register_id: registerId,
-      receipt_id: receipt.document.id,
       lines: returnedLines.map(({ lineId, quantity }) => ({ line_id: lineId, quantity })),
       goods_returned: areGoodsReturned,
       refund_method: refundMethod,
@@ -48,7 +47,10 @@ export function ReturnScreen({ receipt, registerId }: { receipt: Receipt; regist
 
   if (isOutcomeUnknown) {
     return (
-      <Screen title={t("pos.return.title")} footer={<Button label={t("pos.return.checkAgain")} onPress={submitForm} />}>
+      <Screen
+        title={t("pos.return.title")}
+        footer={<Button label={t("pos.return.checkAgain")} onPress={checkOutcome} />}
+      >
         <Notice tone="warning" title={t("pos.return.unknownTitle")} message={t("pos.return.unknownMessage")} />
       </Screen>
     );

@@ -5,36 +5,66 @@ import { useTranslation } from "react-i18next";
 import { showErrorToast, showToast } from "@/components/ui";
 import { isRefusal } from "@/lib/api/errors";
 import { useIsOnline } from "@/lib/api/online";
-import { useCreateReturn } from "@/lib/api/pos";
+import { useCreateReturn, useResolveReturn } from "@/lib/api/pos";
 import type { Schemas } from "@/lib/api/types";
 import { useDevices } from "@/lib/devices";
+import { addUnsettledReturn, removeUnsettledReturn, useUnsettledReturnId } from "@/lib/pos/unsettled-returns";
+import { useCompanyId } from "@/lib/store/session";
 
-/** While a return's outcome is unknown, submitting repeats that request, so money goes back only once. */
-export function useReturnSubmission() {
+/** While a return's outcome is unknown, its receipt takes no other return, so money goes back only once. */
+export function useReturnSubmission(receiptId: string) {
   const { t } = useTranslation();
   const router = useRouter();
   const isOnline = useIsOnline();
+  const companyId = useCompanyId() ?? "";
   const { createUuid, haptics } = useDevices();
   const createReturn = useCreateReturn();
-  const [unsettledRequest, setUnsettledRequest] = useState<Schemas["ReturnRequest"] | null>(null);
+  const resolveReturn = useResolveReturn();
+  const unsettledReturnId = useUnsettledReturnId(receiptId);
+  const [isSubmitting, setIsSubmitting] = useState(false);
 
-  async function submitReturn(values: Omit<Schemas["ReturnRequest"], "id">): Promise<void> {
-    if (!isOnline) return showToast(t("pos.return.needsConnection"), "danger");
-    const request = unsettledRequest ?? { ...values, id: createUuid() };
+  async function settleReturn(returnId: string, { status }: Schemas["PaymentOperation"]): Promise<void> {
+    if (status === "pending") return;
+    if (status === "succeeded") {
+      haptics.notifySuccess();
+      router.replace(`/pos/receipts/${returnId}?isNew=true`);
+    } else {
+      showToast(t(status === "declined" ? "pos.return.declined" : "pos.return.notProcessed"), "danger");
+    }
+    await removeUnsettledReturn(companyId, returnId);
+  }
+
+  async function sendReturn(request: Schemas["ReturnRequest"]): Promise<void> {
     try {
-      const { status } = await createReturn.mutateAsync(request);
-      setUnsettledRequest(status === "pending" ? request : null);
-      if (status === "succeeded") {
-        haptics.notifySuccess();
-        router.replace(`/pos/receipts/${request.id}?isNew=true`);
-      } else if (status !== "pending") {
-        showToast(t("pos.return.declined"), "danger");
-      }
+      await addUnsettledReturn(companyId, receiptId, request.id);
+    } catch {
+      showToast(t("pos.return.notProcessed"), "danger");
+      return removeUnsettledReturn(companyId, request.id);
+    }
+    try {
+      await settleReturn(request.id, await createReturn.mutateAsync(request));
     } catch (error) {
-      setUnsettledRequest(isRefusal(error) ? null : request);
+      if (isRefusal(error)) await removeUnsettledReturn(companyId, request.id);
       showErrorToast(error);
     }
   }
 
-  return { submitReturn, isOutcomeUnknown: unsettledRequest !== null };
+  async function submitReturn(values: Omit<Schemas["ReturnRequest"], "id" | "receipt_id">): Promise<void> {
+    if (!isOnline) return showToast(t("pos.return.needsConnection"), "danger");
+    setIsSubmitting(true);
+    await sendReturn({ ...values, id: createUuid(), receipt_id: receiptId });
+    setIsSubmitting(false);
+  }
+
+  async function checkOutcome(): Promise<void> {
+    if (!isOnline) return showToast(t("pos.return.needsConnection"), "danger");
+    if (unsettledReturnId === undefined) return;
+    try {
+      await settleReturn(unsettledReturnId, await resolveReturn.mutateAsync(unsettledReturnId));
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  return { submitReturn, checkOutcome, isOutcomeUnknown: unsettledReturnId !== undefined && !isSubmitting };
 }

@@ -95,6 +95,10 @@ export const posHandlers: TrialHandlers = {
     openShift(state).changeByReceiptId[issueDocument(state, credit).id] = 0;
     return { id, status: "succeeded" };
   },
+  "POST /pos/operations/{id}/resolve": ({ state, path: { id } }) => ({
+    id,
+    status: state.documents.some((document) => document.id === id) ? "succeeded" : "not_processed",
+  }),
   "GET /pos/receipts": ({ state, query }) => {
     const receipts = state.documents.filter(
       (document) =>
@@ -131,7 +135,6 @@ export const posHandlers: TrialHandlers = {
 
 export const DISABLED_POS_ROUTES: Route[] = [
   "POST /pos/card-sales",
-  "POST /pos/operations/{id}/resolve",
   "PUT /pos/registers/{id}",
   "POST /pos/review-items/{id}/resolve",
 ];
