@@ -183,6 +183,6 @@ class _DocumentSeeder:
     def issue_rejected_invoice(self) -> None:
         draft = self.create_draft("1.1", "Μεζεδοπωλείο Η Αυλή", [self.build_line("P-430", 6), self.build_line("00230")])
         document = issue_document(company=self.company, user=self.user, document_id=draft.id).document
-        message = f"Vat number {document.counterparty['tax_id']} does not belong to active corporation"
+        message = f"Vat number {self.contacts[document.counterparty_name].tax_id} does not belong to active corporation"
         error = RejectedError([RejectionReason("102", message)])
         outcomes.record_rejection(document, document.transmissions.get(), error, may_have_arrived_before=False)
