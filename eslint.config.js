@@ -23,7 +23,10 @@ export default defineConfig([
     rules: {
       "no-restricted-imports": [
         "error",
-        { patterns: [{ regex: "^(\\.\\./)+(dev|test)/", message: "The app must not import from dev/ or test/." }] },
+        {
+          paths: [{ name: "date-fns", message: "Import by subpath, or the whole library is bundled." }],
+          patterns: [{ regex: "^(\\.\\./)+(dev|test)/", message: "The app must not import from dev/ or test/." }],
+        },
       ],
     },
   },

@@ -1,4 +1,4 @@
-import { isPast } from "date-fns";
+import { isPast } from "date-fns/isPast";
 import { useTranslation } from "react-i18next";
 
 import { ActionSheet, Row, showToast } from "@/components/ui";

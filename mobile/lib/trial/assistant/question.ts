@@ -1,5 +1,6 @@
 /** Applies the server's generated rules. It reads only common periods, and corrects no typing errors. */
-import { startOfWeek, parseISO } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
+import { startOfWeek } from "date-fns/startOfWeek";
 
 import type { Schemas } from "@/lib/api/types";
 import { RULES } from "@/lib/assistant/vocabulary.generated";

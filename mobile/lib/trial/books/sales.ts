@@ -1,4 +1,6 @@
-import { eachDayOfInterval, eachMonthOfInterval, parseISO } from "date-fns";
+import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
+import { eachMonthOfInterval } from "date-fns/eachMonthOfInterval";
+import { parseISO } from "date-fns/parseISO";
 
 import type { Schemas } from "@/lib/api/types";
 import { getPeriod, type Period, toIsoDate } from "@/lib/format";
