@@ -124,6 +124,7 @@ test("acceptance 12: after deleting the account, the same email starts an empty 
 
   await page.getByLabel("Το email σας").fill(email);
   await clickButton(page, "Οριστική διαγραφή");
+  await expect(page.getByRole("heading", { name: "Σύνδεση" })).toBeVisible();
   await signInThroughScreens(page, email);
 
   await expect(page.getByText("Καλώς ήρθατε στο Tefteri")).toBeVisible();
