@@ -7,7 +7,7 @@ import { useOutboxStore } from "./outbox";
 import { OUTBOX_HANDLERS } from "./outbox-handlers";
 import { flushOutbox } from "./outbox-sender";
 
-const RETRY_INTERVAL_MS = 30_000;
+const RETRY_INTERVAL_MS = 10_000;
 
 /** Returns a function that attempts every waiting item now. It never rejects. */
 export function useFlushOutbox(): () => Promise<void> {
