@@ -3,10 +3,10 @@ import { spawnSync } from "node:child_process";
 import { globSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { DATABASE_URL, DEV_STACK, getServerEnvironment, REDIS_URL } from "./environment";
+import { DEV_STACK, getServerEnvironment } from "./environment";
 import { exitWithMessage, getServerProgram, ROOT_DIRECTORY, SERVER_DIRECTORY } from "./processes";
 
-const env = { ...process.env, ...getServerEnvironment(DEV_STACK), DATABASE_URL, REDIS_URL };
+const env = { ...process.env, ...getServerEnvironment(DEV_STACK) };
 
 function runCheck(program: string, args: string, cwd = ROOT_DIRECTORY): boolean {
   return spawnSync(program, args.split(" "), { cwd, env, stdio: "inherit" }).status === 0;
