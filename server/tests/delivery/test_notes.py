@@ -14,7 +14,7 @@ from tests.documents.factories import (
     build_shipment,
     create_document_draft,
     create_transmitted_document,
-    transmit,
+    run_transmissions,
 )
 
 
@@ -45,7 +45,7 @@ def test_each_status_filter_finds_the_notes_that_show_that_status(api_client, co
     post_proof(api_client, notes["delivered"])
     post_refusal(api_client, notes["refused"])
     api_client.post(f"/api/v1/documents/{notes['cancelled'].id}/cancel", {}, format="json")
-    transmit(notes["cancelled"])
+    run_transmissions(notes["cancelled"])
 
     for status, note in notes.items():
         assert get_note(api_client, note)["delivery_status"] == status
@@ -116,7 +116,7 @@ def test_start_is_reported_once(driver_client, company, note):
     start_note(driver_client, note)
     start_note(driver_client, note)
 
-    ((method_name, transfer),) = transmit(note).calls
+    ((method_name, transfer),) = run_transmissions(note).calls
     assert method_name == "register_transfer"
     assert (transfer.qr_url, transfer.vehicle_plate, transfer.carrier_tax_id) == (
         note.qr_url,

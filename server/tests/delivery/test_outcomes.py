@@ -14,7 +14,7 @@ from tefteri.provider.errors import RejectedError, RejectionReason
 from tests.clients import create_member_client, get_errors, run_concurrently
 from tests.companies.factories import MembershipFactory, create_image_upload
 from tests.delivery.factories import create_note, create_proof, get_note, list_note_ids, post_proof, post_refusal
-from tests.documents.factories import create_document_draft, transmit
+from tests.documents.factories import create_document_draft, run_transmissions
 
 
 def request_cancellation(membership, note):
@@ -96,13 +96,13 @@ def test_proof_pdf_has_the_receiver_and_both_images(api_client, note):
 def test_proof_reports_the_start_and_then_the_outcome(driver_client, note):
     post_proof(driver_client, note)
 
-    assert [name for name, _ in transmit(note).calls] == ["register_transfer", "confirm_delivery_outcome"]
+    assert [name for name, _ in run_transmissions(note).calls] == ["register_transfer", "confirm_delivery_outcome"]
 
 
 def test_refusal_reports_a_failed_delivery_and_its_return(driver_client, note):
     post_refusal(driver_client, note)
 
-    _, outcome_call, return_call = transmit(note).calls
+    _, outcome_call, return_call = run_transmissions(note).calls
     assert outcome_call == ("confirm_delivery_outcome", {"qr_url": note.qr_url, "outcome": "NONE"})
     assert return_call == ("confirm_delivery_return", {"qr_url": note.qr_url})
 
@@ -151,7 +151,7 @@ def test_draft_takes_no_proof(api_client, membership):
 
 def test_proof_of_a_cancelled_note_is_kept_for_review(api_client, driver_client, membership, note):
     request_cancellation(membership, note)
-    transmit(note)
+    run_transmissions(note)
 
     reply = post_proof(driver_client, note).json()
 
@@ -163,7 +163,7 @@ def test_proof_that_overtakes_a_cancellation_is_listed_for_review(api_client, dr
     request_cancellation(membership, note)
     post_proof(driver_client, note)
 
-    transmit(note)
+    run_transmissions(note)
 
     assert list_note_ids(api_client, needs_review=True) == [str(note.id)]
 
@@ -171,7 +171,7 @@ def test_proof_that_overtakes_a_cancellation_is_listed_for_review(api_client, dr
 def test_refused_delivery_event_is_listed_until_it_is_reviewed(api_client, company, note):
     create_note(company)
     post_proof(api_client, note)
-    transmit(note, RejectedError([RejectionReason("806", "Unknown QR URL")]))
+    run_transmissions(note, RejectedError([RejectionReason("806", "Unknown QR URL")]))
     assert list_note_ids(api_client, needs_review=True) == [str(note.id)]
 
     api_client.post(f"/api/v1/notes/{note.id}/review")

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.delivery.factories import create_note, post_proof, post_refusal
-from tests.documents.factories import build_line, create_issued_document, transmit
+from tests.documents.factories import build_line, create_issued_document, run_transmissions
 from tests.inventory.factories import (
     WarehouseFactory,
     create_stocked_product,
@@ -26,7 +26,7 @@ def get_quantities(product):
 
 def cancel_note(client, note):
     client.post(f"/api/v1/documents/{note.id}/cancel", {}, format="json")
-    transmit(note)
+    run_transmissions(note)
 
 
 def invoice_note(membership, note, product):

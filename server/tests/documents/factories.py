@@ -88,7 +88,7 @@ def create_issued_document(membership, document_type="1.1", **fields):
     return issue_draft(membership, create_document_draft(membership, document_type, **fields))
 
 
-def transmit(document, *errors):
+def run_transmissions(document, *errors):
     """Send all that is due in the document's company, reload `document`, and return the provider."""
     provider = FakeProvider(*errors)
     transmit_due(document.company_id, create_provider=lambda company_id: provider)
@@ -98,7 +98,7 @@ def transmit(document, *errors):
 
 def create_transmitted_document(membership, document_type="1.1", **fields):
     document = create_issued_document(membership, document_type, **fields)
-    transmit(document)
+    run_transmissions(document)
     return document
 
 
@@ -112,16 +112,16 @@ def build_timeout():
 
 def create_failed_document(membership, document_type="1.1", *, error_code="102", **fields):
     document = create_issued_document(membership, document_type, **fields)
-    transmit(document, build_rejection(error_code))
+    run_transmissions(document, build_rejection(error_code))
     return document
 
 
 def create_document_to_review(membership):
     """Return a queued invoice that was refused after an attempt that may have arrived."""
     document = create_issued_document(membership)
-    transmit(document, build_timeout())
+    run_transmissions(document, build_timeout())
     retry_document_transmissions(document)
-    transmit(document, build_rejection("238", "issueDate is not today"))
+    run_transmissions(document, build_rejection("238", "issueDate is not today"))
     return document
 
 

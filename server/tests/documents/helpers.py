@@ -11,7 +11,7 @@ from tefteri.documents.services.credits import issue_credit
 from tefteri.documents.services.drafts import update_document
 from tefteri.documents.summaries.models import ReportLine
 from tefteri.ledger.selectors import get_document_settlements
-from tests.documents.factories import issue_draft, transmit
+from tests.documents.factories import issue_draft, run_transmissions
 
 
 def get_url(document=None, action=""):
@@ -71,7 +71,7 @@ def create_converted_draft(membership, source, document_type, quantity=None):
 
 def create_converted_document(membership, source, document_type, quantity=None):
     document = issue_draft(membership, create_converted_draft(membership, source, document_type, quantity))
-    transmit(document)
+    run_transmissions(document)
     return document
 
 

@@ -10,7 +10,7 @@ from tests.documents.factories import (
     create_failed_document,
     create_issued_document,
     create_transmitted_document,
-    transmit,
+    run_transmissions,
 )
 from tests.documents.helpers import (
     catch_errors,
@@ -63,7 +63,7 @@ def test_invoice_is_cancelled_by_a_credit_of_what_remains(membership, company):
     credit_document(membership, invoice, 1)
 
     request_cancellation(membership, invoice)
-    transmit(invoice)
+    run_transmissions(invoice)
 
     assert (invoice.status, invoice.is_void) == ("cancelled", False)
     assert Document.objects.get(cancels_original=True).gross_cents == 2480
@@ -93,7 +93,7 @@ def test_cancelled_invoice_that_is_a_note_returns_its_goods_once(membership, com
     invoice = create_transmitted_document(membership, lines=[build_line(product, 3)], shipment=build_shipment())
 
     request_cancellation(membership, invoice)
-    transmit(invoice)
+    run_transmissions(invoice)
 
     assert (get_stock_quantity(product), get_transit_quantity(product)) == (10, 0)
 
@@ -103,7 +103,7 @@ def test_note_is_voided_when_the_provider_accepts(membership, company):
     note = create_transmitted_document(membership, "9.3", lines=[build_line(product, 3)])
 
     request_cancellation(membership, note)
-    transmit(note)
+    run_transmissions(note)
 
     assert (note.status, note.is_void, len(note.cancellation_mark)) == ("cancelled", True, 15)
     assert (get_stock_quantity(product), get_transit_quantity(product)) == (10, 0)
@@ -113,7 +113,7 @@ def test_refused_cancellation_leaves_the_document_transmitted(membership):
     rent_receipt = create_transmitted_document(membership, "8.1")
 
     request_cancellation(membership, rent_receipt)
-    transmit(rent_receipt, build_rejection("249", "Refused"))
+    run_transmissions(rent_receipt, build_rejection("249", "Refused"))
 
     assert (rent_receipt.status, rent_receipt.error_message) == ("transmitted", "Refused")
 
@@ -122,7 +122,7 @@ def test_cancellation_that_the_provider_already_has_succeeds(membership):
     note = create_transmitted_document(membership, "9.3")
 
     request_cancellation(membership, note)
-    transmit(note, build_rejection("251"))
+    run_transmissions(note, build_rejection("251"))
 
     assert note.status == "cancelled"
 
@@ -147,11 +147,11 @@ def test_reduced_cancellation_credit_leaves_the_invoice_transmitted(membership):
     invoice = create_transmitted_document(membership, lines=[build_line(quantity=3)])
     request_cancellation(membership, invoice)
     credit = invoice.dependent_documents.get()
-    transmit(credit, build_rejection())
+    run_transmissions(credit, build_rejection())
 
     edit_document(membership, credit, lines=[build_line(quantity=1)])
     resubmit_document(membership, credit)
-    transmit(invoice)
+    run_transmissions(invoice)
 
     assert invoice.status == "transmitted"
 
@@ -170,12 +170,12 @@ def test_document_voided_while_credentials_are_missing_is_never_sent(membership)
     request_cancellation(membership, invoice)
     retry_document_transmissions(invoice)
 
-    assert (invoice.is_void, get_balance_cents(invoice), transmit(invoice).calls) == (True, 0, [])
+    assert (invoice.is_void, get_balance_cents(invoice), run_transmissions(invoice).calls) == (True, 0, [])
 
 
 def test_document_whose_credentials_were_refused_is_voided(membership):
     invoice = create_issued_document(membership)
-    transmit(invoice, CredentialsRefusedError("401"))
+    run_transmissions(invoice, CredentialsRefusedError("401"))
 
     request_cancellation(membership, invoice)
 
@@ -184,9 +184,9 @@ def test_document_whose_credentials_were_refused_is_voided(membership):
 
 def test_document_that_may_have_arrived_before_credentials_were_refused_cannot_be_voided(membership):
     invoice = create_issued_document(membership)
-    transmit(invoice, build_timeout())
+    run_transmissions(invoice, build_timeout())
     retry_document_transmissions(invoice)
-    transmit(invoice, CredentialsRefusedError("401"))
+    run_transmissions(invoice, CredentialsRefusedError("401"))
 
     assert catch_errors(request_cancellation, membership, invoice) == [("document_state_invalid", None)]
 
@@ -194,12 +194,12 @@ def test_document_that_may_have_arrived_before_credentials_were_refused_cannot_b
 def test_invoice_is_cancelled_when_its_failed_earlier_credit_is_transmitted(membership):
     invoice = create_transmitted_document(membership, lines=[build_line(quantity=3)])
     earlier_credit = credit_document(membership, invoice, 1)
-    transmit(earlier_credit, build_rejection())
+    run_transmissions(earlier_credit, build_rejection())
     request_cancellation(membership, invoice)
-    transmit(invoice)
+    run_transmissions(invoice)
 
     resubmit_document(membership, earlier_credit)
-    transmit(invoice)
+    run_transmissions(invoice)
 
     assert (invoice.status, get_balance_cents(invoice)) == ("cancelled", 0)
 

@@ -15,7 +15,7 @@ from tests.documents.factories import (
     create_issued_document,
     create_transmitted_document,
     issue_draft,
-    transmit,
+    run_transmissions,
 )
 from tests.documents.helpers import (
     catch_errors,
@@ -83,7 +83,7 @@ def test_converted_order_offers_no_conversion(api_client, membership, order):
 def test_cancelled_invoice_frees_the_order(membership, order):
     invoice = create_converted_document(membership, order, "1.1")
     request_cancellation(membership, invoice)
-    transmit(invoice)
+    run_transmissions(invoice)
 
     assert create_converted_document(membership, order, "1.1").lines.get().quantity == 4
 
@@ -171,10 +171,10 @@ def test_delivery_events_wait_for_the_mark_of_a_corrected_note(membership, produ
     note = create_issued_document(membership, "9.3", lines=[build_line(product, 3)])
     report_transfer_start(document=note, started_at=timezone.now())
     end_shipment(membership, note, complete_shipment)
-    transmit(note, build_rejection())
+    run_transmissions(note, build_rejection())
 
     resubmit_document(membership, note)
-    method_names = [name for name, _ in transmit(note).calls]
+    method_names = [name for name, _ in run_transmissions(note).calls]
 
     assert method_names == ["submit_document", "register_transfer", "confirm_delivery_outcome"]
     assert (get_stock_quantity(product), get_transit_quantity(product)) == (7, 0)
@@ -182,7 +182,7 @@ def test_delivery_events_wait_for_the_mark_of_a_corrected_note(membership, produ
 
 def test_failed_invoice_of_a_cancelled_order_can_be_retried(membership, order):
     invoice = issue_draft(membership, create_converted_draft(membership, order, "1.1", 1))
-    transmit(invoice, build_rejection())
+    run_transmissions(invoice, build_rejection())
     request_cancellation(membership, order)
 
     resubmit_document(membership, invoice)
@@ -209,7 +209,7 @@ def test_partial_conversion_takes_its_share_of_an_other_tax(membership, tax, exp
 def test_retried_credit_keeps_its_goods_after_the_shipment_was_refused(membership, product):
     invoice = create_transmitted_document(membership, lines=[build_line(product, 3)], shipment=build_shipment())
     credit = credit_document(membership, invoice, 1)
-    transmit(credit, build_rejection())
+    run_transmissions(credit, build_rejection())
     with transaction.atomic():
         return_shipment(document=lock_document(company=invoice.company, document_id=invoice.id), user=membership.user)
 
@@ -222,7 +222,7 @@ def test_retried_credit_keeps_its_goods_after_the_shipment_was_refused(membershi
 def test_voided_credit_leaves_the_stock_of_the_shipment_outcome(membership, product, service, expected_quantity):
     invoice = create_transmitted_document(membership, lines=[build_line(product, 3)], shipment=build_shipment())
     credit = credit_document(membership, invoice, 1, goods_returned=True)
-    transmit(credit, build_rejection())
+    run_transmissions(credit, build_rejection())
     end_shipment(membership, invoice, service)
 
     request_cancellation(membership, credit)

@@ -16,7 +16,7 @@ from tests.documents.factories import (
     create_failed_document,
     create_register_sale,
     create_transmitted_document,
-    transmit,
+    run_transmissions,
 )
 from tests.documents.helpers import (
     catch_errors,
@@ -37,7 +37,7 @@ def test_fixed_document_is_transmitted_with_its_number(membership):
 
     edit_document(membership, invoice, lines=[build_line(quantity=2)])
     resubmit_document(membership, invoice)
-    transmit(invoice)
+    run_transmissions(invoice)
 
     assert (invoice.status, invoice.number, invoice.gross_cents, invoice.error_message) == ("transmitted", 1, 2480, "")
     assert get_event_kinds(invoice) == ["issued", "rejected", "corrected", "resubmitted", "transmitted"]
@@ -91,7 +91,7 @@ def test_retry_sends_the_corrected_tax_id_of_the_contact(membership):
     invoice.contact.save()
 
     resubmit_document(membership, invoice)
-    [(_, submission)] = transmit(invoice).calls
+    [(_, submission)] = run_transmissions(invoice).calls
 
     assert submission.counterparty.tax_id == "700000023"
 
@@ -120,7 +120,7 @@ def test_number_that_was_used_elsewhere_is_replaced(membership):
 
 def test_renumbered_sale_leaves_the_series_of_its_device(membership):
     sale = create_register_sale(membership, number=42)
-    transmit(sale, build_rejection("228"))
+    run_transmissions(sale, build_rejection("228"))
 
     resubmit_document(membership, sale)
 
@@ -130,7 +130,7 @@ def test_renumbered_sale_leaves_the_series_of_its_device(membership):
 def test_retry_keeps_the_split_payments_of_a_sale(membership):
     payments = [PaymentContent(method="cash", amount_cents=400), PaymentContent(method="card", amount_cents=600)]
     sale = create_register_sale(membership, payments=payments)
-    transmit(sale, build_rejection())
+    run_transmissions(sale, build_rejection())
 
     resubmit_document(membership, sale)
 
@@ -159,7 +159,7 @@ def test_retry_does_not_restore_a_reversed_payment(membership):
 def test_retry_of_a_refunded_credit_leaves_its_original_open(membership):
     invoice = create_transmitted_document(membership)
     credit = credit_document(membership, invoice, payment_method="cash")
-    transmit(credit, build_rejection())
+    run_transmissions(credit, build_rejection())
 
     resubmit_document(membership, credit)
 

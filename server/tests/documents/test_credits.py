@@ -17,7 +17,7 @@ from tests.documents.factories import (
     create_issued_document,
     create_transmitted_document,
     issue_draft,
-    transmit,
+    run_transmissions,
 )
 from tests.documents.helpers import (
     catch_errors,
@@ -129,14 +129,14 @@ def test_rebate_cannot_exceed_the_line(membership):
 
 def test_failed_credit_counts_against_the_cap(membership):
     invoice = create_original(membership, quantity=3)
-    transmit(credit_document(membership, invoice, 2), build_rejection())
+    run_transmissions(credit_document(membership, invoice, 2), build_rejection())
 
     assert catch_errors(credit_document, membership, invoice, 2) == [("credit_quantity_exceeded", "lines.0.quantity")]
 
 
 def test_failed_credit_does_not_count_against_itself(membership):
     credit = credit_document(membership, create_original(membership))
-    transmit(credit, build_rejection())
+    run_transmissions(credit, build_rejection())
 
     resubmit_document(membership, credit)
 
@@ -146,7 +146,7 @@ def test_failed_credit_does_not_count_against_itself(membership):
 def test_void_credit_frees_its_quantity(membership):
     invoice = create_original(membership)
     credit = credit_document(membership, invoice)
-    transmit(credit, build_rejection())
+    run_transmissions(credit, build_rejection())
     request_cancellation(membership, credit)
 
     assert credit_document(membership, invoice).gross_cents == 1240

@@ -6,7 +6,7 @@ from tefteri.core.time import get_today
 from tefteri.documents.models import Document
 from tests.clients import get_errors
 from tests.contacts.factories import ContactFactory
-from tests.documents.factories import build_line, create_issued_document, transmit
+from tests.documents.factories import build_line, create_issued_document, run_transmissions
 from tests.documents.helpers import (
     catch_errors,
     credit_document,
@@ -103,7 +103,7 @@ def test_credit_of_a_previous_invoice_sends_its_mark_and_returns_goods(api_clien
     api_client.post(f"{get_url()}/previous", previous_body)
 
     credit = credit_document(membership, Document.objects.get(), 1)
-    [(_, submission)] = transmit(credit).calls
+    [(_, submission)] = run_transmissions(credit).calls
 
     assert (submission.original_mark, get_stock_quantity(product)) == ("400001234567890", 11)
 

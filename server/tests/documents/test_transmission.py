@@ -23,7 +23,7 @@ from tests.documents.factories import (
     create_document_to_review,
     create_issued_document,
     create_transmitted_document,
-    transmit,
+    run_transmissions,
 )
 from tests.documents.helpers import get_event_kinds, get_url
 
@@ -47,11 +47,11 @@ def transmit_in_turn(document, *errors):
     """Make one attempt per error, each without waiting for its delay."""
     for error in errors:
         retry_company_transmissions(company=document.company)
-        transmit(document, error)
+        run_transmissions(document, error)
 
 
 def test_acceptance_stores_mark_uid_and_qr_url(invoice):
-    transmit(invoice)
+    run_transmissions(invoice)
 
     assert (invoice.status, len(invoice.mark), len(invoice.uid)) == ("transmitted", 15, 40)
     assert invoice.qr_url == f"https://example.test/qr/{invoice.uid}"
@@ -70,7 +70,7 @@ def test_issue_wakes_a_worker_after_the_commit(
 
 
 def test_periodic_task_wakes_only_companies_with_due_work(invoice, other_company, monkeypatch):
-    transmit(create_issued_document(get_owner_membership(other_company)), UNREACHABLE)
+    run_transmissions(create_issued_document(get_owner_membership(other_company)), UNREACHABLE)
     monkeypatch.setattr(tasks, "wake_worker", wake_mock := Mock())
 
     tasks.enqueue_due_transmissions()
@@ -80,7 +80,7 @@ def test_periodic_task_wakes_only_companies_with_due_work(invoice, other_company
 
 def test_rejection_keeps_the_message_intact(api_client, invoice):
     message = "Element 'type' is invalid: <type>9</type>"
-    transmit(invoice, build_rejection("101", message))
+    run_transmissions(invoice, build_rejection("101", message))
 
     document = api_client.get(get_url(invoice)).data
 
@@ -92,23 +92,23 @@ def test_retries_wait_1_5_15_minutes_and_then_an_hour(invoice):
     for _ in range(5):
         attempt_time = invoice.transmissions.get().next_attempt_at
         with time_machine.travel(attempt_time, tick=False):
-            transmit(invoice, UNREACHABLE)
+            run_transmissions(invoice, UNREACHABLE)
         delays.append((invoice.transmissions.get().next_attempt_at - attempt_time) / timedelta(minutes=1))
 
     assert (delays, invoice.status) == ([1, 5, 15, 60, 60], "queued")
 
 
 def test_nothing_is_sent_before_the_next_attempt(invoice):
-    transmit(invoice, UNREACHABLE)
+    run_transmissions(invoice, UNREACHABLE)
 
-    assert transmit(invoice).calls == []
+    assert run_transmissions(invoice).calls == []
 
 
 def test_retry_now_skips_the_delay(api_client, invoice):
-    transmit(invoice, UNREACHABLE)
+    run_transmissions(invoice, UNREACHABLE)
 
     api_client.post(get_url(invoice, "retry"))
-    transmit(invoice)
+    run_transmissions(invoice)
 
     assert invoice.status == "transmitted"
 
@@ -125,13 +125,13 @@ def test_saving_credentials_retries_at_once(api_client, invoice):
     transmit_due(invoice.company_id)
 
     api_client.put("/api/v1/provider-credentials", {"user_id": "user", "subscription_key": "key"})
-    transmit(invoice)
+    run_transmissions(invoice)
 
     assert invoice.status == "transmitted"
 
 
 def test_refused_credentials_set_the_provider_status(invoice, company):
-    transmit(invoice, CredentialsRefusedError("401"))
+    run_transmissions(invoice, CredentialsRefusedError("401"))
 
     company.refresh_from_db()
     assert (invoice.status, company.provider_status) == ("queued", "error")
@@ -153,7 +153,7 @@ def test_attempt_of_a_dead_worker_may_have_arrived(invoice):
     claim_transmission(invoice)
 
     with time_machine.travel(timezone.now() + timedelta(seconds=61)):
-        transmit(invoice, DUPLICATE)
+        run_transmissions(invoice, DUPLICATE)
 
     assert (invoice.status, invoice.mark) == ("transmitted", FIRST_MARK)
 
@@ -186,7 +186,7 @@ def test_document_sent_the_next_day_keeps_its_date_and_carries_the_failure(invoi
     issue_date = invoice.issue_date
 
     with time_machine.travel(timezone.now() + timedelta(days=1)):
-        [(_, submission)] = transmit(invoice).calls
+        [(_, submission)] = run_transmissions(invoice).calls
 
     assert (submission.issue_date, submission.transmission_failure, invoice.transmission_failure) == (issue_date, 1, 1)
 
@@ -229,6 +229,6 @@ def test_known_outcome_cannot_be_resolved(api_client, invoice):
 def test_unexpected_error_does_not_block_later_documents(membership, invoice):
     later_invoice = create_issued_document(membership)
 
-    transmit(later_invoice, ValueError("defect"))
+    run_transmissions(later_invoice, ValueError("defect"))
 
     assert (later_invoice.status, invoice.transmissions.get().error_code) == ("transmitted", "unavailable")

@@ -6,7 +6,7 @@ from tefteri.documents.content import ShipmentContent, TaxContent
 from tefteri.provider.document_xml import build_document_xml
 from tefteri.tax.document_types import DOCUMENT_TYPES, CounterpartyRule
 from tests.contacts.factories import ContactFactory
-from tests.documents.factories import build_line, create_issued_document, create_transmitted_document, transmit
+from tests.documents.factories import build_line, create_issued_document, create_transmitted_document, run_transmissions
 from tests.provider.test_schemas import SCHEMA_DIRECTORY, get_schema_errors
 
 TRANSMITTED_CODES = [code for code, row in DOCUMENT_TYPES.items() if row.is_transmitted]
@@ -45,6 +45,6 @@ def test_submitted_xml_matches_the_schema(membership, code):
     taxes = [TaxContent(kind="withholding", code=3), TaxContent(kind="digital_fee", code=1)]
     document = create_default_document(membership, code, other_taxes=taxes)
 
-    [(_, submission)] = transmit(document).calls
+    [(_, submission)] = run_transmissions(document).calls
 
     assert get_schema_errors("InvoicesDoc", build_document_xml(submission)) == []

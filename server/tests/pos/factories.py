@@ -6,7 +6,7 @@ from tefteri.documents.models import Document
 from tefteri.pos.gateway.interface import GatewayResult, GatewayStatus, GatewayUnavailableError
 from tefteri.pos.models import Register
 from tefteri.pos.services.registers import set_up_register
-from tests.documents.factories import transmit
+from tests.documents.factories import run_transmissions
 
 
 class FakeGateway:
@@ -104,5 +104,5 @@ def get_document(response):
 
 def get_transmitted_document(response):
     document = get_document(response)
-    transmit(document)
+    run_transmissions(document)
     return document

@@ -19,7 +19,7 @@ from tests.documents.factories import (
     create_document_draft,
     create_issued_document,
     create_transmitted_document,
-    transmit,
+    run_transmissions,
 )
 from tests.reports.factories import create_failed_document, create_offline_receipt
 
@@ -63,7 +63,7 @@ def december(membership, traveller):
     invoice = create_invoice(customer, build_line(oil, 10), build_line(feta, 2))
     # A credit of two oils: -20.00 - 4.80.
     move_to(traveller, 12, 5)
-    transmit(issue_credit(**actor, original_id=invoice.id, quantities={invoice.lines.first().id: Decimal(2)}))
+    run_transmissions(issue_credit(**actor, original_id=invoice.id, quantities={invoice.lines.first().id: Decimal(2)}))
     # Services: 2,000.00 + 480.00, with 400.00 withheld.
     withholding = TaxContent(kind="withholding", code=3)
     create_invoice(client, build_line(unit_price_cents=200_000), document_type="2.1", other_taxes=[withholding])
@@ -71,7 +71,7 @@ def december(membership, traveller):
     move_to(traveller, 12, 7)
     cancelled_invoice = create_invoice(customer, build_line(unit_price_cents=5_000))
     cancel_document(**actor, document_id=cancelled_invoice.id)
-    transmit(cancelled_invoice)
+    run_transmissions(cancelled_invoice)
     # Not sales: a voided invoice with a withholding, a draft, a quote and a delivery note.
     voided_invoice = create_invoice(
         customer, build_line(oil, 7), create=create_failed_document, other_taxes=[withholding]

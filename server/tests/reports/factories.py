@@ -6,7 +6,7 @@ from tefteri.documents.content import DocumentContent, PaymentContent
 from tefteri.documents.models import Series, SeriesKind
 from tefteri.documents.services.sales import post_sale
 from tefteri.provider.errors import RejectedError, RejectionReason
-from tests.documents.factories import build_line, create_issued_document, transmit
+from tests.documents.factories import build_line, create_issued_document, run_transmissions
 
 DECEMBER = {"date_from": "2026-12-01", "date_to": "2026-12-31"}
 
@@ -17,7 +17,7 @@ def build_rejection():
 
 def create_failed_document(membership, document_type="1.1", **fields):
     document = create_issued_document(membership, document_type, **fields)
-    transmit(document, build_rejection())
+    run_transmissions(document, build_rejection())
     return document
 
 
