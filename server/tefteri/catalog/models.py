@@ -22,6 +22,11 @@ class ProductUnit(models.IntegerChoices):
     OTHER = 7
 
 
+def build_low_stock_condition(quantity_field: str) -> models.Q:
+    """Match the tracked products whose `quantity_field` is at or below their low-stock level."""
+    return models.Q(track_stock=True, low_stock_level__isnull=False, low_stock_level__gte=models.F(quantity_field))
+
+
 class Product(CompanyModel):
     code = models.CharField(max_length=50)
     name = models.CharField(max_length=200, db_collation="el-x-icu")
@@ -39,6 +44,13 @@ class Product(CompanyModel):
     category = models.CharField(max_length=60, blank=True, default="", db_collation="el-x-icu")
     track_stock = models.BooleanField(default=False)
     low_stock_level = QuantityField(null=True, blank=True)
+    # The sums of the product's movements in all warehouses, written only by the trigger of `StockMovement`.
+    total_quantity = QuantityField(default=0, editable=False)
+    total_transit_quantity = QuantityField(default=0, editable=False)
+    # An index on the comparison itself would make every stock posting rewrite all of the product's index entries.
+    is_low_stock = models.GeneratedField(
+        expression=build_low_stock_condition("total_quantity"), output_field=models.BooleanField(), db_persist=True
+    )
     # The default classification of a document line. When blank, the document type's default applies.
     income_category = models.CharField(max_length=20, blank=True, default="")
     e3_code = models.CharField(max_length=20, blank=True, default="")
@@ -50,6 +62,9 @@ class Product(CompanyModel):
         indexes = [
             models.Index(name="product_name_index", fields=["company", "name", "id"]),
             models.Index(name="product_updated_at_index", fields=["company", "updated_at", "id"]),
+            models.Index(
+                name="product_low_stock_index", fields=["company", "name", "id"], condition=models.Q(is_low_stock=True)
+            ),
             build_search_index("product_search_index"),
         ]
         constraints = [

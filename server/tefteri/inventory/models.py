@@ -7,6 +7,21 @@ from tefteri.catalog.models import Product
 from tefteri.companies.models import Company, CompanyModel
 from tefteri.core.models import AddressFields, QuantityField
 
+# EXECUTE plans the join for each statement. A plan cached for an import's rows would scan the table on every sale.
+_ADD_TO_PRODUCT_TOTALS = """
+    EXECUTE '
+        UPDATE catalog_product AS product
+        SET total_quantity = total_quantity + changes.quantity,
+            total_transit_quantity = total_transit_quantity + changes.transit_quantity
+        FROM (
+            SELECT product_id, sum(quantity) AS quantity, sum(transit_quantity) AS transit_quantity
+            FROM new_movements GROUP BY product_id
+        ) AS changes
+        WHERE product.id = changes.product_id
+    ';
+    RETURN NULL;
+"""
+
 
 class Warehouse(CompanyModel, AddressFields):
     name = models.CharField(max_length=100, db_collation="el-x-icu")
@@ -89,7 +104,17 @@ class StockMovement(models.Model):
                 condition=models.Q(document_id__isnull=False),
             ),
         ]
-        triggers = [pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete)]
+        triggers = [
+            pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete),
+            pgtrigger.Trigger(
+                name="add_to_product_totals",
+                level=pgtrigger.Statement,
+                when=pgtrigger.After,
+                operation=pgtrigger.Insert,
+                referencing=pgtrigger.Referencing(new="new_movements"),
+                func=_ADD_TO_PRODUCT_TOTALS,
+            ),
+        ]
 
 
 class PostedStockOperation(CompanyModel):

@@ -3,44 +3,34 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models import F, FilteredRelation, Q, QuerySet, Sum
 from django.db.models.functions import Coalesce
 
-from tefteri.catalog.models import Product
+from tefteri.catalog.models import Product, build_low_stock_condition
 from tefteri.companies.models import Company
 from tefteri.inventory.models import StockLevel, StockMovement
 
 
 def annotate_stock_quantity(products: QuerySet[Product], *, warehouse_id: UUID | None = None) -> QuerySet[Any]:
     """Add `stock_quantity` and `transit_quantity`: the totals of all warehouses, or those of `warehouse_id`."""
-    levels = StockLevel.objects.filter(product=OuterRef("id"))
-    if warehouse_id is not None:
-        levels = levels.filter(warehouse_id=warehouse_id)
-
-    def sum_levels(field: str) -> Coalesce:
-        return Coalesce(Subquery(levels.values("product").annotate(total=Sum(field)).values("total")), Decimal(0))
-
-    return products.annotate(stock_quantity=sum_levels("quantity"), transit_quantity=sum_levels("transit_quantity"))
-
-
-def filter_low_stock(products: QuerySet[Any]) -> QuerySet[Any]:
-    """Keep the tracked products at or below their low-stock level. `products` must have `stock_quantity`."""
-    return products.filter(track_stock=True, low_stock_level__isnull=False, stock_quantity__lte=F("low_stock_level"))
+    if warehouse_id is None:
+        return products.annotate(stock_quantity=F("total_quantity"), transit_quantity=F("total_transit_quantity"))
+    level = FilteredRelation("stock_levels", condition=Q(stock_levels__warehouse_id=warehouse_id))
+    return products.alias(level=level).annotate(
+        stock_quantity=Coalesce("level__quantity", Decimal(0)),
+        transit_quantity=Coalesce("level__transit_quantity", Decimal(0)),
+    )
 
 
-def filter_in_transit(products: QuerySet[Any], *, company: Company) -> QuerySet[Any]:
-    """Keep the products that have goods in transit. `products` must have `transit_quantity`."""
-    # The subquery spares the database the per-product sum for every product that it excludes.
-    levels = StockLevel.objects.filter(company=company, transit_quantity__gt=0)
-    return products.filter(id__in=levels.values("product_id"), transit_quantity__gt=0)
+def filter_low_stock(products: QuerySet[Any], *, warehouse_id: UUID | None = None) -> QuerySet[Any]:
+    """Keep the products that are low in stock. `products` must have the `stock_quantity` of `warehouse_id`."""
+    return products.filter(build_low_stock_condition("stock_quantity") if warehouse_id else Q(is_low_stock=True))
 
 
 def get_low_stock_products(*, company: Company) -> QuerySet[Any]:
     """Return the active products that are low in stock, by name, with `stock_quantity`."""
-    products = Product.objects.filter(company=company, is_archived=False)
-    # One join is cheaper than `annotate_stock_quantity`'s subquery per product when every product is read.
-    products = products.annotate(stock_quantity=Sum("stock_levels__quantity", default=0))
-    return filter_low_stock(products).order_by("name", "id")
+    products = Product.objects.filter(company=company, is_archived=False, is_low_stock=True)
+    return annotate_stock_quantity(products).order_by("name", "id")
 
 
 def get_product_stock_levels(*, product_id: UUID) -> QuerySet[StockLevel]:
@@ -78,3 +68,13 @@ def find_inconsistent_levels(*, company: Company) -> list[tuple[UUID, UUID]]:
     # One statement reads one snapshot, so a concurrent posting cannot appear as a difference.
     differences = levels.difference(totals).union(totals.difference(levels))
     return sorted({(product_id, warehouse_id) for product_id, warehouse_id, *_ in differences})
+
+
+def find_inconsistent_totals(*, company: Company) -> list[UUID]:
+    """Return the ID of each product whose stock totals differ from the sums of its levels."""
+    products = Product.objects.filter(company=company).alias(
+        quantity=Sum("stock_levels__quantity", default=0),
+        transit_quantity=Sum("stock_levels__transit_quantity", default=0),
+    )
+    mismatches = products.exclude(quantity=F("total_quantity"), transit_quantity=F("total_transit_quantity"))
+    return list(mismatches.values_list("id", flat=True))

@@ -138,6 +138,25 @@ def test_list_shows_the_stock_of_the_chosen_warehouse(api_client, company):
     assert response.json()["results"][0]["stock_quantity"] == "0.000"
 
 
+def test_low_stock_compares_the_stock_of_the_chosen_warehouse(api_client, company):
+    depot = WarehouseFactory(company=company)
+    create_stocked_product(company, "9", depot, name="Γάλα", low_stock_level=5)
+    create_stocked_product(company, "9", name="Μέλι", low_stock_level=5)
+
+    response = api_client.get(URL, {"warehouse_id": depot.id, "is_low_stock": "true"})
+
+    assert [product["name"] for product in response.json()["results"]] == ["Μέλι"]
+
+
+def test_raising_the_low_stock_level_lists_the_product_with_its_stock(api_client, company):
+    product = create_stocked_product(company, "9", low_stock_level=5)
+
+    api_client.patch(f"{URL}/{product.id}", {"low_stock_level": "10"})
+
+    rows = api_client.get(URL, {"is_low_stock": "true"}).json()["results"]
+    assert [row["stock_quantity"] for row in rows] == ["9.000"]
+
+
 def test_list_by_ids_includes_archived_products(api_client, company):
     products = [ProductFactory(company=company, is_archived=is_archived) for is_archived in (True, False, False)]
 

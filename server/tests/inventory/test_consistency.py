@@ -8,10 +8,11 @@ import pytest
 from django.core.management import CommandError, call_command
 from django.db import transaction
 
+from tefteri.catalog.models import Product
 from tefteri.inventory.errors import InsufficientStockError
 from tefteri.inventory.models import MovementReason, StockLevel, StockMovement
 from tefteri.inventory.operations import OperationLine, StockOperation, StockOperationKind, post_stock_operation
-from tefteri.inventory.selectors import find_inconsistent_levels
+from tefteri.inventory.selectors import find_inconsistent_levels, find_inconsistent_totals
 from tefteri.inventory.services import (
     StockChange,
     complete_transit,
@@ -88,6 +89,7 @@ def test_levels_equal_their_movements_after_random_operations(company):
 
     assert StockMovement.objects.count() > 200
     assert find_inconsistent_levels(company=company) == []
+    assert find_inconsistent_totals(company=company) == []
     assert not StockLevel.objects.filter(quantity__lt=0).exists()
 
 
@@ -104,5 +106,13 @@ def test_verify_command_fails_on_a_wrong_level(company, wrong_quantity):
     create_stocked_product(company, "10")
     StockLevel.objects.update(quantity=wrong_quantity)
 
-    with pytest.raises(CommandError, match="1 stock levels differ"):
+    with pytest.raises(CommandError, match="2 stock levels or totals differ"):
+        call_command("verify_stock")
+
+
+def test_verify_command_fails_on_a_wrong_product_total(company):
+    create_stocked_product(company, "10")
+    Product.objects.update(total_quantity=9)
+
+    with pytest.raises(CommandError, match="1 stock levels or totals differ"):
         call_command("verify_stock")

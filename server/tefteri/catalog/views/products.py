@@ -2,7 +2,6 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -27,7 +26,6 @@ from tefteri.core.errors import NotFoundError
 from tefteri.inventory.operations import check_product_has_no_stock, post_opening_stock
 from tefteri.inventory.selectors import (
     annotate_stock_quantity,
-    filter_in_transit,
     filter_low_stock,
     get_product_stock_levels,
 )
@@ -56,13 +54,12 @@ class ProductViewSet(CompanyViewSet):
         price_list = filters.pop("price_list", None)
         is_low_stock = filters.pop("is_low_stock", False)
         is_in_transit = filters.pop("is_in_transit", False)
-        products: QuerySet[Any] = annotate_stock_quantity(
-            search_products(company=self.company, **filters), warehouse_id=warehouse.id if warehouse else None
-        )
+        warehouse_id = warehouse.id if warehouse else None
+        products = annotate_stock_quantity(search_products(company=self.company, **filters), warehouse_id=warehouse_id)
         if is_low_stock:
-            products = filter_low_stock(products)
+            products = filter_low_stock(products, warehouse_id=warehouse_id)
         if is_in_transit:
-            products = filter_in_transit(products, company=self.company)
+            products = products.filter(transit_quantity__gt=0)
         products = annotate_list_price(products, price_list=price_list)
         rows = self.paginate_queryset(products.values(*PRODUCT_COLUMNS, "search_rank")) or []
         return self.get_paginated_response(ProductSerializer(map(self.hide_cost, rows), many=True).data)
