@@ -9083,6 +9083,11 @@ components:
         external_number:
           type: string
           maxLength: 50
+        issue_date:
+          type: string
+          format: date
+          nullable: true
+          description: Of a supplier's credit only.
         notes:
           type: string
           maxLength: 2000

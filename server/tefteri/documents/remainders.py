@@ -12,6 +12,8 @@ from tefteri.documents.conversions import LINKABLE_STATUSES
 from tefteri.documents.models import Document, DocumentLine, DocumentStatus, DocumentTax, LineLink, TransitState
 from tefteri.tax.totals import LineAmounts
 
+_IS_NOT_REFUSED = Q(document__shipment__isnull=True) | ~Q(document__shipment__transit_state=TransitState.RETURNED)
+
 
 @dataclass
 class LineRemainder:
@@ -49,10 +51,10 @@ def get_line_remainders(
     """Return each line's remainder by ID. Queued and failed documents count, and drafts do not."""
     is_credit = Q(link__in=[LineLink.CREDIT, LineLink.REBATE])
     # A cancelled invoice or a refused shipment frees the quantity that it had converted.
-    is_converted = Q(link=LineLink.RETURN) | (
-        Q(link=LineLink.CONVERSION)
+    is_converted = (
+        Q(link__in=[LineLink.CONVERSION, LineLink.RETURN])
         & ~Q(document__status=DocumentStatus.CANCELLED)
-        & (Q(document__shipment__isnull=True) | ~Q(document__shipment__transit_state=TransitState.RETURNED))
+        & _IS_NOT_REFUSED
     )
     rows = (
         DocumentLine.objects.filter(_is_in_force(excluded_document_id), source_line__in=lines)
@@ -84,7 +86,9 @@ def get_returned_quantities(
     goods_lines: Sequence[DocumentLine], *, excluded_document_id: UUID | None = None
 ) -> dict[UUID, Decimal]:
     """Return, by ID, the signed quantity that later documents moved back. Lines with no later line are absent."""
-    returns = DocumentLine.objects.filter(_is_in_force(excluded_document_id), goods_line__in=goods_lines)
+    # Goods that were sent back to a supplier and refused are in the warehouse again.
+    has_moved = Q(goods_quantity__gte=0) | _IS_NOT_REFUSED
+    returns = DocumentLine.objects.filter(_is_in_force(excluded_document_id), has_moved, goods_line__in=goods_lines)
     return dict(returns.values_list("goods_line_id").annotate(Sum("goods_quantity")))
 
 

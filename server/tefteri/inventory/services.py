@@ -4,7 +4,8 @@ The product row is the lock of all its stock levels. Products are locked in ID o
 cannot deadlock, and each posting runs the same four queries for any number of lines.
 """
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
@@ -63,6 +64,18 @@ def lock_products(*, company: Company, product_ids: Iterable[UUID]) -> dict[UUID
         .values_list("id", "name", "track_stock")
     )
     return {product_id: LockedProduct(name, track_stock) for product_id, name, track_stock in rows}
+
+
+@contextmanager
+def forbid_negative_stock(*, company: Company, product_ids: Iterable[UUID]) -> Iterator[None]:
+    """Lock the products, and raise `InsufficientStockError` if the block as a whole takes more than a level has."""
+    products = lock_products(company=company, product_ids=product_ids)
+    levels = _load_levels(products)
+    yield
+    new_levels = _load_levels(products)
+    changes = [StockChange(*key, new_levels[key].quantity - level.quantity) for key, level in levels.items()]
+    if shortages := _find_shortages(company, _select_tracked_changes(changes, products), levels):
+        raise _build_insufficient_stock_error(shortages[0], products, levels)
 
 
 @transaction.atomic(savepoint=False)

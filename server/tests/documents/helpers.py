@@ -1,9 +1,11 @@
 from decimal import Decimal
 
 import pytest
+from django.db import transaction
 from django.db.models import Sum
 
 from tefteri.core.errors import DomainError
+from tefteri.documents.aggregate import lock_document
 from tefteri.documents.services.cancellation import cancel_document
 from tefteri.documents.services.conversion import convert_document
 from tefteri.documents.services.corrections import retry_document
@@ -88,3 +90,9 @@ def edit_document(membership, document, **changes):
 def resubmit_document(membership, document):
     retry_document(company=membership.company, user=membership.user, document_id=document.id)
     document.refresh_from_db()
+
+
+@transaction.atomic
+def end_shipment(membership, note, service):
+    """`service` is `complete_shipment` or `return_shipment`."""
+    service(document=lock_document(company=membership.company, document_id=note.id), user=membership.user)

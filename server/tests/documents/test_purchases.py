@@ -91,6 +91,18 @@ def test_supplier_credit_sends_goods_back(membership, purchase, product):
     )
 
 
+def test_supplier_credit_takes_the_date_that_the_supplier_gave_it(api_client, purchase):
+    credit = api_client.post(get_url(purchase, "credit"), {"external_number": "ΠΤ-3", "issue_date": LAST_WEEK}).data
+
+    assert credit["issue_date"] == LAST_WEEK.isoformat()
+
+
+def test_supplier_credit_cannot_be_dated_before_its_purchase(api_client, purchase):
+    body = {"external_number": "ΠΤ-3", "issue_date": LAST_WEEK - timedelta(days=1)}
+
+    assert get_errors(api_client.post(get_url(purchase, "credit"), body)) == [("date_before_original", "issue_date")]
+
+
 def test_previous_invoice_posts_nothing(api_client, company, product, previous_body):
     api_client.post(f"{get_url()}/previous", previous_body)
 

@@ -164,6 +164,7 @@ class DocumentCreditSerializer(serializers.Serializer[Any]):
     goods_returned = serializers.BooleanField(allow_null=True, required=False)
     payment_method = serializers.ChoiceField(PaymentMethod.choices, allow_null=True, required=False)
     external_number = OptionalTextField(max_length=50)
+    issue_date = serializers.DateField(allow_null=True, required=False, help_text="Of a supplier's credit only.")
     notes = OptionalTextField(max_length=MAX_NOTES_LENGTH)
 
 

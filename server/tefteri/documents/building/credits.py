@@ -5,6 +5,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from tefteri.core.errors import DomainError
+from tefteri.documents.building.sources import build_unmatched_line_error
 from tefteri.documents.models import Document, DocumentLine, DocumentTax, LineLink
 from tefteri.documents.remainders import LineRemainder, TaxRemainder, get_line_remainders, get_tax_remainders
 from tefteri.tax.classifications import get_default_classification, is_classification_allowed
@@ -23,10 +24,7 @@ def prorate_credit(
         _adapt_classification(credit, line)
         remainder = remainders.get(line.source_line_id) if line.source_line_id else None
         if remainder is None:
-            field = f"lines.{line.index}.description"
-            errors.append(
-                DomainError(code="line_not_on_original", message="The original has no such line.", field=field)
-            )
+            errors.append(build_unmatched_line_error(line))
         elif error := _prorate_line(line, remainder, prices_include_vat=credit.prices_include_vat):
             errors.append(error)
 

@@ -6,9 +6,16 @@ from uuid import UUID
 
 from tefteri.core.errors import DomainError
 from tefteri.documents.aggregate import DocumentAggregate
-from tefteri.documents.conversions import CONVERSION_TYPES, get_conversion_types
+from tefteri.documents.building.sources import build_unmatched_line_error, find_sources
+from tefteri.documents.content import LineContent
+from tefteri.documents.conversions import CONVERSION_TYPES, get_conversion_types, is_prorated_credit
 from tefteri.documents.models import Document, DocumentLine, LineLink
-from tefteri.documents.remainders import get_goods_line, get_line_remainders, get_returnable_quantities
+from tefteri.documents.remainders import (
+    get_goods_line,
+    get_line_remainders,
+    get_returnable_quantities,
+    get_source_lines,
+)
 from tefteri.tax.codes import MOVEMENT_PURPOSES, GoodsMovement
 from tefteri.tax.document_types import DocumentGroup, StockEffect
 
@@ -38,6 +45,8 @@ def apply_goods_movements(aggregate: DocumentAggregate) -> list[DomainError]:
     """Set each line's `goods_line` and `goods_quantity`. Return an error for each return of too many goods."""
     document = aggregate.document
     direction = get_goods_direction(aggregate)
+    if direction and document.type_rules.is_credit and document.related_document and not is_prorated_credit(document):
+        return _apply_uncorrelated_returns(aggregate, direction)
     returning_lines = []
     for line in aggregate.lines:
         line.goods_line = get_goods_line(line.source_line) if line.source_line else None
@@ -47,6 +56,23 @@ def apply_goods_movements(aggregate: DocumentAggregate) -> list[DomainError]:
         elif direction * line.goods_line.goods_quantity < 0 and line.link != LineLink.REBATE:
             returning_lines.append(line)
     return _apply_returns(document, returning_lines, direction) if returning_lines else []
+
+
+def _apply_uncorrelated_returns(aggregate: DocumentAggregate, direction: int) -> list[DomainError]:
+    """The amounts of a 5.2 have no cap, but its goods are those of the original's line with the same product."""
+    document = aggregate.document
+    product_lines = [line for line in aggregate.lines if line.product_id]
+    contents = [
+        LineContent(product_id=line.product_id, unit_price_cents=line.unit_price_cents) for line in product_lines
+    ]
+    original_lines = list(get_source_lines().filter(document_id=document.related_document_id))
+    errors = []
+    for line, source in zip(product_lines, find_sources(document, contents, original_lines), strict=True):
+        if source:
+            line.goods_line = get_goods_line(source)
+        else:
+            errors.append(build_unmatched_line_error(line))
+    return errors + _apply_returns(document, [line for line in product_lines if line.goods_line], direction)
 
 
 def _apply_returns(document: Document, returning_lines: Sequence[DocumentLine], direction: int) -> list[DomainError]:

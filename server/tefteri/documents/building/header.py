@@ -30,7 +30,7 @@ def apply_header(document: Document, content: DocumentContent) -> None:
     document.document_type = content.document_type
     document.related_document = original
     document.contact = _get_optional_record(document, Contact.objects.all(), contact_id, "contact_id")
-    warehouse_id = content.warehouse_id or (original.warehouse_id if original else None)
+    warehouse_id = content.warehouse_id or (original.active_warehouse_id if original else None)
     document.warehouse = _get_optional_record(document, Warehouse.objects.all(), warehouse_id, "warehouse_id")
     document.is_self_billing = table_row.allows_self_billing and (original or content).is_self_billing
 

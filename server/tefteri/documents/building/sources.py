@@ -8,7 +8,7 @@ from fractions import Fraction
 from uuid import UUID
 
 from tefteri.companies.models import Company
-from tefteri.core.errors import NotFoundError
+from tefteri.core.errors import DomainError, NotFoundError
 from tefteri.documents.content import DocumentContent, LineContent
 from tefteri.documents.conversions import is_prorated_credit
 from tefteri.documents.models import Document, DocumentLine
@@ -62,6 +62,11 @@ def find_sources(
             matched_ids.add(source.id)
         sources.append(source)
     return sources
+
+
+def build_unmatched_line_error(line: DocumentLine) -> DomainError:
+    field = f"lines.{line.index}.description"
+    return DomainError(code="line_not_on_original", message="The original has no such line.", field=field)
 
 
 def adapt_credit_line(

@@ -51,7 +51,7 @@ def convert_document(
         document_type=document_type,
         contact_id=source.contact_id,
         related_document_id=source.id if rules.requires_original else None,
-        warehouse_id=source.warehouse_id,
+        warehouse_id=source.active_warehouse_id,
         notes=source.notes,
         lines=[_build_line(source_lines[line_id], quantity, rules) for line_id, quantity in quantities.items()],
         other_taxes=_build_taxes(source_aggregate, quantities),

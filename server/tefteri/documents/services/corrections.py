@@ -35,11 +35,11 @@ from tefteri.documents.models import (
 )
 from tefteri.documents.services.posting import apply_issue_defaults, build_ledger_posting, build_payments, post_stock
 from tefteri.documents.services.series import assign_number
-from tefteri.documents.services.shipments import post_transit_end
+from tefteri.documents.services.shipments import post_transit_end, repost_returns_on_refused_shipments
 from tefteri.documents.summaries.services import add_document_to_summaries, remove_document_from_summaries
 from tefteri.documents.transmission.queue import enqueue_transmission, retry_document_transmissions
 from tefteri.documents.validation import validate_document
-from tefteri.inventory.services import lock_products, reverse_document_movements
+from tefteri.inventory.services import forbid_negative_stock, reverse_document_movements
 from tefteri.ledger.services import repost_document
 from tefteri.tax.document_types import DocumentGroup
 
@@ -98,13 +98,14 @@ def _repost(
         document.transmissions.filter(status=TransmissionStatus.PENDING).delete()
 
     product_ids = {line.product_id for line in [*stored.lines, *aggregate.lines] if line.product_id}
-    lock_products(company=company, product_ids=product_ids)
-    reverse_document_movements(company=company, document_id=document.id, created_by_id=user.id, allow_negative=True)
-    post_stock(aggregate, user=user, cover_shortfall=document.origin == DocumentOrigin.POS)
-    if needs_new_number:
-        _renumber(document, user=user)
-    replace_aggregate(aggregate)
-    post_transit_end(aggregate, user=user)
+    with forbid_negative_stock(company=company, product_ids=product_ids):
+        repost_returns_on_refused_shipments(document, user=user, new_lines=aggregate.lines)
+        reverse_document_movements(company=company, document_id=document.id, created_by_id=user.id, allow_negative=True)
+        post_stock(aggregate, user=user, cover_shortfall=document.origin == DocumentOrigin.POS)
+        if needs_new_number:
+            _renumber(document, user=user)
+        replace_aggregate(aggregate)
+        post_transit_end(aggregate, user=user)
 
     aggregate.payments = stored.payments
     has_same_terms = payment_terms == (document.payment_method, document.gross_cents)

@@ -1,4 +1,5 @@
 from collections.abc import Mapping, Sequence
+from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
@@ -28,6 +29,7 @@ def issue_credit(
     payment_method: str | None = None,
     payments: Sequence[PaymentContent] = (),
     external_number: str = "",
+    issue_date: date | None = None,
     notes: str = "",
     series: Series | None = None,
     origin: DocumentOrigin = DocumentOrigin.EDITOR,
@@ -50,6 +52,7 @@ def issue_credit(
             related_document_id=original.id,
             payment_method=payment_method or (PaymentMethod.CREDIT if original.contact_id else original.payment_method),
             external_number=external_number,
+            issue_date=issue_date,
             notes=notes,
             goods_returned=goods_returned,
             lines=_build_remaining_lines(original) if is_full else _build_lines(quantities or {}, rebates_cents or {}),

@@ -3,7 +3,10 @@
 Each service takes a document that the caller's transaction has locked with `lock_document`.
 """
 
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
 from datetime import datetime
+from decimal import Decimal
 from uuid import UUID
 
 from tefteri.accounts.models import User
@@ -91,13 +94,16 @@ def _post_return(aggregate: DocumentAggregate, user_id: UUID | None) -> None:
     )
 
 
-def repost_returns_on_refused_shipments(document: Document, *, user: User | None) -> None:
-    """Before `document` is voided, post the goods that it took back from a refused shipment on that shipment.
+def repost_returns_on_refused_shipments(
+    document: Document, *, user: User | None, new_lines: Sequence[DocumentLine] = ()
+) -> None:
+    """Post on each refused shipment the goods that `document` took back from it and that `new_lines` no longer do.
 
-    The refusal returned only the rest, and these goods are in the warehouse with or without `document`.
+    Call it before the stored lines are voided or replaced. The refusal returned only the rest, and these goods are in
+    the warehouse with or without `document`.
     """
-    returning_lines = DocumentLine.objects.filter(document=document, goods_line__isnull=False, goods_quantity__gt=0)
-    sources = Document.objects.filter(id__in=returning_lines.values("goods_line__document_id"), is_void=False)
+    stored_lines = document.lines.filter(goods_line__isnull=False, goods_quantity__gt=0).select_related("goods_line")
+    sources = Document.objects.filter(id__in=stored_lines.values("goods_line__document_id"), is_void=False)
     # The lock serializes this with a concurrent refusal.
     source_ids = list(sources.order_by("id").select_for_update(no_key=True).values_list("id", flat=True))
     refused_sources = Document.objects.filter(id__in=source_ids, shipment__transit_state=TransitState.RETURNED)
@@ -106,10 +112,11 @@ def repost_returns_on_refused_shipments(document: Document, *, user: User | None
     product_ids = document.lines.values_list("product_id", flat=True)
     lock_products(company=document.company, product_ids=filter(None, product_ids))
     for source in refused_sources:
+        new_quantities = _sum_returns_by_product(new_lines, source)
         changes = [
-            StockChange(line.product_id, source.warehouse_id, line.goods_quantity)
-            for line in returning_lines.filter(goods_line__document=source)
-            if line.product_id and source.warehouse_id
+            StockChange(product_id, source.warehouse_id, quantity - new_quantities.get(product_id, 0))
+            for product_id, quantity in _sum_returns_by_product(stored_lines, source).items()
+            if source.warehouse_id
         ]
         post_stock_movements(
             company=document.company,
@@ -118,6 +125,14 @@ def repost_returns_on_refused_shipments(document: Document, *, user: User | None
             document_id=source.id,
             created_by_id=user.id if user else None,
         )
+
+
+def _sum_returns_by_product(lines: Iterable[DocumentLine], source: Document) -> dict[UUID, Decimal]:
+    quantities: dict[UUID, Decimal] = defaultdict(Decimal)
+    for line in lines:
+        if line.product_id and line.goods_line and line.goods_line.document_id == source.id:
+            quantities[line.product_id] += line.goods_quantity
+    return quantities
 
 
 def _get_shipment_in_transit(document: Document) -> Shipment:

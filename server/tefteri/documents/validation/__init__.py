@@ -6,7 +6,7 @@ from tefteri.core.errors import DomainError, raise_errors
 from tefteri.documents.aggregate import DocumentAggregate
 from tefteri.documents.validation.amounts import find_line_errors, find_tax_errors, find_total_errors
 from tefteri.documents.validation.header import find_counterparty_errors, find_header_errors, find_original_errors
-from tefteri.documents.validation.shipment import find_shipment_errors
+from tefteri.documents.validation.shipment import find_shipment_errors, find_warehouse_errors
 
 
 def validate_document(aggregate: DocumentAggregate, *, link_errors: Sequence[DomainError] = ()) -> None:
@@ -19,5 +19,6 @@ def validate_document(aggregate: DocumentAggregate, *, link_errors: Sequence[Dom
         *link_errors,
         *find_tax_errors(aggregate),
         *find_shipment_errors(aggregate),
+        *find_warehouse_errors(aggregate),
     ]
     raise_errors(errors or list(find_total_errors(aggregate)))

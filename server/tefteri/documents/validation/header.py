@@ -122,6 +122,13 @@ def find_date_errors(document: Document) -> Iterator[DomainError]:
     if document.issue_date > get_today() or document.issue_date.year < EARLIEST_ISSUE_YEAR:
         message = f"issue_date {document.issue_date} is in the future or before {EARLIEST_ISSUE_YEAR}."
         yield DomainError(code="issue_date_invalid", message=message, field="issue_date")
+    elif (original := document.related_document) and document.issue_date < original.issue_date:
+        yield DomainError(
+            code="date_before_original",
+            message=f"issue_date {document.issue_date} is before the original's {original.issue_date}.",
+            field="issue_date",
+            params={"date": original.issue_date.isoformat()},
+        )
 
 
 def _find_supplier_number_errors(document: Document) -> Iterator[DomainError]:

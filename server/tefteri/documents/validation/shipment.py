@@ -35,6 +35,20 @@ def find_shipment_errors(aggregate: DocumentAggregate) -> Iterator[DomainError]:
         yield from _find_transfer_errors(document, shipment)
 
 
+def find_warehouse_errors(aggregate: DocumentAggregate) -> Iterator[DomainError]:
+    """A numbered document has already moved its goods, so only a draft is checked."""
+    document, shipment = aggregate.document, aggregate.shipment
+    if document.number is not None or not any(line.product_id and line.goods_quantity for line in aggregate.lines):
+        return
+    warehouses = {
+        "warehouse_id": document.warehouse,
+        "shipment.destination_warehouse_id": shipment.destination_warehouse if shipment else None,
+    }
+    for field, warehouse in warehouses.items():
+        if warehouse and warehouse.is_archived:
+            yield DomainError(code="warehouse_archived", message=f"Warehouse {warehouse.id} is archived.", field=field)
+
+
 def _find_receiving_errors(document: Document, shipment: Shipment) -> Iterator[DomainError]:
     if shipment.receiving_purpose is None:
         yield _build_required_error("receiving_purpose")

@@ -14,6 +14,7 @@ export const documentsErrors = {
   credit_amount_exceeded: "Από αυτή τη γραμμή μπορούν να πιστωθούν έως {{remaining_cents, money}}.",
   credit_quantity_exceeded: "Από αυτή τη γραμμή μπορεί να πιστωθεί ποσότητα έως {{remaining_quantity, quantity}}.",
   credit_requires_contact: "Για πληρωμή επί πιστώσει επιλέξτε πελάτη ή προμηθευτή.",
+  date_before_original: "Η ημερομηνία δεν μπορεί να είναι πριν από του αρχικού παραστατικού ({{date, date}}).",
   default_series_required: "Ορίστε πρώτα άλλη σειρά αυτού του τύπου ως προεπιλεγμένη.",
   destination_is_origin: "Επιλέξτε διαφορετική αποθήκη από την αποθήκη φόρτωσης.",
   discount_exceeds_value: "Η έκπτωση ξεπερνά την αξία της γραμμής.",
@@ -56,4 +57,5 @@ export const documentsErrors = {
   total_is_negative: "Οι παρακρατήσεις και οι κρατήσεις ξεπερνούν το σύνολο.",
   total_is_zero: "Το παραστατικό δεν έχει αξία. Συμπληρώστε τις τιμές.",
   vat_category_invalid: "Η κατηγορία «Εκτός ΦΠΑ» δεν επιτρέπεται σε πώληση. Επιλέξτε 0% με αιτία απαλλαγής.",
+  warehouse_archived: "Η αποθήκη έχει αρχειοθετηθεί. Επιλέξτε άλλη.",
 } as const;
