@@ -184,6 +184,7 @@ export const delivery = {
     linesRequired: "Προσθέστε τουλάχιστον ένα είδος.",
     addressMissing: "Συμπληρώστε τη διεύθυνση",
     series: "Σειρά",
+    returnPurposeTitle: "Επιστροφή",
     issue: "Έκδοση",
     resend: "Αποθήκευση και νέα διαβίβαση",
     resent: "Το δελτίο στάλθηκε ξανά",

@@ -7,7 +7,7 @@ import { createId, getRecord } from "../records";
 import type { TrialState } from "../state";
 import { sumBy } from "./amounts";
 import { buildCreditLine, buildCreditTaxes, buildLine, buildTax } from "./lines";
-import { getRules, hasMovedGoods } from "./links";
+import { findGoodsSource, getRules } from "./links";
 import type { TrialDocument } from "./state";
 
 export type DocumentInput = Schemas["DocumentInputRequest"];
@@ -76,6 +76,11 @@ function getSide(rules: DocumentType): Schemas["DocumentSide"] {
   return rules.purchasesSign ? "expense" : "none";
 }
 
+/** The warehouse to propose for a document that follows `source`. Null if it has been archived. */
+export function getActiveWarehouseId(state: TrialState, source: TrialDocument | undefined): string | null {
+  return state.warehouses.find(({ id, is_archived }) => id === source?.warehouse_id && !is_archived)?.id ?? null;
+}
+
 /** Creates the draft with `input.id`, or replaces it. */
 export function saveDraft(state: TrialState, input: DocumentInput, now = new Date()): TrialDocument {
   const index = state.documents.findIndex(({ id }) => id === input.id);
@@ -108,7 +113,7 @@ export function saveDraft(state: TrialState, input: DocumentInput, now = new Dat
   );
   const method = rules.hasPayment ? (input.payment_method ?? getDefaultMethod(rules, contact !== undefined)) : null;
   const shipment = buildShipment(state, input, rules, contact);
-  const returnsMovedGoods = lines.some((line) => line.link === "credit" && hasMovedGoods(state, line.source_line_id));
+  const returnsMovedGoods = lines.some((line) => line.link === "credit" && findGoodsSource(state, line.source_line_id));
 
   const draft: TrialDocument = {
     ...type,
@@ -127,9 +132,10 @@ export function saveDraft(state: TrialState, input: DocumentInput, now = new Dat
     due_date: method === "credit" ? (input.due_date ?? null) : null,
     contact_id: contactId,
     counterparty_name: contact?.name ?? "",
-    counterparty: contact ? copyParty(contact) : null,
+    // A credit names the taxpayer of its original, even if the contact has changed since.
+    counterparty: creditedDocument?.counterparty ?? (contact ? copyParty(contact) : null),
     related_document_id: original?.id ?? null,
-    warehouse_id: input.warehouse_id ?? original?.warehouse_id ?? null,
+    warehouse_id: input.warehouse_id ?? getActiveWarehouseId(state, original),
     payment_method: method,
     notes: input.notes ?? "",
     table_number: input.table_number ?? "",

@@ -1,15 +1,25 @@
 /** Credits, cancellation, conversion and copies of an issued document. */
 import type { Schemas } from "@/lib/api/types";
 import { getDocumentLabel } from "@/lib/documents/labels";
-import { addVat, getDocumentType, prorateAmount } from "@/lib/tax";
+import { t } from "@/lib/i18n";
+import {
+  addVat,
+  type DocumentType,
+  getDocumentType,
+  OTHER_RECEIVING_PURPOSE,
+  prorateAmount,
+  RETURN_PURPOSE,
+} from "@/lib/tax";
 
 import { TrialError } from "../handler";
 import type { TrialState } from "../state";
 import { reverseStock } from "../stock";
-import { saveDraft } from "./drafts";
+import { sumBy } from "./amounts";
+import { getActiveWarehouseId, saveDraft } from "./drafts";
+import { returnShipment } from "./goods";
 import { issueDocument, type IssueOptions } from "./issue";
 import { removeDocumentEntries } from "./ledger";
-import { findLine, getConversionTypes, getFollowers, getRemainingLine, getRules, isFinal, isPosted } from "./links";
+import { findLine, getConversionTypes, getFollowers, getRemainingLines, getRules, isFinal, isPosted } from "./links";
 import type { TrialDocument } from "./state";
 
 type LineQuantity = Schemas["LineQuantityRequest"];
@@ -19,16 +29,16 @@ export function getRemainingQuantities(
   document: TrialDocument,
   field: "convertible_quantity" | "creditable_quantity",
 ): LineQuantity[] {
-  return document.lines
-    .map((line) => ({ source_line_id: line.id, quantity: getRemainingLine(state, line)[field] }))
+  return getRemainingLines(state, document)
+    .map((item) => ({ source_line_id: item.line.id, quantity: item[field] }))
     .filter(({ quantity }) => Number(quantity) > 0);
 }
 
-export function createCredit(
+function createCreditDraft(
   state: TrialState,
   original: TrialDocument,
   { lines, rebates, ...request }: Schemas["DocumentCreditRequest"],
-  options: IssueOptions = {},
+  now?: Date,
 ): TrialDocument {
   const { creditType } = getRules(original);
   if (!creditType || !isFinal(original)) throw new TrialError("document_state_invalid", { status: 409 });
@@ -46,13 +56,23 @@ export function createCredit(
     payment_method: request.payment_method ?? (original.contact_id ? "credit" : original.payment_method),
     lines: [...quantities, ...rebateLines],
   };
-  return issueDocument(state, saveDraft(state, input, options.now), options);
+  return saveDraft(state, input, now);
+}
+
+export function createCredit(
+  state: TrialState,
+  original: TrialDocument,
+  request: Schemas["DocumentCreditRequest"],
+  options: IssueOptions = {},
+): TrialDocument {
+  return issueDocument(state, createCreditDraft(state, original, request, options.now), options);
 }
 
 export function getCancellationMethod(document: TrialDocument): Schemas["CancellationMethod"] | null {
-  if (!isFinal(document) || document.shipment?.transit_state === "delivered") return null;
+  if (!isFinal(document)) return null;
   const { isTransmitted, creditType } = getRules(document);
-  return isTransmitted && creditType ? "credit" : "void";
+  if (isTransmitted && creditType) return "credit";
+  return document.shipment?.transit_state === "delivered" ? null : "void";
 }
 
 export function cancelDocument(
@@ -63,7 +83,10 @@ export function cancelDocument(
   const method = getCancellationMethod(document);
   if (method === null) throw new TrialError("document_state_invalid", { status: 409 });
   if (method === "credit") {
-    createCredit(state, document, { payment_method: refundMethod }).cancels_original = true;
+    const credit = createCreditDraft(state, document, { payment_method: refundMethod });
+    credit.cancels_original = true;
+    issueDocument(state, credit);
+    returnShipment(state, document);
   } else {
     const follower = getRules(document).group !== "pre_sale" && getFollowers(state, document).find(isPosted);
     if (follower) throw new TrialError("document_has_followers", { params: { label: getDocumentLabel(follower) } });
@@ -102,6 +125,30 @@ function copyTaxes({ other_taxes }: TrialDocument): Schemas["OtherTaxInputReques
   return other_taxes.map((tax) => ({ ...tax, base_cents: tax.has_custom_base ? tax.base_cents : null }));
 }
 
+/** A typed amount or base belongs to the whole source, so each conversion takes the share of the net it converts. */
+function prorateTaxes(source: TrialDocument, quantities: LineQuantity[]): Schemas["OtherTaxInputRequest"][] {
+  const convertedNetCents = sumBy(source.lines, ({ id, net_cents, quantity: remainingQuantity }) => {
+    const quantity = quantities.find(({ source_line_id }) => source_line_id === id)?.quantity ?? "0";
+    return prorateAmount({ remainingCents: net_cents, quantity, remainingQuantity });
+  });
+  const share = { quantity: String(convertedNetCents), remainingQuantity: String(source.net_cents) };
+  const prorateCents = (cents?: number | null) =>
+    cents && source.net_cents ? prorateAmount({ remainingCents: cents, ...share }) : cents;
+  return copyTaxes(source).map((tax) => ({
+    ...tax,
+    base_cents: prorateCents(tax.base_cents),
+    amount_cents: prorateCents(tax.amount_cents),
+  }));
+}
+
+/** Proposes the purpose of a note that takes goods back from a customer or sends them back to a supplier. */
+function buildReturnShipment(source: TrialDocument, rules: DocumentType): Schemas["ShipmentInputRequest"] | null {
+  if (rules.requiresReceivingPurpose) {
+    return { receiving_purpose: OTHER_RECEIVING_PURPOSE, purpose_title: t("delivery.editor.returnPurposeTitle") };
+  }
+  return rules.requiresShipment && getRules(source).side === "expense" ? { movement_purpose: RETURN_PURPOSE } : null;
+}
+
 export function convertDocument(
   state: TrialState,
   source: TrialDocument,
@@ -112,13 +159,16 @@ export function convertDocument(
   }
   const quantities = request.lines ?? getRemainingQuantities(state, source, "convertible_quantity");
   if (quantities.length === 0) throw new TrialError("nothing_to_convert");
+  const rules = getDocumentType(request.document_type);
   return saveDraft(state, {
     ...request,
     contact_id: source.contact_id,
-    warehouse_id: source.warehouse_id,
+    related_document_id: rules.requiresOriginal ? source.id : null,
+    warehouse_id: getActiveWarehouseId(state, source),
     notes: source.notes,
     lines: quantities.map((quantity) => buildConvertedLine(state, quantity, request.document_type)),
-    other_taxes: copyTaxes(source),
+    other_taxes: prorateTaxes(source, quantities),
+    shipment: buildReturnShipment(source, rules),
   });
 }
 

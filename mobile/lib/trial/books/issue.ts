@@ -12,9 +12,9 @@ import {
 import { TrialError } from "../handler";
 import { createId, getRecord } from "../records";
 import type { TrialState } from "../state";
-import { negateQuantity, postStock } from "../stock";
+import { postGoods, takeGoods } from "./goods";
 import { addEntry, allocateEntries, findDocumentEntry, payEntry } from "./ledger";
-import { findLine, getGoodsDirection, getRemainingLine, getRules, hasMovedGoods } from "./links";
+import { findLine, getGoodsDirection, getRemainingLine, getRules, isPosted } from "./links";
 import type { TrialDocument, TrialLine } from "./state";
 
 const COUNTRY_ERROR_CODES: Record<string, string> = {
@@ -42,21 +42,54 @@ function checkCounterparty(document: TrialDocument): void {
     if (document.payment_method === "credit") throw new TrialError("credit_requires_contact", options);
   } else if (!isCountryAllowed(rules, party.country)) {
     throw new TrialError(COUNTRY_ERROR_CODES[rules.counterparty] ?? "invalid", options);
-  } else if (rules.sendsCounterparty && !isValidTaxId(party.tax_id, party.country)) {
+  } else if (
+    rules.sendsCounterparty &&
+    (party.tax_id || rules.hasValues) &&
+    !isValidTaxId(party.tax_id, party.country)
+  ) {
     throw new TrialError("contact_tax_id_invalid", options);
   }
 }
 
-function checkLine(state: TrialState, line: TrialLine, index: number): void {
+function checkLine(state: TrialState, document: TrialDocument, line: TrialLine, index: number): void {
   if (line.net_cents < 0) throw new TrialError("discount_exceeds_value", { field: `lines.${index}.discount_cents` });
   if (line.vat_category === EXEMPT_VAT_CATEGORY && line.exemption_code === null) {
     throw new TrialError("exemption_code_required", { field: `lines.${index}.exemption_code` });
   }
   const source = line.link === "conversion" ? findLine(state, line.source_line_id) : undefined;
-  const remainingQuantity = source && getRemainingLine(state, source.line).convertible_quantity;
+  const isReturn = source && getGoodsDirection(source.document) * getGoodsDirection(document) < 0;
+  const remainingQuantity = source && !isReturn && getRemainingLine(state, source.line).convertible_quantity;
   if (remainingQuantity && compareQuantities(line.quantity, remainingQuantity) > 0) {
     const params = { remaining_quantity: remainingQuantity };
     throw new TrialError("conversion_quantity_exceeded", { field: `lines.${index}.quantity`, params });
+  }
+}
+
+function checkSupplierFields(state: TrialState, document: TrialDocument): void {
+  const original = state.documents.find(({ id }) => id === document.related_document_id);
+  if (original && document.issue_date < original.issue_date) {
+    throw new TrialError("date_before_original", { field: "issue_date", params: { date: original.issue_date } });
+  }
+  if (!document.contact_id) return;
+  const supplierNumber = document.external_number.toUpperCase();
+  if (!supplierNumber) throw new TrialError("required", { field: "external_number" });
+  const duplicate = state.documents.find(
+    (other) =>
+      isPosted(other) &&
+      other.contact_id === document.contact_id &&
+      other.sign === document.sign &&
+      other.external_number.toUpperCase() === supplierNumber,
+  );
+  if (duplicate) {
+    const params = { label: getDocumentLabel(duplicate) };
+    throw new TrialError("supplier_number_duplicate", { field: "external_number", params });
+  }
+}
+
+function checkWarehouses(state: TrialState, { warehouse_id, shipment }: TrialDocument): void {
+  const idsByField = { warehouse_id, "shipment.destination_warehouse_id": shipment?.destination_warehouse_id };
+  for (const [field, id] of Object.entries(idsByField)) {
+    if (id && getRecord(state.warehouses, id).is_archived) throw new TrialError("warehouse_archived", { field });
   }
 }
 
@@ -67,8 +100,10 @@ function checkDocument(state: TrialState, document: TrialDocument): void {
     throw new TrialError("original_required", { field: "related_document_id" });
   }
   checkCounterparty(document);
+  if (rules.isRecorded) checkSupplierFields(state, document);
+  if (getGoodsDirection(document)) checkWarehouses(state, document);
   if (document.lines.length === 0) throw new TrialError("lines_required", { field: "lines" });
-  document.lines.forEach((line, index) => checkLine(state, line, index));
+  document.lines.forEach((line, index) => checkLine(state, document, line, index));
   if (rules.hasPayment && document.gross_cents <= 0) throw new TrialError("total_is_zero", { field: "lines" });
 }
 
@@ -96,23 +131,6 @@ function takeNumber(state: TrialState, document: TrialDocument, givenNumber?: nu
   document.number = givenNumber ?? series.next_number;
   series.next_number = Math.max(series.next_number, document.number + 1);
   series.is_used = true;
-}
-
-/** Goods move once along order, delivery note and invoice, and come back only with a credit of moved goods. */
-function moveGoods(state: TrialState, document: TrialDocument): void {
-  const direction = getGoodsDirection(document);
-  const changes = document.lines.flatMap((line, index) => {
-    const moves = line.link !== "rebate" && hasMovedGoods(state, line.source_line_id) === (line.link === "credit");
-    if (!line.product_id || !direction || !moves) return [];
-    const quantity = direction > 0 ? line.quantity : negateQuantity(line.quantity);
-    return [
-      { productId: line.product_id, quantity, warehouseId: document.warehouse_id, field: `lines.${index}.quantity` },
-    ];
-  });
-  const outboundReason = document.shipment ? "transit" : "sale";
-  const tradeReason = direction < 0 ? outboundReason : "purchase";
-  const reason = document.sign < 0 ? "return" : tradeReason;
-  postStock(state, changes, { reason, documentId: document.id, createdAt: document.listed_at });
 }
 
 function postToLedger(state: TrialState, document: TrialDocument): void {
@@ -160,7 +178,8 @@ export function issueDocument(state: TrialState, document: TrialDocument, option
   }
   document.payments =
     options.payments ?? (method ? [{ method, amount_cents: document.gross_cents, reference: "" }] : []);
-  if (movesStock) moveGoods(state, document);
+  const stockChanges = takeGoods(state, document);
+  if (movesStock) postGoods(state, document, stockChanges);
   postToLedger(state, document);
   return document;
 }

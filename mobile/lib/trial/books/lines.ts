@@ -148,9 +148,9 @@ export function buildCreditTaxes(
   netCents: number,
 ): Schemas["DocumentTax"][] {
   const remainingNetCents = sumBy(original.lines, (line) => getRemainingLine(state, line).creditable_net_cents);
-  const prorate = (remainingCents: number) =>
+  const prorateCents = (remainingCents: number) =>
     prorateAmount({ remainingCents, quantity: String(netCents), remainingQuantity: String(remainingNetCents) });
   return getRemainingTaxes(state, original)
-    .map((tax) => ({ ...tax, base_cents: prorate(tax.base_cents), amount_cents: prorate(tax.amount_cents) }))
+    .map((tax) => ({ ...tax, base_cents: prorateCents(tax.base_cents), amount_cents: prorateCents(tax.amount_cents) }))
     .filter((tax) => tax.amount_cents > 0);
 }

@@ -1,6 +1,15 @@
 /** How documents follow each other, and what each has left to convert or credit. */
 import type { Schemas } from "@/lib/api/types";
-import { type DocumentType, MOVEMENT_PURPOSES, resolveDocumentType, subtractQuantities } from "@/lib/tax";
+import {
+  addQuantities,
+  compareQuantities,
+  type DocumentType,
+  INTERNAL_TRANSFER_PURPOSE,
+  MOVEMENT_PURPOSES,
+  resolveDocumentType,
+  RETURN_PURPOSE,
+  subtractQuantities,
+} from "@/lib/tax";
 
 import { sumAmounts, sumBy } from "./amounts";
 import type { Books, TrialDocument, TrialLine } from "./state";
@@ -10,9 +19,18 @@ const SALE_TYPES = [...GOODS_SALE_TYPES, "2.1", "2.2", "2.3", "11.2"];
 const CONVERSION_TYPES: Record<string, string[]> = {
   quote: ["order", ...SALE_TYPES, "9.3"],
   order: [...SALE_TYPES, "9.3"],
-  "9.3": GOODS_SALE_TYPES,
-  "10.2": ["purchase"],
+  "9.2": [...GOODS_SALE_TYPES, "10.1"],
+  "9.3": [...GOODS_SALE_TYPES, "1.4", "10.1"],
+  "10.1": ["purchase"],
+  "10.2": ["purchase", "3.1", "3.2"],
+  purchase: ["9.3"],
+  ...Object.fromEntries(GOODS_SALE_TYPES.map((code) => [code, ["9.1"]])),
 };
+
+interface LocatedLine {
+  document: TrialDocument;
+  line: TrialLine;
+}
 
 export function getRules(
   document: Pick<TrialDocument, "document_type" | "is_self_billing" | "original_type">,
@@ -31,12 +49,20 @@ export function isFinal(document: TrialDocument): boolean {
   return document.status === "issued" || document.status === "transmitted";
 }
 
+function isRefused(document: TrialDocument): boolean {
+  return document.shipment?.transit_state === "returned";
+}
+
 export function getConversionTypes(document: TrialDocument): string[] {
-  const isConvertible = isFinal(document) && document.shipment?.transit_state !== "returned";
+  const { shipment } = document;
+  const isSale = ![INTERNAL_TRANSFER_PURPOSE, RETURN_PURPOSE].includes(shipment?.movement_purpose ?? 0);
+  // An invoice that is its own delivery note has shipped already.
+  const hasShipped = shipment !== null && getRules(document).hasValues;
+  const isConvertible = isFinal(document) && isSale && !hasShipped && !isRefused(document);
   return (isConvertible && CONVERSION_TYPES[document.document_type]) || [];
 }
 
-export function findLine(books: Books, lineId: string | null | undefined) {
+export function findLine(books: Books, lineId: string | null | undefined): LocatedLine | undefined {
   const document = lineId ? books.documents.find(({ lines }) => lines.some(({ id }) => id === lineId)) : undefined;
   const line = document?.lines.find(({ id }) => id === lineId);
   return document && line && { document, line };
@@ -63,30 +89,63 @@ export function getGoodsDirection(document: TrialDocument): number {
   return directions[getRules(document).stockEffect];
 }
 
-/** Tells whether the line, or one that it follows, moved its goods. */
-export function hasMovedGoods(books: Books, lineId: string | null): boolean {
-  const source = findLine(books, lineId);
-  if (!source?.line.product_id) return false;
-  return getGoodsDirection(source.document) !== 0 || hasMovedGoods(books, source.line.source_line_id);
+/** Returns the line that first moved the goods of a line, which may be that line itself. */
+export function findGoodsSource(books: Books, lineId: string | null): LocatedLine | undefined {
+  const located = findLine(books, lineId);
+  if (!located?.line.product_id) return undefined;
+  const earlierSource = findGoodsSource(books, located.line.source_line_id);
+  return earlierSource ?? (getGoodsDirection(located.document) === 0 ? undefined : located);
+}
+
+export function getReturnedQuantity(books: Books, goodsLineId: string): string {
+  return books.documents
+    .filter((document) => isPosted(document) && !(isRefused(document) && getGoodsDirection(document) < 0))
+    .flatMap((document) => document.returns ?? [])
+    .filter((goodsReturn) => goodsReturn.goodsLineId === goodsLineId)
+    .reduce((sum, { quantity }) => addQuantities(sum, quantity), "0");
+}
+
+export function getReturnableQuantity(books: Books, { document, line }: LocatedLine): string {
+  return isRefused(document) ? "0" : subtractQuantities(line.quantity, getReturnedQuantity(books, line.id));
 }
 
 export function getRemainingLine(books: Books, line: TrialLine): Schemas["RemainingLine"] {
-  const followingLines = books.documents
-    .filter(isPosted)
-    .flatMap(({ lines }) => lines.filter((other) => other.source_line_id === line.id));
-  const subtractLinked = (link: TrialLine["link"]) =>
-    followingLines
-      .filter((other) => other.link === link)
-      .reduce((left, other) => subtractQuantities(left, other.quantity), line.quantity);
-  const credited = sumAmounts(followingLines.filter((other) => other.link !== "conversion"));
+  const getFollowingLines = (documents: TrialDocument[], links: TrialLine["link"][]) =>
+    documents.flatMap(({ lines }) =>
+      lines.filter((other) => other.source_line_id === line.id && links.includes(other.link)),
+    );
+  const subtractLines = (lines: TrialLine[]) =>
+    lines.reduce((remaining, other) => subtractQuantities(remaining, other.quantity), line.quantity);
+  const postedDocuments = books.documents.filter(isPosted);
+  // A cancelled invoice or a refused shipment frees the quantity that it had converted.
+  const convertingDocuments = postedDocuments.filter((document) => isFinal(document) && !isRefused(document));
+  const convertibleQuantity = subtractLines(getFollowingLines(convertingDocuments, ["conversion", "return"]));
+  const credited = sumAmounts(getFollowingLines(postedDocuments, ["credit", "rebate"]));
+  const goodsSource = findGoodsSource(books, line.id);
   return {
     line,
-    convertible_quantity: subtractLinked("conversion"),
-    creditable_quantity: subtractLinked("credit"),
+    convertible_quantity: compareQuantities(convertibleQuantity, "0") > 0 ? convertibleQuantity : "0",
+    creditable_quantity: subtractLines(getFollowingLines(postedDocuments, ["credit"])),
     creditable_net_cents: line.net_cents - credited.net_cents,
     creditable_vat_cents: line.vat_cents - credited.vat_cents,
-    returnable_quantity: hasMovedGoods(books, line.id) ? subtractLinked("credit") : "0",
+    returnable_quantity: goodsSource ? getReturnableQuantity(books, goodsSource) : "0",
   };
+}
+
+export function getRemainingLines(books: Books, document: TrialDocument): Schemas["RemainingLine"][] {
+  return document.lines.filter(({ link }) => link !== "return").map((line) => getRemainingLine(books, line));
+}
+
+/** The contact's other notes of the same type that can share an invoice with `note`. */
+export function getCombinableDocuments(books: Books, note: TrialDocument): Schemas["RemainingDocument"][] {
+  if (getRules(note).hasValues || note.contact_id === null) return [];
+  return books.documents
+    .filter(
+      (other) => other !== note && other.contact_id === note.contact_id && other.document_type === note.document_type,
+    )
+    .filter((other) => getConversionTypes(other).length > 0)
+    .map((document) => ({ document, lines: getRemainingLines(books, document) }))
+    .filter(({ lines }) => lines.some((item) => Number(item.convertible_quantity) > 0));
 }
 
 export function getRemainingTaxes(books: Books, original: TrialDocument): Schemas["DocumentTax"][] {

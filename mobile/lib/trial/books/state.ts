@@ -10,12 +10,15 @@ type DerivedDocumentField =
   | "linked_documents"
   | "history";
 
-export type TrialDocument = Omit<Schemas["Document"], DerivedDocumentField>;
+export type TrialDocument = Omit<Schemas["Document"], DerivedDocumentField> & {
+  /** The goods that it took back, each with the line that first moved them. */
+  returns?: { goodsLineId: string; quantity: string }[];
+};
 export type TrialLine = Schemas["DocumentLine"];
 export type TrialEntry = Omit<Schemas["LedgerEntry"], "contact_name" | "status"> & { contact_id: string };
 export type TrialPayment = Omit<Schemas["Payment"], "contact_name"> & { contact_id: string };
 
-export interface TrialAllocation {
+interface TrialAllocation {
   id: string;
   entryIds: [string, string];
   amountCents: number;

@@ -11,7 +11,14 @@ import { saveDraft } from "../books/drafts";
 import { cancelDocument, convertDocument, createCredit, duplicateDocument } from "../books/follow-ups";
 import { issueDocument } from "../books/issue";
 import { findDocumentEntry, getSettlementStatus } from "../books/ledger";
-import { getConversionTypes, getRemainingLine, getRemainingTaxes, getRules, isFinal } from "../books/links";
+import {
+  getCombinableDocuments,
+  getConversionTypes,
+  getRemainingLines,
+  getRemainingTaxes,
+  getRules,
+  isFinal,
+} from "../books/links";
 import { sortNewestFirst, type TrialDocument } from "../books/state";
 import { TrialError, type TrialHandlers } from "../handler";
 import { createId, getRecord, paginate, removeRecord } from "../records";
@@ -20,7 +27,7 @@ import type { TrialState } from "../state";
 
 function matchesQuery(state: TrialState, document: TrialDocument, query: ApiQuery<"/documents">): boolean {
   // The app sends a list as one comma-separated value or as an array.
-  const accepts = (filter: unknown, value: string | null) =>
+  const matchesFilter = (filter: unknown, value: string | null) =>
     !String(filter ?? "") ||
     String(filter)
       .split(",")
@@ -35,10 +42,10 @@ function matchesQuery(state: TrialState, document: TrialDocument, query: ApiQuer
     document.mark,
   );
   return (
-    accepts(query.status, document.status) &&
-    accepts(query.document_type, document.document_type) &&
-    accepts(query.side, document.side) &&
-    accepts(query.contact_id, document.contact_id) &&
+    matchesFilter(query.status, document.status) &&
+    matchesFilter(query.document_type, document.document_type) &&
+    matchesFilter(query.side, document.side) &&
+    matchesFilter(query.contact_id, document.contact_id) &&
     document.issue_date >= (query.date_from ?? "") &&
     document.issue_date <= (query.date_to ?? document.issue_date) &&
     (!query.payment || Boolean(isOpen)) &&
@@ -115,11 +122,11 @@ export const documentHandlers: TrialHandlers = {
     const country = document.counterparty?.country ?? "GR";
     return {
       document,
-      lines: document.lines.map((line) => getRemainingLine(state, line)),
+      lines: getRemainingLines(state, document),
       other_taxes: getRemainingTaxes(state, document),
       credit_type: isFinal(document) ? getRules(document).creditType : null,
       conversion_types: getConversionTypes(document).filter((code) => isCountryAllowed(getDocumentType(code), country)),
-      combinable_documents: [],
+      combinable_documents: getCombinableDocuments(state, document),
     };
   },
   "GET /documents/{id}/pdf": ({ state, path, devices }) => {

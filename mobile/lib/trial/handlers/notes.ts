@@ -3,6 +3,7 @@ import { getProofPaths } from "@/lib/delivery/outbox";
 import type { Devices } from "@/lib/devices";
 import { matchesSearchText } from "@/lib/format";
 
+import { returnShipment } from "../books/goods";
 import { getRules } from "../books/links";
 import type { TrialDocument } from "../books/state";
 import { TrialError, TrialFile, type Route, type TrialHandlers } from "../handler";
@@ -11,7 +12,7 @@ import { createId, getRecord, paginate } from "../records";
 import { SAMPLE_MEMBERS, VISITOR } from "../sample/company";
 import { renderSamplePdf } from "../sample-pdf";
 import type { TrialState } from "../state";
-import { completeTransit, reverseStock } from "../stock";
+import { completeTransit } from "../stock";
 import { getDocumentBlocks } from "./documents";
 
 type NoteDocument = TrialDocument & { shipment: Schemas["Shipment"] };
@@ -69,18 +70,22 @@ function recordOutcome(state: TrialState, noteId: string, fields: OutcomeFields)
   const delivery = startDelivery(state, noteId);
   if (delivery.outcome === null && note.shipment.transit_state === "in_transit") {
     delivery.outcome = {
-      ...{
-        id: createId(state),
-        is_applied: true,
-        occurred_at: new Date().toISOString(),
-        recorded_by_name: VISITOR.display_name,
-      },
-      ...{ receiver_name: "", reason: "", latitude: null, longitude: null },
+      id: createId(state),
+      is_applied: true,
+      occurred_at: new Date().toISOString(),
+      recorded_by_name: VISITOR.display_name,
+      receiver_name: "",
+      reason: "",
+      latitude: null,
+      longitude: null,
       ...fields,
     };
-    note.shipment.transit_state = fields.kind === "proof" ? "delivered" : "returned";
-    if (fields.kind === "proof") completeTransit(state, noteId, note.shipment.destination_warehouse_id);
-    else reverseStock(state, noteId);
+    if (fields.kind === "proof") {
+      note.shipment.transit_state = "delivered";
+      completeTransit(state, noteId, note.shipment.destination_warehouse_id);
+    } else {
+      returnShipment(state, note);
+    }
   }
   return describeNote(state, note);
 }
