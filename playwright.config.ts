@@ -25,6 +25,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "el-GR",
     timezoneId: "Europe/Athens",
+    reducedMotion: "reduce",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: chromiumPath },

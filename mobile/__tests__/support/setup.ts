@@ -7,6 +7,18 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
 
+// With reduced motion a sheet closes at once. Expo Router's testing library swaps the first module for the second.
+const mockUseReducedMotion = jest.fn(() => true);
+jest.mock("react-native-reanimated", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-reanimated"),
+  useReducedMotion: mockUseReducedMotion,
+}));
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: mockUseReducedMotion,
+}));
+
 // Gesture Handler binds to the UI runtime in a later task, which throws if it runs before fake timers replace it.
 jest.mock("react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings", () => ({
   installUIRuntimeBindings: jest.fn(),

@@ -3,7 +3,7 @@ import { sizes } from "@/lib/theme";
 import { Icon } from "../base/Icon";
 import { Row, type RowProps } from "./Row";
 
-interface ChoiceRowProps extends RowProps {
+export interface ChoiceRowProps extends RowProps {
   isChecked: boolean;
   onPress: () => void;
 }

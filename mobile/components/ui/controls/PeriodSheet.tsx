@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { arePeriodsEqual, formatPeriod, getPeriod, getToday, type Period } from "@/lib/format";
 
 import { RowGroup } from "../content/Card";
-import { ChoiceRow } from "../content/ChoiceRow";
 import { Section } from "../content/Section";
 import { DateInput } from "../forms/DateField";
 import { Columns } from "../layout/Columns";
+import { SheetChoiceRow } from "../overlays/SelectSheet";
 import { Sheet } from "../overlays/Sheet";
 import { Button } from "./Button";
 
@@ -42,11 +42,13 @@ export function PeriodSheet({ value, onSelect, onClear, onClose }: PeriodSheetPr
   return (
     <Sheet isOpen onClose={onClose} title={t("ui.period.title")}>
       <RowGroup>
-        {onClear && <ChoiceRow title={t("ui.period.any")} isChecked={!value} onPress={() => selectPeriod(undefined)} />}
+        {onClear && (
+          <SheetChoiceRow title={t("ui.period.any")} isChecked={!value} onPress={() => selectPeriod(undefined)} />
+        )}
         {PRESETS.map(({ name, unit, offset }) => {
           const period = getPeriod(unit, offset);
           return (
-            <ChoiceRow
+            <SheetChoiceRow
               key={name}
               title={t(`ui.period.${name}`)}
               hint={formatPeriod(period)}

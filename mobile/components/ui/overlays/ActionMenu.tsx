@@ -7,7 +7,7 @@ import { Row } from "../content/Row";
 import { getPresentActions, type Action, type ActionList } from "../controls/ActionTiles";
 import { IconButton } from "../controls/IconButton";
 import { runAfterDismissal } from "./modal-dismissal";
-import { Sheet } from "./Sheet";
+import { Sheet, useCloseSheet } from "./Sheet";
 import { showErrorToast } from "./toast-store";
 
 interface ActionSheetProps {
@@ -17,26 +17,33 @@ interface ActionSheetProps {
   actions: ActionList;
 }
 
-/** Closes, then runs the chosen action. A rejected action shows an error toast. */
-export function ActionSheet({ isOpen, onClose, title, actions }: ActionSheetProps) {
-  function runAction(action: Action) {
+function ActionRow({ action, onClose }: { action: Action; onClose: () => void }) {
+  const closeSheet = useCloseSheet();
+
+  function runAction() {
     onClose();
     runAfterDismissal(() => void Promise.resolve(action.onPress()).catch(showErrorToast));
   }
 
   return (
+    <Row
+      icon={action.icon}
+      title={action.label}
+      subtitle={action.description}
+      titleColor={action.isDestructive ? "danger" : undefined}
+      hasChevron={false}
+      onPress={() => void closeSheet(runAction)}
+    />
+  );
+}
+
+/** Closes, then runs the chosen action. A rejected action shows an error toast. */
+export function ActionSheet({ isOpen, onClose, title, actions }: ActionSheetProps) {
+  return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title}>
       <RowGroup>
         {getPresentActions(actions).map((action) => (
-          <Row
-            key={action.label}
-            icon={action.icon}
-            title={action.label}
-            subtitle={action.description}
-            titleColor={action.isDestructive ? "danger" : undefined}
-            hasChevron={false}
-            onPress={() => runAction(action)}
-          />
+          <ActionRow key={action.label} action={action} onClose={onClose} />
         ))}
       </RowGroup>
     </Sheet>

@@ -1,23 +1,28 @@
-import type { ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, sizes, spacing, useIsTablet } from "@/lib/theme";
 
-import { SlideIn } from "../base/SlideIn";
 import { Text } from "../base/Text";
 import { IconButton } from "../controls/IconButton";
 import { OnBrandContext } from "../controls/on-brand";
+import { confirmDiscardChanges } from "../forms/use-unsaved-changes-guard";
 import { ScrollBody } from "../layout/ScrollBody";
 import { OverlayHost } from "./OverlayHost";
 import { OverlayModal } from "./OverlayModal";
+import { useSheetTransition, type CloseSheet } from "./use-sheet-transition";
 
 export interface SheetProps {
   isOpen: boolean;
+  /** Called after the close button, the backdrop, the back button or a swipe down has slid the sheet out. */
   onClose: () => void;
+  /** Asks the user before closing. */
+  hasUnsavedChanges?: boolean;
   title: string;
   subtitle?: string;
   /** Pinned under the title, such as a `SearchField`. */
@@ -28,38 +33,96 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-const SLIDE_DISTANCE = 80;
+const CloseSheetContext = createContext<CloseSheet>(async (onClosed) => void onClosed());
 
-function SheetPanel({ onClose, title, subtitle, header, footer, isScrollable = true, children }: SheetProps) {
+/** For a sheet's content: returns the function that plays the closing animation before it calls its argument. */
+export function useCloseSheet(): CloseSheet {
+  return use(CloseSheetContext);
+}
+
+function SheetTitle({ title, subtitle, onClose }: Pick<SheetProps, "title" | "subtitle" | "onClose">) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <>
-      <View style={styles.heading}>
-        <View style={styles.titleLine}>
-          <View style={styles.titles}>
-            <Text role="heading" variant="heading" numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" color="textSecondary">
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
-          <IconButton icon="close" color="text" label={t("common.close")} onPress={onClose} />
-        </View>
-        {header}
+    <View style={styles.titleLine}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
-      {isScrollable ? (
-        <ScrollBody avoidsKeyboard={false} contentStyle={styles.scrollContent}>
-          {children}
-        </ScrollBody>
-      ) : (
-        <View style={styles.fill}>{children}</View>
-      )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </>
+      <IconButton icon="close" color="text" label={t("common.close")} onPress={onClose} />
+    </View>
+  );
+}
+
+function OpenSheet(props: SheetProps) {
+  const { onClose, hasUnsavedChanges, title, subtitle, header, footer, isScrollable = true, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  const bottomInset = isTablet ? 0 : insets.bottom;
+  const transition = useSheetTransition({ isCentered: isTablet, onSwipeDown: requestClose });
+
+  function requestClose() {
+    if (!hasUnsavedChanges) return void transition.closeSheet(onClose);
+    transition.cancelDrag();
+    void confirmDiscardChanges().then((isConfirmed) => (isConfirmed ? transition.closeSheet(onClose) : undefined));
+  }
+
+  return (
+    <OverlayModal aria-label={title} onRequestClose={requestClose}>
+      {/* On Android a modal is a separate window, which the app's gesture root does not cover. */}
+      <GestureHandlerRootView style={styles.fill}>
+        <Animated.View style={[styles.backdrop, transition.backdropStyle]}>
+          <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={requestClose} style={styles.fill} />
+        </Animated.View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottomInset}
+          style={[
+            styles.container,
+            isTablet && styles.centered,
+            { paddingTop: insets.top + (isTablet ? sizes.header + spacing.lg : spacing.sm) },
+          ]}
+        >
+          <Animated.View
+            onLayout={transition.measurePanel}
+            style={[
+              styles.panel,
+              isTablet ? styles.tabletPanel : { paddingLeft: insets.left, paddingRight: insets.right },
+              !isScrollable && styles.fill,
+              transition.isClosing && styles.closingPanel,
+              { paddingBottom: bottomInset },
+              transition.panelStyle,
+            ]}
+          >
+            <GestureDetector gesture={transition.dragGesture}>
+              <View collapsable={false} style={styles.heading}>
+                {!isTablet && <View style={styles.dragHandle} />}
+                <SheetTitle title={title} subtitle={subtitle} onClose={requestClose} />
+              </View>
+            </GestureDetector>
+            <CloseSheetContext value={transition.closeSheet}>
+              {header ? <View style={styles.heading}>{header}</View> : null}
+              {isScrollable ? (
+                <ScrollBody avoidsKeyboard={false} contentStyle={styles.scrollContent}>
+                  {children}
+                </ScrollBody>
+              ) : (
+                <View style={styles.fill}>{children}</View>
+              )}
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </CloseSheetContext>
+          </Animated.View>
+        </KeyboardAvoidingView>
+        <OverlayHost />
+      </GestureHandlerRootView>
+    </OverlayModal>
   );
 }
 
@@ -69,46 +132,11 @@ function SheetPanel({ onClose, title, subtitle, header, footer, isScrollable = t
  * The two must not close in one render: close the inner one, then the outer one in `runAfterDismissal`.
  */
 export function Sheet(props: SheetProps) {
-  const { isOpen, onClose, title, isScrollable = true } = props;
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const isTablet = useIsTablet();
-  if (!isOpen) return null;
-
-  const bottomInset = isTablet ? 0 : insets.bottom;
+  if (!props.isOpen) return null;
   return (
-    <OverlayModal aria-label={title} onRequestClose={onClose}>
-      <OnBrandContext value={false}>
-        <GestureHandlerRootView style={styles.fill}>
-          <SlideIn distance={0} style={styles.backdrop}>
-            <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
-          </SlideIn>
-          <KeyboardAvoidingView
-            behavior="padding"
-            keyboardVerticalOffset={-bottomInset}
-            style={[
-              styles.container,
-              isTablet && styles.centered,
-              { paddingTop: insets.top + (isTablet ? sizes.header + spacing.lg : spacing.sm) },
-            ]}
-          >
-            <SlideIn
-              distance={SLIDE_DISTANCE}
-              style={[
-                styles.panel,
-                isTablet && styles.tabletPanel,
-                !isScrollable && styles.fill,
-                { paddingBottom: bottomInset },
-                !isTablet && { paddingLeft: insets.left, paddingRight: insets.right },
-              ]}
-            >
-              <SheetPanel {...props} />
-            </SlideIn>
-          </KeyboardAvoidingView>
-          <OverlayHost />
-        </GestureHandlerRootView>
-      </OnBrandContext>
-    </OverlayModal>
+    <OnBrandContext value={false}>
+      <OpenSheet {...props} />
+    </OnBrandContext>
   );
 }
 
@@ -118,7 +146,20 @@ const useStyles = createStyles((colors) => ({
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   centered: { justifyContent: "center", alignItems: "center" },
   panel: { flexShrink: 1, width: "100%", backgroundColor: colors.surface },
-  tabletPanel: { maxWidth: sizes.sheetWidth, marginBottom: spacing.xxl },
+  tabletPanel: {
+    maxWidth: sizes.sheetWidth,
+    marginBottom: spacing.xxl,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+  },
+  closingPanel: { pointerEvents: "none" },
+  dragHandle: {
+    alignSelf: "center",
+    width: spacing.xxl,
+    height: spacing.xs,
+    marginBottom: -spacing.sm,
+    backgroundColor: colors.inputBorder,
+  },
   heading: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   titleLine: { flexDirection: "row", marginRight: -spacing.md },
   titles: { flex: 1, justifyContent: "center", paddingVertical: spacing.sm },
