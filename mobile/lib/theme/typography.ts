@@ -21,6 +21,7 @@ export const typography = {
   figure: createTextStyle("Inter_800ExtraBold", 34, 40, -0.8),
   heading: createTextStyle("Inter_700Bold", 20, 26, -0.3),
   title: createTextStyle("Inter_800ExtraBold", 19, 24, -0.3),
+  titleCompact: createTextStyle("Inter_800ExtraBold", 17, 21, -0.3),
   button: createTextStyle("Inter_700Bold", 16, 20, -0.1),
   input: createTextStyle("Inter_400Regular", 16, 22),
   body: createTextStyle("Inter_400Regular", 15, 20, -0.1),

@@ -32,6 +32,8 @@ export interface RowProps extends Pick<TouchableProps, "role" | "aria-checked" |
   accessory?: ReactNode;
   /** A separate control at the end, outside the pressable area. */
   trailing?: ReactNode;
+  /** For a `Stepper`: on a narrow screen `trailing` moves under the text. */
+  isTrailingWide?: boolean;
   /** Further content under the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
@@ -42,10 +44,6 @@ export interface RowProps extends Pick<TouchableProps, "role" | "aria-checked" |
   numberOfLines?: number;
   /** Defaults to the row's text. */
   accessibilityLabel?: string;
-}
-
-function OptionalTile(tile: TileProps) {
-  return useIsNarrow() ? null : <Tile {...tile} />;
 }
 
 function RowValue({ value, valueColor }: RowProps) {
@@ -97,11 +95,14 @@ export function Row(props: RowProps) {
   const { icon, tile, leading, hint, accessory, trailing, onPress, value, detail } = props;
   const styles = useStyles();
   const hasChevron = props.hasChevron ?? Boolean(onPress && !value && !detail && !accessory && !trailing);
-  const RowTile = props.isTileOptional ? OptionalTile : Tile;
+  const isNarrow = useIsNarrow();
+  const hasTile = !(isNarrow && props.isTileOptional);
+  const isStacked = isNarrow && props.isTrailingWide;
+  const contentStyle = [styles.content, !isStacked && styles.fill];
 
   const content = (
     <>
-      {leading ?? (tile ? <RowTile {...tile} /> : icon && <Icon name={icon} color={props.titleColor} />)}
+      {leading ?? (tile ? hasTile && <Tile {...tile} /> : icon && <Icon name={icon} color={props.titleColor} />)}
       <RowText {...props} />
       {detail ? null : <RowValue {...props} />}
       {hint ? (
@@ -115,7 +116,7 @@ export function Row(props: RowProps) {
   );
 
   return (
-    <View style={[styles.row, props.isHighlighted && styles.highlighted]}>
+    <View style={[styles.row, !isStacked && styles.horizontal, props.isHighlighted && styles.highlighted]}>
       {onPress ? (
         <Touchable
           role={props.role ?? "button"}
@@ -123,24 +124,24 @@ export function Row(props: RowProps) {
           aria-checked={props["aria-checked"]}
           disabled={props.disabled}
           onPress={onPress}
-          style={styles.content}
+          style={contentStyle}
           pressedStyle={styles.pressed}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing ? <View style={isStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: "row", alignItems: "center", backgroundColor: colors.surface },
+  row: { backgroundColor: colors.surface },
+  horizontal: { flexDirection: "row", alignItems: "center" },
   highlighted: { backgroundColor: colors.accentTint },
   content: {
-    flex: 1,
     minHeight: sizes.row,
     flexDirection: "row",
     alignItems: "center",
@@ -154,4 +155,5 @@ const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
   hint: { maxWidth: "50%" },
   trailing: { paddingRight: spacing.md },
+  stackedTrailing: { alignItems: "flex-end", paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }));

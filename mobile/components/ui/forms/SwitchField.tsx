@@ -16,7 +16,7 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-/** A row of a `RowGroup`. */
+/** A row of a `RowGroup`. Its text toggles the switch too, but only the switch is a control for screen readers. */
 export function SwitchRow({ label, hint, error, disabled, value, onChange }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
@@ -24,7 +24,9 @@ export function SwitchRow({ label, hint, error, disabled, value, onChange }: Swi
       title={label}
       subtitle={hint}
       error={error}
-      numberOfLines={4}
+      numberOfLines={6}
+      role="none"
+      onPress={disabled ? undefined : () => onChange(!value)}
       trailing={
         <Switch
           aria-label={label}

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useGoBack } from "@/lib/hooks/use-go-back";
-import { createStyles, sizes, spacing, useIsTablet } from "@/lib/theme";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
+import { createStyles, sizes, spacing, useIsTablet, type ColorName } from "@/lib/theme";
 
 import { Icon } from "../base/Icon";
 import { Logo } from "../base/Logo";
@@ -16,6 +17,9 @@ import { IsPushedTabContext, ScreenPlacementContext } from "./placement";
 
 export interface ScreenHeaderProps {
   title: string;
+  /** A short status under the title. */
+  subtitle?: string;
+  subtitleColor?: ColorName;
   /** The control before the title. The default is the logo in a tab and "back" on the stack. */
   leading?: "back" | "close" | "logo" | "none";
   /** Replaces the navigation of the "back" or "close" control. */
@@ -38,6 +42,8 @@ function useDefaultLeading(): ScreenHeaderProps["leading"] {
 
 export function ScreenHeader({
   title,
+  subtitle,
+  subtitleColor = "textOnBrandSecondary",
   leading,
   onBack,
   onTitlePress,
@@ -48,14 +54,22 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   const goBack = useGoBack();
   const defaultLeading = useDefaultLeading();
   const leadingKind = leading ?? defaultLeading;
 
   const titleText = (
-    <Text role="heading" variant="title" color="textOnBrand" numberOfLines={1} style={styles.title}>
-      {title}
-    </Text>
+    <View style={styles.titles}>
+      <Text role="heading" variant={isNarrow ? "titleCompact" : "title"} color="textOnBrand" numberOfLines={2}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" color={subtitleColor} numberOfLines={1}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
   );
 
   return (
@@ -100,7 +114,7 @@ const useStyles = createStyles((colors) => ({
   },
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.md },
   titleArea: { flex: 1, minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  title: { flexShrink: 1 },
+  titles: { flexShrink: 1, paddingVertical: spacing.xs },
   actions: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));
