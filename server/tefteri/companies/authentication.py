@@ -1,31 +1,64 @@
-from uuid import UUID
+import functools
+from collections.abc import Iterator
+from itertools import islice
+from typing import Any, TypeVar
+from uuid import UUID, uuid4
 
-from django.db.models import F
+from django.db import connection
+from django.db.models import Model, Q
 from django.utils import timezone
 from rest_framework.request import Request
 
 from tefteri.accounts.authentication import BearerAuthentication, BearerScheme
 from tefteri.accounts.models import User
 from tefteri.accounts.tokens import renew_token
-from tefteri.companies.models import Membership
+from tefteri.companies.models import Company, Membership
 from tefteri.core.errors import DomainError, NotFoundError
 
-# Every request runs this query, so its joins are built once.
-MEMBERSHIPS_WITH_TOKENS = (
-    Membership.objects.select_related("company", "user")
-    .alias(token_key_hash=F("user__tokens__key_hash"), token_expires_at=F("user__tokens__expires_at"))
-    .annotate(token_last_used_at=F("user__tokens__last_used_at"))
-)
+ModelT = TypeVar("ModelT", bound=Model)
+
+
+@functools.cache
+def compile_membership_query() -> str:
+    """Return SQL whose parameters are the company's ID, the token's hash and the time.
+
+    Every request runs this query, and compiling it takes longer than running it.
+    """
+    memberships = (
+        Membership.objects.filter(company_id=uuid4())
+        .filter(Q(user__tokens__key_hash="") & Q(user__tokens__expires_at__gt=timezone.now()))
+        .values_list(
+            *list_columns(Membership),
+            *(f"company__{name}" for name in list_columns(Company)),
+            *(f"user__{name}" for name in list_columns(User)),
+            "user__tokens__last_used_at",
+        )
+    )
+    return memberships.query.sql_with_params()[0]
+
+
+def list_columns(model: type[Model]) -> list[str]:
+    return [field.attname for field in model._meta.concrete_fields]
+
+
+def read_record(model: type[ModelT], values: Iterator[Any]) -> ModelT:
+    """Build a stored record from the next `values`, one per column of `model`."""
+    columns = list_columns(model)
+    return model.from_db(connection.alias, columns, list(islice(values, len(columns))))
 
 
 def authenticate_membership(*, key_hash: str, company_id: UUID) -> Membership | None:
     """Check the token and load its user's membership, user and company, in one query."""
-    memberships = MEMBERSHIPS_WITH_TOKENS.filter(
-        company_id=company_id, token_key_hash=key_hash, token_expires_at__gt=timezone.now()
-    )
-    membership = next(iter(memberships), None)
-    if membership is not None:
-        renew_token(key_hash=key_hash, last_used_at=membership.token_last_used_at)
+    with connection.cursor() as cursor:
+        cursor.execute(compile_membership_query(), [company_id, key_hash, timezone.now()])
+        row = cursor.fetchone()
+    if row is None:
+        return None
+    values = iter(row)
+    membership = read_record(Membership, values)
+    membership.company = read_record(Company, values)
+    membership.user = read_record(User, values)
+    renew_token(key_hash=key_hash, last_used_at=next(values))
     return membership
 
 

@@ -1,11 +1,15 @@
 from datetime import timedelta
 
 import pytest
+from django.core.serializers import serialize
 from django.utils import timezone
 
 from tefteri.accounts.models import SignInCode, Token
 from tefteri.accounts.sign_in import store_code
 from tefteri.accounts.tasks import delete_expired_sign_in_records
+from tefteri.accounts.tokens import create_token, hash_token_key
+from tefteri.companies.authentication import authenticate_membership
+from tefteri.companies.models import Membership
 from tests.accounts.factories import create_session
 from tests.clients import create_user_client, get_errors
 
@@ -60,6 +64,20 @@ def test_profile_update_ignores_the_email(api_client, user):
 def test_company_request_loads_token_membership_and_company_in_one_query(api_client, django_assert_num_queries):
     with django_assert_num_queries(1):
         api_client.get("/api/v1/company")
+
+
+def test_authenticated_records_equal_those_that_the_orm_loads(membership):
+    key_hash = hash_token_key(create_token(user=membership.user))
+
+    authenticated = authenticate_membership(key_hash=key_hash, company_id=membership.company_id)
+
+    stored = Membership.objects.get(id=membership.id)
+    records = [authenticated, authenticated.company, authenticated.user]
+    assert serialize("python", records) == serialize("python", [stored, stored.company, stored.user])
+
+
+def test_replies_forbid_caching(api_client):
+    assert api_client.get("/api/v1/company").headers["Cache-Control"] == "no-store"
 
 
 def test_company_request_needs_the_company_header(user):
