@@ -86,6 +86,7 @@ INSTALLED_APPS = [
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "tefteri.core.middleware.forbid_caching",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
@@ -125,6 +126,8 @@ if S3_BUCKET_NAME:
             "region_name": S3_REGION_NAME,
             "endpoint_url": S3_ENDPOINT_URL,
             "file_overwrite": False,
+            # By default a file that is read is held whole in memory.
+            "max_memory_size": 10 * limits.MEGABYTE,
         },
     }
 
@@ -158,20 +161,25 @@ CELERY_TASK_ROUTES = {
     "tefteri.imports.tasks.run_import_job": {"queue": "bulk"},
     "tefteri.privacy.tasks.build_company_export": {"queue": "bulk"},
 }
+TASK_INTERVALS_SECONDS = {
+    "tefteri.accounts.tasks.delete_expired_sign_in_records": 3600,
+    "tefteri.documents.tasks.enqueue_due_transmissions": 15,
+    "tefteri.imports.tasks.maintain_import_jobs": 60,
+    "tefteri.pos.tasks.enqueue_abandoned_operations": 30,
+    "tefteri.privacy.tasks.delete_company_files": 300,
+    "tefteri.privacy.tasks.maintain_exports": 60,
+}
+# A run expires when the next is due, so runs do not pile up while the workers are down.
 CELERY_BEAT_SCHEDULE = {
-    "enqueue-abandoned-operations": {"task": "tefteri.pos.tasks.enqueue_abandoned_operations", "schedule": 30},
-    "maintain-exports": {"task": "tefteri.privacy.tasks.maintain_exports", "schedule": 60},
-    "delete-company-files": {"task": "tefteri.privacy.tasks.delete_company_files", "schedule": 300},
-    "delete-sign-in-records": {"task": "tefteri.accounts.tasks.delete_expired_sign_in_records", "schedule": 3600},
-    "enqueue-due-transmissions": {"task": "tefteri.documents.tasks.enqueue_due_transmissions", "schedule": 15},
-    "maintain-import-jobs": {"task": "tefteri.imports.tasks.maintain_import_jobs", "schedule": 60},
+    task: {"task": task, "schedule": interval, "options": {"expires": interval}}
+    for task, interval in TASK_INTERVALS_SECONDS.items()
 }
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["tefteri.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_THROTTLE_CLASSES": ["tefteri.accounts.throttling.RequestRateThrottle"],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["tefteri.core.renderers.OrjsonRenderer"],
     "DEFAULT_PARSER_CLASSES": ["tefteri.core.parsers.LimitedJsonParser"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "tefteri.core.parsers.FirstRendererNegotiation",
     "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],

@@ -27,4 +27,4 @@ class HealthView(APIView):
                 cursor.execute("SELECT 1")
         except DatabaseError as error:
             raise UnavailableError(code="database_unavailable", message="The database did not answer.") from error
-        return Response(HealthSerializer({"server_time": timezone.now()}).data, headers={"Cache-Control": "no-store"})
+        return Response(HealthSerializer({"server_time": timezone.now()}).data)

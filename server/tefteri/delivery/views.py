@@ -165,5 +165,4 @@ class ProofViewSet(NoteBaseViewSet):
 
 
 def build_image_response(stored_file: FieldFile) -> FileResponse:
-    headers = {"Cache-Control": "private, no-store"}
-    return FileResponse(stored_file.open("rb"), content_type=JPEG_CONTENT_TYPE, headers=headers)
+    return FileResponse(stored_file.open("rb"), content_type=JPEG_CONTENT_TYPE)

@@ -69,8 +69,7 @@ def render_pdf(
 
 def build_pdf_response(pdf: PdfFile) -> HttpResponse:
     disposition = content_disposition_header(as_attachment=False, filename=pdf.name)
-    headers = {"Content-Disposition": disposition, "Cache-Control": "private, no-store"}
-    return HttpResponse(pdf.content, content_type=PDF_CONTENT_TYPE, headers=headers)
+    return HttpResponse(pdf.content, content_type=PDF_CONTENT_TYPE, headers={"Content-Disposition": disposition})
 
 
 def _draw_watermark(canvas: Canvas, text: str) -> None:
