@@ -1,4 +1,5 @@
 import functools
+from collections.abc import Iterable, Mapping
 from decimal import Decimal
 from typing import Any
 
@@ -15,6 +16,18 @@ def get_shared_serializer(serializer_class: type[serializers.Serializer[Any]]) -
     It has no context. Call only `run_validation` and `to_representation`, which store nothing on the instance.
     """
     return serializer_class()
+
+
+def serialize_rows(
+    serializer_class: type[serializers.Serializer[Any]], rows: Iterable[Mapping[str, Any]]
+) -> list[dict[str, Any]]:
+    """Serialize `.values()` rows that have a key per field. It skips the attribute lookup, most of a list's cost."""
+    fields = get_shared_serializer(serializer_class).fields
+    converters = {name: field.to_representation for name, field in fields.items()}
+    return [
+        {name: None if row[name] is None else convert(row[name]) for name, convert in converters.items()}
+        for row in rows
+    ]
 
 
 class CentsField(serializers.IntegerField):

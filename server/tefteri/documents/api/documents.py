@@ -12,7 +12,7 @@ from rest_framework.response import Response
 
 from tefteri.companies.api import CompanyViewSet
 from tefteri.companies.roles import ADMIN_ROLES, OFFICE_ROLES, READER_ROLES, SELLER_ROLES
-from tefteri.core.serializers import get_shared_serializer
+from tefteri.core.serializers import get_shared_serializer, serialize_rows
 from tefteri.documents.aggregate import DocumentAggregate, get_document, load_aggregate
 from tefteri.documents.api import requests
 from tefteri.documents.api.filters import DocumentQuerySerializer, filter_documents
@@ -36,7 +36,7 @@ from tefteri.provider.document_xml import build_document_xml
 VIEWER_ROLES = READER_ROLES | SELLER_ROLES
 
 DOCUMENT_SERIALIZER = get_shared_serializer(DocumentSerializer)
-ROW_SERIALIZER = get_shared_serializer(DocumentRowSerializer)
+ROW_COLUMNS = list(DocumentRowSerializer().fields)
 INPUT_SERIALIZER = get_shared_serializer(requests.DocumentInputSerializer)
 QUERY_SERIALIZER = get_shared_serializer(DocumentQuerySerializer)
 
@@ -57,8 +57,8 @@ class DocumentViewSet(CompanyViewSet):
     def list(self, request: Request) -> Response:
         query = QUERY_SERIALIZER.run_validation(request.query_params)
         documents = filter_documents(get_visible_documents(self.membership), company=self.company, query=query)
-        rows = self.paginate_queryset(documents.order_by(*NEWEST_FIRST).values(*ROW_SERIALIZER.fields)) or []
-        return self.get_paginated_response([ROW_SERIALIZER.to_representation(row) for row in rows])
+        rows = self.paginate_queryset(documents.order_by(*NEWEST_FIRST).values(*ROW_COLUMNS)) or []
+        return self.get_paginated_response(serialize_rows(DocumentRowSerializer, rows))
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
         return self.build_reloaded_response(pk)
