@@ -21,6 +21,7 @@ from tefteri.documents.models import (
     Shipment,
     Transmission,
 )
+from tefteri.ledger.models import LedgerEntry
 
 ContentT = TypeVar("ContentT", DocumentContent, LineContent, TaxContent, ShipmentContent)
 
@@ -35,6 +36,7 @@ class DocumentAggregate:
     # Set by the issue that has just written them, so that its reply need not read them. None means not loaded.
     history: list[DocumentEvent] | None = None
     open_transmissions: list[Transmission] | None = None
+    ledger_entry: LedgerEntry | None = None
 
     @property
     def has_links(self) -> bool:

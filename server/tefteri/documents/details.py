@@ -41,7 +41,7 @@ from tefteri.documents.remainders import (
     has_creditable_amount,
 )
 from tefteri.documents.selectors import NEWEST_FIRST, get_following_documents, is_cancellation_pending
-from tefteri.ledger.selectors import Settlement, get_document_settlements
+from tefteri.ledger.selectors import Settlement, build_settlement, get_document_settlements
 from tefteri.tax.countries import GREECE
 from tefteri.tax.document_types import DOCUMENT_TYPES, is_country_allowed
 
@@ -101,7 +101,7 @@ def get_document_detail(aggregate: DocumentAggregate, *, role: str) -> DocumentD
     document = aggregate.document
     is_draft = document.status == DocumentStatus.DRAFT
     is_final = document.status in FINAL_STATUSES
-    settlement = None if is_draft else _get_settlement(document)
+    settlement = None if is_draft else _get_settlement(aggregate)
     transmission = None if is_draft else _get_current_transmission(aggregate)
     own_lines = [line for line in aggregate.lines if line.link != LineLink.RETURN]
     remainders = get_line_remainders(own_lines) if is_final else {}
@@ -129,7 +129,10 @@ def get_document_detail(aggregate: DocumentAggregate, *, role: str) -> DocumentD
     )
 
 
-def _get_settlement(document: Document) -> Settlement | None:
+def _get_settlement(aggregate: DocumentAggregate) -> Settlement | None:
+    if aggregate.ledger_entry:
+        return build_settlement(aggregate.ledger_entry)
+    document = aggregate.document
     return get_document_settlements(company_id=document.company_id, document_ids=[document.id]).get(document.id)
 
 

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from celery import shared_task
 
-from tefteri.documents.transmission.queue import TRANSMIT_TASK_NAME, get_due_transmissions, wake_worker
+from tefteri.documents.transmission.queue import TRANSMIT_TASK_NAME, enqueue_transmission_task, get_due_transmissions
 from tefteri.documents.transmission.worker import transmit_due
 
 
@@ -15,4 +15,4 @@ def transmit_company_documents(company_id: str) -> None:
 def enqueue_due_transmissions() -> None:
     """Find retries, expired claims, and work whose wake-up was lost while Redis was down."""
     for company_id in get_due_transmissions().values_list("company_id", flat=True).distinct():
-        wake_worker(company_id)
+        enqueue_transmission_task(company_id)

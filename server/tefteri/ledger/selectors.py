@@ -76,18 +76,21 @@ def get_document_entries(*, company_id: UUID) -> QuerySet[LedgerEntry]:
 
 def get_document_settlements(*, company_id: UUID, document_ids: Iterable[UUID]) -> dict[UUID, Settlement]:
     """Return the settlement of each document that is posted. Drafts and voided documents are absent."""
-    today = get_today()
     entries = get_document_entries(company_id=company_id).filter(document_id__in=document_ids)
     return {
-        entry.document_id: Settlement(
-            total_cents=abs(entry.amount_cents),
-            open_cents=abs(entry.open_cents),
-            due_date=entry.due_date,
-            status=get_settlement_status(entry, today=today),
-        )
+        entry.document_id: build_settlement(entry)
         for entry in entries.only("document_id", "side", "amount_cents", "open_cents", "due_date")
         if entry.document_id
     }
+
+
+def build_settlement(entry: LedgerEntry) -> Settlement:
+    return Settlement(
+        total_cents=abs(entry.amount_cents),
+        open_cents=abs(entry.open_cents),
+        due_date=entry.due_date,
+        status=get_settlement_status(entry, today=get_today()),
+    )
 
 
 def get_open_entries(*, company_id: UUID, side: str | None = None) -> QuerySet[LedgerEntry]:

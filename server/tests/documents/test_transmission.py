@@ -71,11 +71,11 @@ def test_issue_wakes_a_worker_after_the_commit(
 
 def test_periodic_task_wakes_only_companies_with_due_work(invoice, other_company, monkeypatch):
     run_transmissions(create_issued_document(get_owner_membership(other_company)), UNREACHABLE)
-    monkeypatch.setattr(tasks, "wake_worker", wake_mock := Mock())
+    monkeypatch.setattr(tasks, "enqueue_transmission_task", enqueue_mock := Mock())
 
     tasks.enqueue_due_transmissions()
 
-    wake_mock.assert_called_once_with(invoice.company_id)
+    enqueue_mock.assert_called_once_with(invoice.company_id)
 
 
 def test_rejection_keeps_the_message_intact(api_client, invoice):

@@ -111,6 +111,6 @@ def post_prepared_document(
     document.save(force_update=True)
     aggregate.history = [record_document_event(document, DocumentEventKind.ISSUED, user=user)]
     if posting := build_ledger_posting(aggregate, user=user):
-        post_document(posting)
+        aggregate.ledger_entry = post_document(posting)
     add_document_to_summaries(document=document, lines=aggregate.lines)
     return shortfalls

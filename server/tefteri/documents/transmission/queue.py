@@ -21,11 +21,11 @@ def enqueue_transmission(
     transmission = Transmission.objects.create(
         company_id=document.company_id, document=document, operation=operation, payload=dict(payload or {})
     )
-    wake_worker(document.company_id)
+    enqueue_transmission_task(document.company_id)
     return transmission
 
 
-def wake_worker(company_id: UUID) -> None:
+def enqueue_transmission_task(company_id: UUID) -> None:
     enqueue_task(signature(TRANSMIT_TASK_NAME), str(company_id))
 
 
@@ -41,7 +41,7 @@ def retry_document_transmissions(document: Document) -> int:
 def _make_due(transmissions: QuerySet[Transmission], company_id: UUID) -> int:
     row_count = transmissions.filter(status=TransmissionStatus.PENDING).update(next_attempt_at=timezone.now())
     if row_count:
-        wake_worker(company_id)
+        enqueue_transmission_task(company_id)
     return row_count
 
 

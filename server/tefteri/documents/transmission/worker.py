@@ -24,7 +24,7 @@ from tefteri.documents.models import Document, Transmission, TransmissionOperati
 from tefteri.documents.models.transmission import CREDENTIALS_MISSING_CODE, CREDENTIALS_REFUSED_CODE
 from tefteri.documents.transmission import outcomes
 from tefteri.documents.transmission.payloads import build_provider_document, build_transfer_start
-from tefteri.documents.transmission.queue import get_due_transmissions, wake_worker
+from tefteri.documents.transmission.queue import enqueue_transmission_task, get_due_transmissions
 from tefteri.provider.errors import (
     CredentialsRefusedError,
     ProviderError,
@@ -69,7 +69,7 @@ def transmit_due(company_id: UUID, *, create_provider: Callable[[UUID], Provider
     while claim := claim_next_transmission(company_id, create_provider=create_provider):
         record_answer(claim, send_claim(claim))
         if time.monotonic() > deadline:
-            wake_worker(company_id)
+            enqueue_transmission_task(company_id)
             return
 
 

@@ -44,7 +44,8 @@ class DocumentPosting:
     original_document_id: UUID | None = None
 
 
-def post_document(posting: DocumentPosting) -> None:
+def post_document(posting: DocumentPosting) -> LedgerEntry:
+    """Return the document's own entry."""
     batch = LedgerBatch(posting.company_id)
     if posting.original_document_id:
         lock_contacts([posting.contact_id])
@@ -53,6 +54,7 @@ def post_document(posting: DocumentPosting) -> None:
     _allocate_to_original(batch, posting, entry)
     batch.save()
     _publish_changes(posting)
+    return entry
 
 
 def reverse_document(*, company_id: UUID, document_id: UUID) -> None:
