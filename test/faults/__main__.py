@@ -22,9 +22,9 @@ with ExitStack() as exit_stack:
 
     from faults.run import run_faults
 
-    problems = run_faults(postgres=postgres, redis=redis, document_count=arguments.documents, seed=arguments.seed)
+    violations = run_faults(postgres=postgres, redis=redis, document_count=arguments.documents, seed=arguments.seed)
 
-for problem in problems[:50]:
-    print(f"DAMAGE: {problem}")
-print(f"{len(problems)} problems found.")
-sys.exit(1 if problems else 0)
+for violation in violations[:50]:
+    print(f"DAMAGE: {violation}")
+print(f"{len(violations)} violations found.")
+sys.exit(1 if violations else 0)

@@ -18,12 +18,12 @@ REDIS_URL = f"redis://{HOST}:{REDIS_PORT}/0"
 
 
 class PostgresService(Service):
-    def start(self) -> None:
-        super().start()
+    def start_process(self) -> None:
+        super().start_process()
         command = ["pg_isready", "--quiet", f"--host={HOST}", f"--port={POSTGRES_PORT}"]
         wait_until(lambda: subprocess.run(command).returncode == 0, timeout_seconds=60)
 
-    def kill(self) -> None:
+    def kill_process(self) -> None:
         # SIGQUIT stops every backend without a checkpoint, so the next start replays the write-ahead log.
         self.process.send_signal(signal.SIGQUIT)
         self.process.wait()

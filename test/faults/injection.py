@@ -16,9 +16,9 @@ FAULT_INTERVAL_SECONDS = 3
 
 
 def restart_service(service: Service) -> None:
-    service.kill()
+    service.kill_process()
     time.sleep(FAULT_DURATION_SECONDS)
-    service.start()
+    service.start_process()
 
 
 def switch_mode(url: str, faulty_mode: str, normal_mode: str) -> None:

@@ -46,7 +46,7 @@ def run_delaying_proxy() -> Iterator[str]:
         server.shutdown()
 
 
-def find_isolation_problems() -> list[str]:
+def find_isolation_violations() -> list[str]:
     slow_shop = create_shop(create_client(create_admin(SLOW_COMPANY_NAME, index=100)))
     shop = create_shop(create_client(create_admin("other-shop", index=101)))
     slow_register, register = Register(slow_shop.client), Register(shop.client)
@@ -64,7 +64,7 @@ def find_isolation_problems() -> list[str]:
     ):
         measure_median("with no other load")
         for _ in range(SLOW_RECEIPT_COUNT):
-            slow_shop.client.send(slow_register.build_cash_sale(slow_shop.product_ids[:1]))
+            slow_shop.client.send_request(slow_register.build_cash_sale(slow_shop.product_ids[:1]))
         measure_median("beside a slow provider")
         job_path = start_product_import(slow_shop.client, IMPORT_ROW_COUNT)
         measure_median("beside a large import")

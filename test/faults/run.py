@@ -9,9 +9,9 @@ from django.core.management import call_command
 from django.db import connection
 
 from faults.injection import inject_faults
-from faults.isolation import find_isolation_problems
-from faults.verification import find_problems
-from faults.workload import API_PORTS, Confirmations, Shop, Trader, create_shop
+from faults.isolation import find_isolation_violations
+from faults.verification import find_violations
+from faults.workload import API_PORTS, Confirmations, Shop, WorkloadClient, create_shop
 from harness.client import ApiError
 from harness.companies import create_admin, create_client
 from harness.processes import Service, create_api, create_scheduler, create_stand_ins, create_worker, wait_until
@@ -36,31 +36,33 @@ def run_faults(*, postgres: Service, redis: Service, document_count: int, seed: 
         connection.close()
         connection.close_pool()
 
-        confirmations = trade_under_faults(
+        confirmations = run_workload_under_faults(
             shops, [*apis, *workers, redis, postgres], document_count=document_count, seed=seed
         )
         started_at = time.monotonic()
         wait_until(lambda: retry_pending(shops) == 0, timeout_seconds=DRAIN_TIMEOUT_SECONDS, interval_seconds=5)
         print(f"The transmission queue took {time.monotonic() - started_at:.0f} s more.")
-        problems = find_problems(confirmations)
+        violations = find_violations(confirmations)
         for worker in workers:
-            worker.kill()
-        return [*problems, *find_isolation_problems()]
+            worker.kill_process()
+        return [*violations, *find_isolation_violations()]
 
 
-def trade_under_faults(
+def run_workload_under_faults(
     shops: Sequence[Shop], services: Sequence[Service], *, document_count: int, seed: int
 ) -> list[Confirmations]:
-    traders = [Trader(shops[index % len(shops)], seed * CLIENT_COUNT + index) for index in range(CLIENT_COUNT)]
+    clients = [WorkloadClient(shops[index % len(shops)], seed * CLIENT_COUNT + index) for index in range(CLIENT_COUNT)]
     stop_event = threading.Event()
     started_at = time.monotonic()
     with ThreadPoolExecutor(CLIENT_COUNT + 1) as executor:
         injection = executor.submit(inject_faults, services, stop_event=stop_event, seed=seed)
         try:
-            confirmations = list(executor.map(lambda trader: trader.trade(document_count // CLIENT_COUNT), traders))
+            confirmations = list(
+                executor.map(lambda client: client.run_workload(document_count // CLIENT_COUNT), clients)
+            )
         finally:
             stop_event.set()
-    print(f"Traded for {time.monotonic() - started_at:.0f} s under these faults: {dict(injection.result())}")
+    print(f"Ran for {time.monotonic() - started_at:.0f} s under these faults: {dict(injection.result())}")
     print(
         f"Confirmed {sum(len(item.document_numbers) for item in confirmations)} documents"
         f" ({sum(len(item.card_sale_ids) for item in confirmations)} paid by card)"

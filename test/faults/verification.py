@@ -18,20 +18,20 @@ from tefteri.ledger.models import Payment
 from tefteri.ledger.verification import find_ledger_mismatches
 
 
-def find_problems(confirmations: Sequence[Confirmations]) -> list[str]:
+def find_violations(confirmations: Sequence[Confirmations]) -> list[str]:
     return [
-        *find_document_problems(confirmations),
-        *find_numbering_problems(),
-        *find_transmission_problems(),
-        *find_charge_problems(confirmations),
-        *find_payment_problems(confirmations),
-        *find_balance_problems(),
-        *find_stock_problems(),
-        *find_projection_problems(),
+        *find_document_violations(confirmations),
+        *find_numbering_violations(),
+        *find_transmission_violations(),
+        *find_charge_violations(confirmations),
+        *find_payment_violations(confirmations),
+        *find_balance_violations(),
+        *find_stock_violations(),
+        *find_projection_violations(),
     ]
 
 
-def find_document_problems(confirmations: Sequence[Confirmations]) -> Iterator[str]:
+def find_document_violations(confirmations: Sequence[Confirmations]) -> Iterator[str]:
     confirmed_numbers = {key: number for item in confirmations for key, number in item.document_numbers.items()}
     stored_numbers = {str(key): number for key, number in Document.objects.values_list("id", "number")}
     for document_id in confirmed_numbers.keys() | stored_numbers.keys():
@@ -40,7 +40,7 @@ def find_document_problems(confirmations: Sequence[Confirmations]) -> Iterator[s
             yield f"Document {document_id}: the client was told {confirmed}, and the database has {stored}."
 
 
-def find_numbering_problems() -> Iterator[str]:
+def find_numbering_violations() -> Iterator[str]:
     for series in Series.objects.annotate(
         document_count=Count("documents__number"),
         number_count=Count("documents__number", distinct=True),
@@ -51,7 +51,7 @@ def find_numbering_problems() -> Iterator[str]:
             yield f"Series {series.code}: documents, distinct numbers, last number and counter are {counts}."
 
 
-def find_transmission_problems() -> Iterator[str]:
+def find_transmission_violations() -> Iterator[str]:
     provider_marks = defaultdict(list)
     for row in httpx.get(f"{PROVIDER_URL}/documents").json():
         provider_marks[row["issuer_tax_id"], row["document_type"], row["series"], int(row["number"])].append(
@@ -67,7 +67,7 @@ def find_transmission_problems() -> Iterator[str]:
         yield f"The provider has {key}, which the database lacks."
 
 
-def find_charge_problems(confirmations: Sequence[Confirmations]) -> Iterator[str]:
+def find_charge_violations(confirmations: Sequence[Confirmations]) -> Iterator[str]:
     sale_ids = {sale_id for item in confirmations for sale_id in item.card_sale_ids}
     receipts = Document.objects.filter(id__in=sale_ids).values_list("id", "gross_cents")
     expected_charges = {(str(sale_id), gross_cents) for sale_id, gross_cents in receipts}
@@ -77,14 +77,14 @@ def find_charge_problems(confirmations: Sequence[Confirmations]) -> Iterator[str
         yield f"Card sale {reference} of {amount_cents} cents has a charge or a receipt, but not both."
 
 
-def find_payment_problems(confirmations: Sequence[Confirmations]) -> Iterator[str]:
+def find_payment_violations(confirmations: Sequence[Confirmations]) -> Iterator[str]:
     confirmed_ids = {payment_id for item in confirmations for payment_id in item.payment_ids}
     stored_ids = set(map(str, Payment.objects.filter(document_id=None).values_list("id", flat=True)))
     for payment_id in confirmed_ids ^ stored_ids:
         yield f"Payment {payment_id} is confirmed or stored, but not both."
 
 
-def find_balance_problems() -> Iterator[str]:
+def find_balance_violations() -> Iterator[str]:
     for contact in Contact.objects.all():
         billed_cents = contact.documents.aggregate(total=Sum(F("sign") * F("gross_cents"), default=0))["total"]
         paid_cents = contact.payments.aggregate(total=Sum("amount_cents", default=0))["total"]
@@ -92,7 +92,7 @@ def find_balance_problems() -> Iterator[str]:
             yield f"{contact.name}: balance {contact.balance_cents}, billed {billed_cents}, paid {paid_cents}."
 
 
-def find_stock_problems() -> Iterator[str]:
+def find_stock_violations() -> Iterator[str]:
     lines = DocumentLine.objects.values_list("product_id")
     sold_quantities = dict(lines.annotate(total=Sum(F("document__sign") * F("quantity"))))
     for level in StockLevel.objects.all():
@@ -101,7 +101,7 @@ def find_stock_problems() -> Iterator[str]:
             yield f"Product {level.product_id}: stock {level.quantity} after selling {sold_quantity}."
 
 
-def find_projection_problems() -> Iterator[str]:
+def find_projection_violations() -> Iterator[str]:
     yield from find_ledger_mismatches()
     for company in Company.objects.all():
         for product_id, _ in find_inconsistent_levels(company=company):

@@ -50,7 +50,7 @@ def create_shop(client: Client) -> Shop:
     )
 
 
-class Trader:
+class WorkloadClient:
     """One device with its own register."""
 
     def __init__(self, shop: Shop, seed: int) -> None:
@@ -59,9 +59,9 @@ class Trader:
         self.confirmations = Confirmations()
         self.uncredited_invoice_ids: list[str] = []
         self.register = Register(shop.client)
-        shop.client.send(Request("PUT", f"/pos/registers/{self.register.id}", {"terminal_id": f"T{seed}"}))
+        shop.client.send_request(Request("PUT", f"/pos/registers/{self.register.id}", {"terminal_id": f"T{seed}"}))
 
-    def trade(self, document_count: int) -> Confirmations:
+    def run_workload(self, document_count: int) -> Confirmations:
         actions = {
             self.issue_invoice: 40,
             self.sell_for_cash: 30,
@@ -73,7 +73,7 @@ class Trader:
             self.random.choices(list(actions), weights=list(actions.values()))[0]()
         return self.confirmations
 
-    def send(self, request: Request) -> Any:
+    def send_request(self, request: Request) -> Any:
         deadline = time.monotonic() + REQUEST_DEADLINE_SECONDS
         while time.monotonic() < deadline:
             client = replace(self.shop.client, port=self.random.choice(API_PORTS))
@@ -82,7 +82,7 @@ class Trader:
                     # The repeat below then races with this request.
                     client.open_request(request).close()
                     self.confirmations.dropped_reply_count += 1
-                return client.send(request)
+                return client.send_request(request)
             except ApiError as error:
                 if error.status < 500:
                     raise
@@ -104,8 +104,8 @@ class Trader:
             self.pick_product_ids(),
             payment_method=self.random.choice(["credit", "cash"]),
         )
-        self.send(create_request)
-        invoice = self.send(issue_request)
+        self.send_request(create_request)
+        invoice = self.send_request(issue_request)
         self.confirm_document(invoice)
         self.uncredited_invoice_ids.append(invoice["id"])
 
@@ -113,28 +113,28 @@ class Trader:
         if not self.uncredited_invoice_ids:
             return
         invoice_path = f"/documents/{self.uncredited_invoice_ids[0]}"
-        if self.send(Request("GET", invoice_path))["status"] == "transmitted":
+        if self.send_request(Request("GET", invoice_path))["status"] == "transmitted":
             body = {"id": str(uuid.uuid4()), "goods_returned": True}
-            self.confirm_document(self.send(Request("POST", f"{invoice_path}/credit", body)))
+            self.confirm_document(self.send_request(Request("POST", f"{invoice_path}/credit", body)))
             self.uncredited_invoice_ids.pop(0)
 
     def record_payment(self) -> None:
         payment_id, contact_id = str(uuid.uuid4()), self.random.choice(self.shop.contact_ids)
         body = {"id": payment_id, "contact_id": contact_id, "kind": "customer_receipt", "method": "bank"}
-        self.send(Request("POST", "/payments", body | {"amount_cents": self.random.randint(100, 2000)}))
+        self.send_request(Request("POST", "/payments", body | {"amount_cents": self.random.randint(100, 2000)}))
         self.confirmations.payment_ids.add(payment_id)
 
     def sell_for_cash(self) -> None:
-        self.confirm_document(self.send(self.register.build_cash_sale(self.pick_product_ids())))
+        self.confirm_document(self.send_request(self.register.build_cash_sale(self.pick_product_ids())))
 
     def sell_by_card(self) -> None:
         sale = self.register.build_basket(self.pick_product_ids())
         sale |= {"method": "card", "amount_cents": len(sale["lines"]) * QUANTITY * UNIT_PRICE_CENTS}
-        status = self.send(Request("POST", "/pos/card-sales", sale))["status"]
+        status = self.send_request(Request("POST", "/pos/card-sales", sale))["status"]
         deadline = time.monotonic() + REQUEST_DEADLINE_SECONDS
         while status == "pending" and time.monotonic() < deadline:
             time.sleep(RETRY_DELAY_SECONDS)
-            status = self.send(Request("POST", f"/pos/operations/{sale['id']}/resolve", {}))["status"]
+            status = self.send_request(Request("POST", f"/pos/operations/{sale['id']}/resolve", {}))["status"]
         if status == "succeeded":
-            self.confirm_document(self.send(Request("GET", f"/documents/{sale['id']}")))
+            self.confirm_document(self.send_request(Request("GET", f"/documents/{sale['id']}")))
             self.confirmations.card_sale_ids.add(sale["id"])

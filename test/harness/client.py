@@ -47,7 +47,7 @@ class Client:
         connection.request(request.method, request.url, body, self.headers | {"Content-Type": "application/json"})
         return connection
 
-    def send(self, request: Request) -> Any:
+    def send_request(self, request: Request) -> Any:
         """Return the parsed JSON or the bytes of a 2xx reply."""
         connection = self.open_request(request)
         try:
@@ -60,12 +60,12 @@ class Client:
         return json.loads(body) if response.getheader("Content-Type") == "application/json" else body
 
     def get(self, path: str) -> Any:
-        return self.send(Request("GET", path))
+        return self.send_request(Request("GET", path))
 
-    def upload(self, path: str, *, fields: dict[str, str], file_name: str, content: bytes) -> Any:
+    def upload_file(self, path: str, *, fields: dict[str, str], file_name: str, content: bytes) -> Any:
         url, files = f"http://{HOST}:{self.port}{API_PREFIX}{path}", {"file": (file_name, content)}
         response = httpx.post(url, data=fields, files=files, headers=self.headers, timeout=TIMEOUT_SECONDS)
         return response.raise_for_status().json()
 
     def post(self, path: str, body: Any = None) -> Any:
-        return self.send(Request("POST", path, body or {}))
+        return self.send_request(Request("POST", path, body or {}))

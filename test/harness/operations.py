@@ -44,7 +44,7 @@ class Register:
 def measure_time_to_mark(client: Client, requests: Sequence[Request]) -> float:
     """Return the seconds from the first request until the document that the last one returns has its MARK."""
     started_at = time.perf_counter()
-    path = f"/documents/{[client.send(request) for request in requests][-1]['id']}"
+    path = f"/documents/{[client.send_request(request) for request in requests][-1]['id']}"
     if not wait_until(lambda: bool(client.get(path)["mark"]), timeout_seconds=120, interval_seconds=0.02):
         raise TimeoutError(f"{path} got no MARK.")
     return time.perf_counter() - started_at
@@ -55,6 +55,8 @@ def start_product_import(client: Client, row_count: int) -> str:
     prefix = uuid.uuid4().hex[:6]
     rows = (f"{prefix}-{index};Εισαγόμενο είδος {index};{1 + index % 90},50;24;10" for index in range(row_count))
     content = "\n".join(["Κωδικός;Όνομα;Τιμή λιανικής;ΦΠΑ;Απόθεμα", *rows]).encode()
-    job_id = client.upload("/imports", fields={"kind": "products"}, file_name="products.csv", content=content)["id"]
+    job_id = client.upload_file("/imports", fields={"kind": "products"}, file_name="products.csv", content=content)[
+        "id"
+    ]
     client.post(f"/imports/{job_id}/confirm")
     return f"/imports/{job_id}"

@@ -56,13 +56,13 @@ class Service:
     def __enter__(self) -> Self:
         OUTPUT_DIRECTORY.mkdir(parents=True, exist_ok=True)
         self.log_path.unlink(missing_ok=True)
-        self.start()
+        self.start_process()
         return self
 
     def __exit__(self, *exception_info: object) -> None:
-        self.kill()
+        self.kill_process()
 
-    def start(self) -> None:
+    def start_process(self) -> None:
         with self.log_path.open("a") as log_file:
             self.process = subprocess.Popen(
                 self.command,
@@ -74,10 +74,10 @@ class Service:
                 start_new_session=True,
             )
         if (port := self.port) and not wait_until(lambda: is_port_open(port), timeout_seconds=60):
-            self.kill()
+            self.kill_process()
             raise TimeoutError(f"{self.name} did not open port {port}; see {self.log_path}.")
 
-    def kill(self) -> None:
+    def kill_process(self) -> None:
         with suppress(ProcessLookupError):
             os.killpg(self.process.pid, signal.SIGKILL)
         self.process.wait()
