@@ -21,10 +21,16 @@ def get_import_file_path(job: "ImportJob", file_name: str) -> str:
     return f"{get_company_directory(job.company_id)}/imports/{job.id}"
 
 
+def get_rows_file_path(job: "ImportJob", file_name: str) -> str:
+    return f"{get_import_file_path(job, file_name)}.rows.json"
+
+
 class ImportJob(CompanyModel):
     kind = models.CharField(max_length=8, choices=ImportKind.choices)
     status = models.CharField(max_length=9, choices=ImportStatus.choices, default=ImportStatus.UPLOADED)
     file = models.FileField(upload_to=get_import_file_path, max_length=200)
+    # The rows of a workbook, which load many times faster than the workbook. Blank for a CSV file.
+    rows_file = models.FileField(upload_to=get_rows_file_path, max_length=200, blank=True)
     file_name = models.CharField(max_length=255)
     # The confirmed `ImportOptions`.
     options = models.JSONField(default=dict)

@@ -1,10 +1,10 @@
 from collections import Counter
+from collections.abc import Sequence
 from dataclasses import asdict
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from django.core.files.base import ContentFile
 from django.db import transaction
 from django.utils import timezone
 
@@ -13,35 +13,39 @@ from tefteri.catalog.services.products import lock_catalog
 from tefteri.companies.audit import record_audit_entry
 from tefteri.companies.models import Company
 from tefteri.core.errors import ConflictError, DomainError
-from tefteri.core.tables.reader import read_table
+from tefteri.core.tables.columns import TableRow
+from tefteri.core.tables.files import read_rows
+from tefteri.core.tables.reader import parse_table
 from tefteri.core.tables.serializers import build_table_preview
 from tefteri.imports.importers.plan import ImportAction, ImportOptions
 from tefteri.imports.importers.registry import IMPORTERS
 from tefteri.imports.models import ImportJob, ImportStatus
 from tefteri.imports.progress import set_progress
+from tefteri.imports.storage import delete_job, load_job_rows, save_job
 
 SAMPLE_RECORD_COUNT = 10
 JOB_RETENTION = timedelta(days=1)
 QUEUE_TIMEOUT = timedelta(minutes=30)
 
 # The progress at the end of each stage, in rough proportion to its duration. Opening values take the rest.
-READ_PERCENT = 15
-PLANNED_PERCENT = 25
-SAVED_PERCENT = 70
+READ_PERCENT = 10
+PLANNED_PERCENT = 20
+SAVED_PERCENT = 65
 
 
 def create_import(*, company: Company, user: User, kind: str, file_name: str, content: bytes) -> dict[str, Any]:
     """Store the file and return its preview. A file that cannot be read is not stored."""
     job = ImportJob(company=company, created_by=user, kind=kind, file_name=file_name)
-    preview = _build_preview(job, content, ImportOptions())
-    job.file.save(file_name, ContentFile(content))
+    rows = read_rows(content, IMPORTERS[kind].columns)
+    preview = _build_preview(job, rows, ImportOptions())
+    save_job(job, content, rows)
     return preview
 
 
 def preview_import(*, job: ImportJob, options: ImportOptions) -> dict[str, Any]:
     if job.status == ImportStatus.SUCCEEDED:
         raise ConflictError(code="import_finished", message=f"Import {job.id} has already succeeded.")
-    return _build_preview(job, _read_file(job), options)
+    return _build_preview(job, load_job_rows(job, IMPORTERS[job.kind].columns), options)
 
 
 def queue_import(*, job: ImportJob, options: ImportOptions) -> bool:
@@ -74,18 +78,12 @@ def clean_up_imports() -> None:
     error = DomainError(code="import_failed", message=f"The import did not finish within {QUEUE_TIMEOUT}.")
     _fail_jobs(list(late_jobs.values_list("id", flat=True)), error)
     for job in ImportJob.objects.filter(created_at__lt=now - JOB_RETENTION).exclude(status=ImportStatus.QUEUED):
-        job.file.delete(save=False)
-        job.delete()
+        delete_job(job)
 
 
-def _read_file(job: ImportJob) -> bytes:
-    with job.file.open("rb") as file:
-        return bytes(file.read())
-
-
-def _build_preview(job: ImportJob, content: bytes, options: ImportOptions) -> dict[str, Any]:
+def _build_preview(job: ImportJob, rows: Sequence[TableRow], options: ImportOptions) -> dict[str, Any]:
     importer = IMPORTERS[job.kind]
-    table = read_table(content, importer.columns, options)
+    table = parse_table(rows, importer.columns, options)
     plan = importer.build_plan(job.company, table, options)
     action_counts = Counter(item.action for item in plan)
     return {
@@ -105,7 +103,7 @@ def _build_preview(job: ImportJob, content: bytes, options: ImportOptions) -> di
 def _import_rows(job: ImportJob) -> None:
     importer = IMPORTERS[job.kind]
     options = ImportOptions(**job.options)
-    table = read_table(_read_file(job), importer.columns, options)
+    table = parse_table(load_job_rows(job, importer.columns), importer.columns, options)
     set_progress(job.id, READ_PERCENT)
 
     # The lock also makes a second import of the same file wait, and then find every record.

@@ -173,6 +173,10 @@ def build_zip(name, content):
     return buffer.getvalue()
 
 
+def build_sheet_zip(sheet_xml):
+    return build_zip("xl/worksheets/sheet1.xml", sheet_xml)
+
+
 @pytest.mark.parametrize(
     ("build_content", "expected"),
     [
@@ -185,7 +189,9 @@ def build_zip(name, content):
         (lambda: b"x" * (20 * 1024 * 1024 + 1), "file_too_large"),
         (lambda: build_zip("xl/sharedStrings.xml", bytes(200 * 1024 * 1024 + 1)), "file_too_large"),
         (lambda: ("Περιγραφή\n" + "Φέτα\n" * 50_001).encode(), "file_too_many_rows"),
-        (lambda: build_zip("xl/worksheets/sheet1.xml", "<row><c><v>1</v></c></row>" * 60_000), "file_too_many_rows"),
+        (lambda: build_sheet_zip("<row><c><v>1</v></c></row>" * 60_000), "file_too_many_rows"),
+        (lambda: build_sheet_zip("<x:row><x:c><x:v>1</x:v></x:c></x:row>" * 60_000), "file_too_many_rows"),
+        (lambda: build_sheet_zip(("<row>" + '<c s="1"/>' * 100 + "</row>") * 15_100), "file_too_many_cells"),
     ],
 )
 def test_file_is_refused(build_content, expected):

@@ -1,4 +1,5 @@
-from datetime import timedelta
+from datetime import date, timedelta
+from decimal import Decimal
 from functools import partial
 from urllib.parse import quote
 
@@ -15,9 +16,10 @@ from tefteri.imports.importers.registry import IMPORTERS
 from tefteri.imports.models import ImportJob
 from tefteri.imports.progress import set_progress
 from tefteri.imports.services import queue_import
+from tefteri.imports.storage import load_job_rows
 from tefteri.imports.tasks import maintain_import_jobs
 from tests.clients import get_errors, run_concurrently
-from tests.imports.factories import build_upload, import_file, upload_file
+from tests.imports.factories import build_upload, build_xlsx, import_file, upload_file
 
 URL = "/api/v1/imports"
 
@@ -109,13 +111,25 @@ def test_maintenance_fails_a_job_past_the_timeout(queued_job):
     assert ImportJob.objects.get().error_code == "import_failed"
 
 
-def test_maintenance_deletes_old_files(company):
-    job = import_file(company, "contacts", "Επωνυμία\nΜαρία\n")
+def test_maintenance_deletes_old_files(company, media_root):
+    import_file(company, "contacts", build_xlsx(["Επωνυμία"], ["Μαρία"]))
 
     with time_machine.travel(timezone.now() + timedelta(hours=25)):
         maintain_import_jobs()
 
-    assert not job.file.storage.exists(job.file.name)
+    assert [path for path in media_root.rglob("*") if path.is_file()] == []
+
+
+def test_stored_rows_of_a_workbook_keep_their_types(company):
+    content = build_xlsx(["Επωνυμία", "1,250"], [], ["Μαρία", 1.25, True, date(2027, 1, 2)])
+    job = ImportJob.objects.get(id=upload_file(company, "contacts", content)["id"])
+
+    rows = load_job_rows(job, IMPORTERS["contacts"].columns)
+
+    assert [(row.number, list(row.cells)) for row in rows] == [
+        (1, ["Επωνυμία", "1,250"]),
+        (3, ["Μαρία", Decimal("1.25"), True, date(2027, 1, 2)]),
+    ]
 
 
 @pytest.mark.parametrize("kind", ["contacts", "products"])

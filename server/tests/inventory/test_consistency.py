@@ -101,10 +101,10 @@ def test_verify_command_accepts_consistent_levels(company, capsys):
     assert "Every stock level equals" in capsys.readouterr().out
 
 
-@pytest.mark.parametrize("wrong_quantity", [0, 9])
-def test_verify_command_fails_on_a_wrong_level(company, wrong_quantity):
+@pytest.mark.parametrize("corrupted_quantity", [0, 9])
+def test_verify_command_fails_on_a_wrong_level(company, corrupted_quantity):
     create_stocked_product(company, "10")
-    StockLevel.objects.update(quantity=wrong_quantity)
+    StockLevel.objects.update(quantity=corrupted_quantity)
 
     with pytest.raises(CommandError, match="2 stock levels or totals differ"):
         call_command("verify_stock")

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from enum import Enum, auto
-from functools import cached_property
+from functools import cached_property, lru_cache
 
 from tefteri.core.search import normalize_search_text
 
@@ -43,7 +43,7 @@ class Column:
         return [normalize_label(name) for name in (self.label, *self.aliases, self.key)]
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class TableRow:
     """A row that has at least one value. `number` is the row number that a spreadsheet shows."""
 
@@ -56,6 +56,7 @@ class TableRow:
         return self.cells[index] if index < len(self.cells) else ""
 
 
+@lru_cache(maxsize=1024)
 def normalize_label(text: str) -> str:
     """Return the letters and digits of `text`, normalized as in search."""
     return _non_alphanumeric.sub("", normalize_search_text(text))

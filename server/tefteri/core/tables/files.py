@@ -17,7 +17,7 @@ import openpyxl
 from openpyxl.utils.exceptions import InvalidFileException
 
 from tefteri.core.errors import DomainError
-from tefteri.core.limits import MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, MAX_IMPORT_UNPACKED_BYTES, MEGABYTE
+from tefteri.core.limits import MAX_IMPORT_BYTES, MAX_IMPORT_CELLS, MAX_IMPORT_ROWS, MAX_IMPORT_UNPACKED_BYTES, MEGABYTE
 from tefteri.core.tables.columns import Cell, Column, TableRow, match_columns
 
 # The header is one of the first rows; titles may precede it.
@@ -49,6 +49,8 @@ WORKBOOK_ERRORS = (
     RuntimeError,
 )
 
+# Some programs write the elements with a namespace prefix, such as <x:c>.
+_cell_start_tag = re.compile(rb"<(?:\w+:)?c[ />]")
 _text_formula = re.compile(r'="(.*)"', re.DOTALL)
 _escaped_formula = re.compile(r"'(?=[=+\-@]|\d+$)")
 _invisible_characters = re.compile("[\x00-\x08\x0e-\x1b\x7f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
@@ -62,10 +64,14 @@ def read_rows(content: bytes, columns: Sequence[Column]) -> list[TableRow]:
         raise DomainError(
             code="file_legacy_excel", message="The file is an XLS or an encrypted workbook.", field="file"
         )
-    rows = _read_xlsx(content, columns) if content.startswith(ZIP_SIGNATURE) else _read_csv(content, columns)
+    rows = _read_xlsx(content, columns) if is_workbook(content) else _read_csv(content, columns)
     if not rows:
         raise DomainError(code="file_empty", message="The file has no rows.", field="file")
     return rows
+
+
+def is_workbook(content: bytes) -> bool:
+    return content.startswith(ZIP_SIGNATURE)
 
 
 def build_file_too_large_error(max_bytes: int) -> DomainError:
@@ -86,6 +92,15 @@ def build_too_many_rows_error() -> DomainError:
     )
 
 
+def _build_too_many_cells_error() -> DomainError:
+    return DomainError(
+        code="file_too_many_cells",
+        message=f"The workbook has more than {MAX_IMPORT_CELLS} cells.",
+        field="file",
+        params={"max_cells": MAX_IMPORT_CELLS},
+    )
+
+
 def _build_unreadable_error() -> DomainError:
     return DomainError(code="file_unreadable", message="The file is not a valid CSV or XLSX file.", field="file")
 
@@ -98,12 +113,15 @@ def _read_csv(content: bytes, columns: Sequence[Column]) -> list[TableRow]:
         raise _build_unreadable_error()
     text = str(match)
     records: list[list[str]] = []
+    filled_row_count = 0
     try:
         # Strict mode reports an unclosed quote, which would otherwise swallow the rows after it.
         reader = _create_csv_reader(text, _detect_delimiter(text, columns), is_strict=True)
         for record in reader:
-            records.append(record if any(record) else [])
-            if len(records) > EXCEL_ROW_COUNT:
+            is_filled = any(record)
+            records.append(record[:MAX_COLUMN_COUNT] if is_filled else [])
+            filled_row_count += is_filled
+            if filled_row_count > MAX_FILE_ROW_COUNT or len(records) > EXCEL_ROW_COUNT:
                 raise build_too_many_rows_error()
     except csv.Error as error:
         row_number = len(records) + 1
@@ -113,10 +131,7 @@ def _read_csv(content: bytes, columns: Sequence[Column]) -> list[TableRow]:
             field="file",
             params={"row_number": row_number},
         ) from error
-    if sum(map(bool, records)) > MAX_FILE_ROW_COUNT:
-        raise build_too_many_rows_error()
-    cleaned_records = (map(_clean_text, record[:MAX_COLUMN_COUNT]) for record in records)
-    return list(_number_rows(cleaned_records, is_delimited=True))
+    return list(_enumerate_rows((map(_clean_text, record) for record in records), is_delimited=True))
 
 
 def _create_csv_reader(text: str, delimiter: str, *, is_strict: bool) -> Iterator[list[str]]:
@@ -161,18 +176,24 @@ def _read_xlsx(content: bytes, columns: Sequence[Column]) -> list[TableRow]:
 
 
 def _check_workbook_size(content: bytes) -> None:
-    """Refuse a workbook that is past the limits before openpyxl parses it, which takes seconds."""
+    """Refuse a workbook that is past the limits before openpyxl parses it.
+
+    Parsing time grows with the number of cells, so the cell limit keeps an upload within the request timeout.
+    """
     archive = zipfile.ZipFile(io.BytesIO(content))
     if sum(member.file_size for member in archive.infolist()) > MAX_IMPORT_UNPACKED_BYTES:
         raise build_file_too_large_error(MAX_IMPORT_UNPACKED_BYTES)
-    for name in archive.namelist():
-        if name.startswith("xl/worksheets/"):
-            row_count = 0
-            with archive.open(name) as sheet_file:
-                while chunk := sheet_file.read(MEGABYTE):
-                    row_count += sum(b"</v>" in row or b"</is>" in row for row in chunk.split(b"</row>")[:-1])
-                    if row_count > MAX_FILE_ROW_COUNT:
-                        raise build_too_many_rows_error()
+    cell_count = 0
+    for name in filter(lambda name: name.startswith("xl/worksheets/"), archive.namelist()):
+        filled_row_count = 0
+        with archive.open(name) as sheet_file:
+            while chunk := sheet_file.read(MEGABYTE):
+                filled_row_count += sum(b"v>" in row or b"is>" in row for row in chunk.split(b"row>")[:-1])
+                cell_count += len(_cell_start_tag.findall(chunk))
+                if filled_row_count > MAX_FILE_ROW_COUNT:
+                    raise build_too_many_rows_error()
+                if cell_count > MAX_IMPORT_CELLS:
+                    raise _build_too_many_cells_error()
 
 
 def _read_sheet(sheet: Any) -> Iterator[TableRow]:
@@ -180,7 +201,7 @@ def _read_sheet(sheet: Any) -> Iterator[TableRow]:
     sheet.reset_dimensions()
     records = islice(sheet.iter_rows(), EXCEL_ROW_COUNT)
     converted_records = (map(_convert_xlsx_cell, record[:MAX_COLUMN_COUNT]) for record in records)
-    return _number_rows(converted_records, is_delimited=False)
+    return _enumerate_rows(converted_records, is_delimited=False)
 
 
 def _convert_xlsx_cell(cell: Any) -> Cell:
@@ -210,8 +231,8 @@ def _clean_text(text: str) -> str:
     return text[1:] if _escaped_formula.match(text) else text
 
 
-def _number_rows(records: Iterable[Iterable[Cell]], *, is_delimited: bool) -> Iterator[TableRow]:
+def _enumerate_rows(records: Iterable[Iterable[Cell]], *, is_delimited: bool) -> Iterator[TableRow]:
     for number, record in enumerate(records, start=1):
-        cells = list(record)
-        if any(cell != "" for cell in cells):
+        cells = tuple(record)
+        if cells.count("") < len(cells):
             yield TableRow(number, cells, is_delimited)

@@ -1,5 +1,6 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
+from functools import lru_cache, partial
 from typing import Any
 
 from tefteri.core.errors import DomainError
@@ -39,7 +40,7 @@ class CellError:
     value: str
 
 
-@dataclass
+@dataclass(slots=True)
 class ParsedRow:
     source: TableRow
     # The valid, non-blank values by column key. The column's `ValueType` decides each value's type.
@@ -90,13 +91,15 @@ class Table:
 
 
 def read_table(content: bytes, columns: Sequence[Column], options: TableOptions | None = None) -> Table:
-    """Read a CSV or XLSX file as `columns`.
+    """Read a CSV or XLSX file as `columns`. A file that cannot be read raises a `DomainError`."""
+    return parse_table(read_rows(content, columns), columns, options or TableOptions())
 
-    A file that cannot be read raises a `DomainError`. An invalid cell is recorded in its row's `errors`.
+
+def parse_table(file_rows: Sequence[TableRow], columns: Sequence[Column], options: TableOptions) -> Table:
+    """Parse the result of `read_rows`. An invalid cell is recorded in its row's `errors`.
+
     Titles above the header, empty rows, rules of dashes, repeated headers and trailing total rows are skipped.
     """
-    options = options or TableOptions()
-    file_rows = read_rows(content, columns)
     header = _find_header(file_rows, columns, options.header_row_number)
     data_rows = [row for row in file_rows if row.number > header.number and not _is_decoration(row, header)]
     mapping = match_columns(header.cells, columns) if options.mapping is None else options.mapping
@@ -117,8 +120,9 @@ def read_table(content: bytes, columns: Sequence[Column], options: TableOptions 
         decimal_mark=decimal_mark,
         rows=[ParsedRow(row) for row in data_rows],
     )
-    for row in table.rows:
-        _parse_row(table, row, mapped_columns)
+    for column, index in mapped_columns:
+        _parse_column(table, column, index)
+    _report_extra_cells(table)
     return table
 
 
@@ -145,10 +149,12 @@ def _is_total_row(row: TableRow, mapped_columns: Sequence[tuple[Column, int]]) -
     return all(column.value_type in NUMERIC_VALUE_TYPES for column, index in mapped_columns if index in labels)
 
 
-def _parse_row(table: Table, row: ParsedRow, mapped_columns: Sequence[tuple[Column, int]]) -> None:
-    for column, index in mapped_columns:
+def _parse_column(table: Table, column: Column, index: int) -> None:
+    # Most columns repeat a few values. `typed` keeps the cells True and 1 apart.
+    parse = lru_cache(maxsize=None, typed=True)(partial(parse_cell, column=column, decimal_mark=table.decimal_mark))
+    for row in table.rows:
         try:
-            value = parse_cell(row.source.get_cell(index), column, table.decimal_mark)
+            value = parse(row.source.get_cell(index))
         except CellValueError as error:
             table.add_error(row, column.key, error.code)
             continue
@@ -156,6 +162,11 @@ def _parse_row(table: Table, row: ParsedRow, mapped_columns: Sequence[tuple[Colu
             row.values[column.key] = value
         elif column.is_required:
             table.add_error(row, column.key, "required")
-    # An unquoted delimiter inside a value shifts the cells after it into the wrong columns.
-    if row.source.is_delimited and table.header.cells and any(row.source.cells[len(table.header.cells) :]):
-        table.add_error(row, None, "extra_cells")
+
+
+def _report_extra_cells(table: Table) -> None:
+    """An unquoted delimiter inside a value shifts the cells after it into the wrong columns."""
+    header_width = len(table.header.cells)
+    for row in table.rows:
+        if row.source.is_delimited and header_width and any(row.source.cells[header_width:]):
+            table.add_error(row, None, "extra_cells")

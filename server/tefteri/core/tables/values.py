@@ -34,7 +34,7 @@ class CellValueError(Exception):
         self.code = code
 
 
-_number_noise = re.compile(r"€|eur\b|ευρώ|ευρω|%|[\s'’]", re.IGNORECASE)
+_units_and_group_separators = re.compile(r"€|eur\b|ευρώ|ευρω|%|[\s'’]", re.IGNORECASE)
 _number_patterns = {
     DecimalMark.COMMA: re.compile(r"(?=.*[0-9])([0-9]*|[1-9][0-9]{0,2}(\.[0-9]{3})+)(,[0-9]*)?"),
     DecimalMark.DOT: re.compile(r"(?=.*[0-9])([0-9]*|[1-9][0-9]{0,2}(,[0-9]{3})+)(\.[0-9]*)?"),
@@ -99,7 +99,7 @@ def _parse_text(text: str, column: Column) -> str:
 
 def _read_number(text: str) -> dict[DecimalMark, Decimal]:
     """Return the value of `text` under each decimal mark that can read it."""
-    digits = _number_noise.sub("", text).replace("−", "-").replace("–", "-")
+    digits = _units_and_group_separators.sub("", text).replace("−", "-").replace("–", "-")
     sign = ""
     if digits.startswith("(") and digits.endswith(")"):
         sign, digits = "-", digits[1:-1]

@@ -128,6 +128,8 @@ def _match_rows(rows: Sequence[ParsedRow], contacts: Iterable[Contact]) -> dict[
     unmatched_contacts = {contact.id: contact for contact in contacts}
     matches: dict[int, Contact] = {}
     for get_key in (_get_tax_key, _get_name_and_phone_key, _get_name_key):
+        if not unmatched_contacts:
+            break
         contacts_by_key = defaultdict(list)
         for contact in unmatched_contacts.values():
             contacts_by_key[get_key(vars(contact))].append(contact)
@@ -135,7 +137,7 @@ def _match_rows(rows: Sequence[ParsedRow], contacts: Iterable[Contact]) -> dict[
             key = get_key(row.values)
             if key is None or row.number in matches:
                 continue
-            # Namesakes with different tax IDs are different contacts.
+            # Contacts with one name and different tax IDs are distinct.
             may_have_tax_id = get_key is _get_tax_key or "tax_id" not in row.values
             candidates = contacts_by_key[key]
             if match := next((contact for contact in candidates if may_have_tax_id or not contact.tax_id), None):

@@ -57,8 +57,8 @@ class ProductIndex:
             return self.by_code.get(values["code"])
         if "barcode" in values and values["barcode"] in self.by_barcode:
             return self.by_barcode[values["barcode"]]
-        namesake = self.by_name.get(values["name"].casefold())
-        return None if namesake and namesake.barcode and "barcode" in values else namesake
+        same_name_product = self.by_name.get(values["name"].casefold())
+        return None if same_name_product and same_name_product.barcode and "barcode" in values else same_name_product
 
 
 def plan_products(company: Company, table: Table, options: ImportOptions) -> list[PlannedRecord[Product]]:
