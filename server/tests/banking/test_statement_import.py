@@ -7,6 +7,7 @@ from tefteri.banking.models import BankMovement
 from tefteri.banking.services.imports import import_statement
 from tefteri.banking.services.matching import match_movement
 from tefteri.banking.statements.reader import read_statement
+from tefteri.companies.models import Company
 from tests.banking.factories import BankMovementFactory, build_upload, read_sample
 from tests.clients import get_errors, run_concurrently
 
@@ -102,6 +103,15 @@ def test_rows_in_a_locked_period_are_left_out(upload, company):
     result = upload(read_sample("alpha")).json()
 
     assert (result["created_count"], result["locked_count"]) == (3, 2)
+
+
+def test_import_reads_lock_date_set_after_authentication(membership, account):
+    statement = read_statement(read_sample("alpha"))
+    Company.objects.update(lock_date=date(2026, 3, 5))
+
+    result = import_statement(membership=membership, account=account, statement=statement)
+
+    assert (result.created_count, result.locked_count) == (3, 2)
 
 
 def test_undo_deletes_only_that_import(upload, api_client):

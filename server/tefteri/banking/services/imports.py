@@ -11,7 +11,7 @@ from tefteri.banking.services.accounts import lock_account
 from tefteri.banking.services.changes import record_bank_change
 from tefteri.banking.statements.duplicates import StoredMovement, find_new_movements
 from tefteri.banking.statements.reader import BankStatement, StatementMovement
-from tefteri.companies.lock_date import is_period_locked
+from tefteri.companies.lock_date import is_period_locked, pin_lock_date
 from tefteri.companies.models import Company, Membership
 
 BULK_BATCH_SIZE = 2000
@@ -65,7 +65,10 @@ def plan_import(*, company: Company, account: BankAccount, statement: BankStatem
 def import_statement(*, membership: Membership, account: BankAccount, statement: BankStatement) -> ImportResult:
     """Add the statement's movements that the account lacks. A file with any invalid row adds nothing."""
     statement.table.check_is_valid()
-    plan = plan_import(company=membership.company, account=lock_account(account), statement=statement)
+    account = lock_account(account)
+    if statement.movements:
+        pin_lock_date(company=membership.company, date=statement.movements[0].date)
+    plan = plan_import(company=membership.company, account=account, statement=statement)
     import_id, now = uuid4(), timezone.now()
     movements = [
         BankMovement(
