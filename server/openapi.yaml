@@ -6448,6 +6448,17 @@ paths:
           type: integer
           maximum: 999
           minimum: 0
+      - in: query
+        name: vat_treatment
+        schema:
+          enum:
+          - standard
+          - import
+          - eu_goods
+          - eu_services
+          - other_reverse_charge
+          type: string
+          minLength: 1
       tags:
       - reports
       security:
@@ -6567,6 +6578,17 @@ paths:
           type: integer
           maximum: 999
           minimum: 0
+      - in: query
+        name: vat_treatment
+        schema:
+          enum:
+          - standard
+          - import
+          - eu_goods
+          - eu_services
+          - other_reverse_charge
+          type: string
+          minLength: 1
       tags:
       - reports
       security:
@@ -6687,6 +6709,17 @@ paths:
           type: integer
           maximum: 999
           minimum: 0
+      - in: query
+        name: vat_treatment
+        schema:
+          enum:
+          - standard
+          - import
+          - eu_goods
+          - eu_services
+          - other_reverse_charge
+          type: string
+          minLength: 1
       tags:
       - reports
       security:
@@ -13782,7 +13815,13 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/VatRow'
+        special_input_rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/VatTreatmentRow'
         output_vat_cents:
+          type: integer
+        self_assessed_vat_cents:
           type: integer
         input_vat_cents:
           type: integer
@@ -13794,6 +13833,8 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ReturnBox'
+        unassigned_net_cents:
+          type: integer
         late_document_count:
           type: integer
         late_vat_cents:
@@ -13811,6 +13852,9 @@ components:
       - output_rows
       - output_vat_cents
       - payable_cents
+      - self_assessed_vat_cents
+      - special_input_rows
+      - unassigned_net_cents
       - untransmitted_document_count
     VatRow:
       type: object
@@ -13825,6 +13869,27 @@ components:
       - code
       - net_cents
       - vat_cents
+    VatTreatment:
+      enum:
+      - standard
+      - import
+      - eu_goods
+      - eu_services
+      - other_reverse_charge
+      type: string
+    VatTreatmentRow:
+      type: object
+      properties:
+        vat_treatment:
+          $ref: '#/components/schemas/VatTreatment'
+        net_cents:
+          type: integer
+        vat_cents:
+          type: integer
+      required:
+      - net_cents
+      - vat_cents
+      - vat_treatment
     Warehouse:
       type: object
       properties:

@@ -21,7 +21,7 @@ test("the VAT figure leads to its documents and their CSV file", async ({ page, 
   await openApp(page, account);
 
   await pressButton(page, /^ΦΠΑ τριμήνου/);
-  await expect(page.getByLabel("333 · Φόρος 24%: 36,00\u00a0€")).toBeVisible();
+  await expect(page.getByLabel("333 · Εκροές 24%, φόρος: 36,00\u00a0€")).toBeVisible();
   await pressButton(page, /^ΦΠΑ 24%/);
   await expect(page.getByRole("button", { name: /^=1\+1/ })).toContainText("ΦΠΑ 36,00 €");
   const downloadPromise = page.waitForEvent("download");

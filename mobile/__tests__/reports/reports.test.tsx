@@ -25,7 +25,10 @@ const VAT_REPORT: Schemas["VatReport"] = {
   output_rows: [{ code: 1, net_cents: 10_000, vat_cents: 2_400 }],
   exempt_rows: [],
   input_rows: [],
+  special_input_rows: [{ vat_treatment: "eu_goods", net_cents: 5_000, vat_cents: 1_200 }],
   output_vat_cents: 2_400,
+  self_assessed_vat_cents: 1_200,
+  unassigned_net_cents: 0,
   input_vat_cents: 0,
   non_deductible_vat_cents: 0,
   payable_cents: 2_400,
@@ -54,6 +57,23 @@ describe("VAT", () => {
     await pressButton(/^ΦΠΑ 24%/);
 
     expect(getSearchParams()).toMatchObject({ ...PERIOD, side: "income", vat_category: "1" });
+  });
+
+  test("opens the documents of EU purchases", async () => {
+    const { getSearchParams } = await renderReport(VatReportScreen, { "GET /reports/vat": VAT_REPORT });
+
+    await pressButton(/^Ενδοκοινοτικές αποκτήσεις/);
+
+    expect(getSearchParams()).toMatchObject({ side: "expense", vat_treatment: "eu_goods" });
+  });
+
+  test("offers to lock a past period", async () => {
+    const pastPeriod = { dateFrom: "2025-03-01", dateTo: "2025-03-31" };
+    const { getSearchParams } = await renderReport(VatReportScreen, { "GET /reports/vat": VAT_REPORT }, pastPeriod);
+
+    await pressButton(/Κλείδωμα περιόδου.*31\/03\/2025/);
+
+    expect(getSearchParams()).toEqual(pastPeriod);
   });
 
   test("exports the period that is shown", async () => {
@@ -167,15 +187,29 @@ describe("transmissions", () => {
   });
 });
 
-test("the overview opens a company with the user's role in it", async () => {
+describe("overview", () => {
   const company = { id: "company-2", name: "Φούρνος", role: "accountant" };
   const transmissions = { failed_count: 2, pending_count: 0, next_attempt_at: null };
-  const companies = [{ ...company, tax_id: "700000011", lock_date: null, vat_payable_cents: 100, transmissions }];
-  await renderReport(OverviewScreen, { "GET /overview": { companies } });
+  const overview = { ...company, tax_id: "700000011", lock_date: null, vat_payable_cents: 100, transmissions };
+  const companies = [overview, { ...overview, id: "company-3", name: "Κάβα", tax_id: "700000023" }];
 
-  await pressButton(/Φούρνος.*2 απορρίψεις/);
+  test("selects a company with the user's role in it", async () => {
+    await renderReport(OverviewScreen, { "GET /overview": { companies } });
+    await pressButton(/Φούρνος.*2 απορρίψεις/);
 
-  expect(useSessionStore.getState().company).toEqual(company);
+    await pressButton(/ΦΠΑ περιόδου$/);
+
+    await waitFor(() => expect(useSessionStore.getState().company).toEqual(company));
+  });
+
+  test("filters by tax ID", async () => {
+    await renderReport(OverviewScreen, { "GET /overview": { companies } });
+    await screen.findByText("Φούρνος");
+
+    await fireEvent.changeText(screen.getByRole("searchbox"), "700000023");
+
+    expect(screen.getAllByText(/^(Φούρνος|Κάβα)$/)).toEqual([screen.getByText("Κάβα")]);
+  });
 });
 
 describe("lock date", () => {
@@ -186,6 +220,18 @@ describe("lock date", () => {
     await pressButton("Κλείδωμα");
 
     expect(await screen.findByText(/παραστατικά σε αναμονή ή με απόρριψη/)).toBeOnTheScreen();
+  });
+
+  test("proposes the end of the route's period", async () => {
+    const { api } = await renderReport(
+      LockDateScreen,
+      { "PUT /lock-date": {} },
+      { dateFrom: "2025-03-01", dateTo: "2025-03-31" },
+    );
+
+    await pressButton("Κλείδωμα");
+
+    await waitFor(() => expect(api.getRequests("PUT /lock-date")[0]?.body).toEqual({ lock_date: "2025-03-31" }));
   });
 
   test("unlocking asks first", async () => {

@@ -1,26 +1,29 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useRouter } from "expo-router";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button, confirmAction, DateField, FormError, Notice, Screen, showToast, Text } from "@/components/ui";
-import { applyErrorToForm } from "@/lib/api/errors";
+import { applyErrorToForm, hasErrorCode } from "@/lib/api/errors";
 import { useSetLockDate } from "@/lib/api/reports";
 import type { Schemas } from "@/lib/api/types";
 import { addDaysToDate, getToday, type IsoDate } from "@/lib/format";
-import { lockDateSchema } from "@/lib/reports/lock-date-form";
+import { canSetLockDate, lockDateSchema } from "@/lib/reports/lock-date-form";
+import { useReportPeriod } from "@/lib/reports/route-params";
 import { getVatPeriod } from "@/lib/reports/vat-period";
 
 type LockDateCompany = Pick<Schemas["Company"], "lock_date" | "role" | "vat_period">;
 
 export function LockDateForm({ company }: { company: LockDateCompany }) {
   const { t } = useTranslation();
+  const router = useRouter();
   const setLockDate = useSetLockDate();
   const currentDate = company.lock_date;
-  const canChange = company.role === "admin" || company.role === "accountant";
-  const previousPeriodEnd = getVatPeriod(company.vat_period, -1).dateTo;
+  const canChange = canSetLockDate(company.role);
+  const [{ dateTo: periodEnd }] = useReportPeriod(getVatPeriod(company.vat_period, -1));
   const form = useForm({
     resolver: zodResolver(lockDateSchema),
-    defaultValues: { lock_date: currentDate && currentDate > previousPeriodEnd ? currentDate : previousPeriodEnd },
+    defaultValues: { lock_date: currentDate && currentDate > periodEnd ? currentDate : periodEnd },
   });
 
   async function saveLockDate(lockDate: IsoDate | null) {
@@ -62,6 +65,13 @@ export function LockDateForm({ company }: { company: LockDateCompany }) {
           name="lock_date"
           label={t("reports.lockDate.field")}
           maximumDate={addDaysToDate(getToday(), -1)}
+        />
+      )}
+      {hasErrorCode(setLockDate.error, "lock_date_has_unsettled_documents") && (
+        <Button
+          variant="secondary"
+          label={t("reports.transmissions.title")}
+          onPress={() => router.push("/transmissions")}
         />
       )}
       {canChange && currentDate && (

@@ -1,14 +1,12 @@
 import { useTranslation } from "react-i18next";
 
-import { useOpenCompany } from "@/components/companies/use-open-company";
 import { Badge, HStack, Row } from "@/components/ui";
 import type { Schemas } from "@/lib/api/types";
 import { formatMoney } from "@/lib/format";
 import { spacing } from "@/lib/theme";
 
-export function OverviewRow({ company }: { company: Schemas["CompanyOverview"] }) {
+export function OverviewRow({ company, onPress }: { company: Schemas["CompanyOverview"]; onPress: () => void }) {
   const { t } = useTranslation();
-  const openCompany = useOpenCompany();
   const { failed_count: failedCount, pending_count: pendingCount } = company.transmissions;
 
   return (
@@ -17,7 +15,7 @@ export function OverviewRow({ company }: { company: Schemas["CompanyOverview"] }
       subtitle={t("reports.overview.taxId", { taxId: company.tax_id })}
       value={formatMoney(Math.abs(company.vat_payable_cents))}
       detail={t(company.vat_payable_cents < 0 ? "reports.overview.vatCredit" : "reports.overview.vat")}
-      onPress={() => openCompany(company)}
+      onPress={onPress}
     >
       <HStack gap="xs" style={{ flexWrap: "wrap", marginTop: spacing.xs }}>
         {failedCount > 0 && (

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { Card, KeyValueRow, Row, RowGroup, Section } from "@/components/ui";
+import { Notice, Row, RowGroup, Section } from "@/components/ui";
 import type { Schemas } from "@/lib/api/types";
 import { formatMoney, joinDetails, type Period } from "@/lib/format";
 import { useOpenJournal } from "@/lib/reports/route-params";
@@ -22,15 +22,14 @@ interface RateSectionProps {
   side: "income" | "expense";
   rows: Schemas["VatRow"][];
   period: Period;
-  footnote?: string;
 }
 
-function RateSection({ title, side, rows, period, footnote }: RateSectionProps) {
+function RateSection({ title, side, rows, period }: RateSectionProps) {
   const { t } = useTranslation();
   const openJournal = useOpenJournal();
   if (rows.length === 0) return null;
   return (
-    <Section title={title} footnote={footnote}>
+    <Section title={title}>
       <RowGroup>
         {rows.map((row) => {
           const rate = VAT_CATEGORIES[row.code]?.label ?? "";
@@ -42,7 +41,13 @@ function RateSection({ title, side, rows, period, footnote }: RateSectionProps) 
               subtitle={t("reports.vat.rowNet", row)}
               value={formatMoney(row.vat_cents)}
               hasChevron
-              onPress={() => openJournal(period, { side, vat_category: row.code }, joinDetails(title, label))}
+              onPress={() =>
+                openJournal(
+                  period,
+                  { side, vat_category: row.code, vat_treatment: "standard" },
+                  joinDetails(title, label),
+                )
+              }
             />
           );
         })}
@@ -83,22 +88,28 @@ function ExemptSection({ report, period }: VatSectionsProps) {
   );
 }
 
-function ReturnBoxSection({ boxes }: Pick<Schemas["VatReport"], "boxes">) {
+function SpecialInputSection({ report, period }: VatSectionsProps) {
   const { t } = useTranslation();
-  const labels: Record<number, string> = t("reports.vat.boxLabels", { returnObjects: true });
-  if (boxes.length === 0) return null;
+  const openJournal = useOpenJournal();
+  if (report.special_input_rows.length === 0) return null;
+  const footnote = report.self_assessed_vat_cents === 0 ? undefined : t("reports.vat.selfAssessed", report);
   return (
-    <Section title={t("reports.vat.boxes")} footnote={t("reports.vat.boxesFootnote")}>
-      <Card>
-        {boxes.map((box, index) => (
-          <KeyValueRow
-            key={box.number}
-            label={joinDetails(String(box.number), labels[box.number])}
-            value={formatMoney(box.amount_cents)}
-            isTotal={index === boxes.length - 1}
-          />
-        ))}
-      </Card>
+    <Section title={t("reports.vat.specialInput")} footnote={footnote}>
+      <RowGroup>
+        {report.special_input_rows.map((row) => {
+          const title = t(`reports.vat.treatments.${row.vat_treatment}`);
+          return (
+            <Row
+              key={row.vat_treatment}
+              title={title}
+              subtitle={t("reports.vat.rowNet", row)}
+              value={formatMoney(row.vat_cents)}
+              hasChevron
+              onPress={() => openJournal(period, { side: "expense", vat_treatment: row.vat_treatment }, title)}
+            />
+          );
+        })}
+      </RowGroup>
     </Section>
   );
 }
@@ -109,14 +120,9 @@ export function VatSections({ report, period }: VatSectionsProps) {
     <>
       <RateSection title={t("reports.vat.output")} side="income" rows={report.output_rows} period={period} />
       <ExemptSection report={report} period={period} />
-      <RateSection
-        title={t("reports.vat.input")}
-        side="expense"
-        rows={report.input_rows}
-        period={period}
-        footnote={report.non_deductible_vat_cents === 0 ? undefined : t("reports.vat.nonDeductible", report)}
-      />
-      <ReturnBoxSection boxes={report.boxes} />
+      <RateSection title={t("reports.vat.input")} side="expense" rows={report.input_rows} period={period} />
+      <SpecialInputSection report={report} period={period} />
+      {report.non_deductible_vat_cents !== 0 && <Notice message={t("reports.vat.nonDeductible", report)} />}
     </>
   );
 }

@@ -11,6 +11,7 @@ const journalFiltersSchema = z
   .object({
     side: z.enum(["income", "expense"]),
     vat_category: z.coerce.number().int(),
+    vat_treatment: z.enum(["standard", "import", "eu_goods", "eu_services", "other_reverse_charge"]),
     exemption_code: z.coerce.number().int(),
     classification_category: z.string(),
     e3_code: z.string(),

@@ -7,6 +7,7 @@ from django.db.models import QuerySet
 
 from tefteri.core.csv_export import CsvCell, convert_cents
 from tefteri.documents.models import DocumentSide, DocumentStatus
+from tefteri.documents.summaries.vat_treatments import VatTreatment
 from tefteri.ledger.selectors import AgingRow
 from tefteri.reports.selectors.balances import AGING_AMOUNT_FIELDS
 from tefteri.reports.selectors.classifications import E3Row, TaxRow
@@ -22,6 +23,12 @@ from tefteri.tax.vat import VAT_CATEGORIES, VAT_EXEMPTION_REASONS
 BATCH_SIZE = 2_000
 AMOUNT_HEADER = ("Καθαρή αξία", "ΦΠΑ", "Αξία με ΦΠΑ")
 SIDE_LABELS: dict[str, str] = {DocumentSide.INCOME: "Έσοδα", DocumentSide.EXPENSE: "Έξοδα"}
+VAT_TREATMENT_LABELS: dict[str, str] = {
+    VatTreatment.IMPORT: "Εισαγωγές",
+    VatTreatment.EU_GOODS: "Ενδοκοινοτικές αποκτήσεις αγαθών",
+    VatTreatment.EU_SERVICES: "Ενδοκοινοτικές λήψεις υπηρεσιών",
+    VatTreatment.OTHER_REVERSE_CHARGE: "Λοιπές πράξεις λήπτη",
+}
 STATUS_LABELS = {
     DocumentStatus.ISSUED: "Καταχωρίστηκε",
     DocumentStatus.QUEUED: "Αναμονή ΜΑΡΚ",
@@ -48,11 +55,18 @@ def build_vat_table(report: VatReport) -> CsvTable:
             yield "Εκροές με απαλλαγή", VAT_EXEMPTION_REASONS.get(row.code), convert_cents(row.net_cents), None
         for row in report.input_rows:
             yield "Εισροές", VAT_CATEGORIES[row.code].label, convert_cents(row.net_cents), convert_cents(row.vat_cents)
+        for special_row in report.special_input_rows:
+            amounts = convert_cents(special_row.net_cents), convert_cents(special_row.vat_cents)
+            yield "Εισροές", VAT_TREATMENT_LABELS[special_row.vat_treatment], *amounts
+        if report.self_assessed_vat_cents:
+            yield "Εκροές", "ΦΠΑ αντίστροφης χρέωσης", None, convert_cents(report.self_assessed_vat_cents)
         yield "Σύνολα", "ΦΠΑ εκροών", None, convert_cents(report.output_vat_cents)
         yield "Σύνολα", "ΦΠΑ εισροών που εκπίπτει", None, convert_cents(report.input_vat_cents)
         yield "Σύνολα", "ΦΠΑ προς απόδοση", None, convert_cents(report.payable_cents)
         for box in report.boxes:
             yield "Δήλωση Φ2", f"Κωδικός {box.number}", convert_cents(box.amount_cents), None
+        if report.unassigned_net_cents:
+            yield "Δήλωση Φ2", "Εκροές χωρίς δικό τους κωδικό", convert_cents(report.unassigned_net_cents), None
 
     return CsvTable(("Ενότητα", "Περιγραφή", "Αξία", "ΦΠΑ"), generate_rows())
 

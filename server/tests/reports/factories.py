@@ -9,6 +9,15 @@ from tefteri.provider.errors import RejectedError, RejectionReason
 from tests.documents.factories import build_line, create_issued_document, run_transmissions
 
 DECEMBER = {"date_from": "2026-12-01", "date_to": "2026-12-31"}
+JANUARY = {"date_from": "2027-01-01", "date_to": "2027-01-31"}
+
+
+def get_vat_report(api_client, period=DECEMBER):
+    return api_client.get("/api/v1/reports/vat", period).json()
+
+
+def get_vat_boxes(api_client, period=DECEMBER):
+    return {box["number"]: box["amount_cents"] for box in get_vat_report(api_client, period)["boxes"]}
 
 
 def build_rejection():

@@ -1,18 +1,25 @@
 import { useTranslation } from "react-i18next";
 
 import { EmptyPeriodState, ReportScreen } from "@/components/reports/ReportScreen";
+import { VatLockRow } from "@/components/reports/VatLockRow";
 import { VatNotices } from "@/components/reports/VatNotices";
+import { VatReturnBoxes } from "@/components/reports/VatReturnBoxes";
 import { VatSections } from "@/components/reports/VatSections";
 import { PeriodPicker, QueryScreen, QueryView } from "@/components/ui";
 import { useCompanyQuery } from "@/lib/api/companies";
 import { toPeriodQuery, useVatReportQuery } from "@/lib/api/reports";
-import { formatMoney, type Period } from "@/lib/format";
+import type { Schemas } from "@/lib/api/types";
+import { formatMoney } from "@/lib/format";
 import { useReportPeriod } from "@/lib/reports/route-params";
 import { getVatPeriod } from "@/lib/reports/vat-period";
 
-function VatReport({ defaultPeriod }: { defaultPeriod: Period }) {
+function hasRows(report: Schemas["VatReport"]): boolean {
+  return [report.output_rows, report.exempt_rows, report.input_rows, report.special_input_rows].flat().length > 0;
+}
+
+function VatReport({ company }: { company: Schemas["Company"] }) {
   const { t } = useTranslation();
-  const [period, setPeriod] = useReportPeriod(defaultPeriod);
+  const [period, setPeriod] = useReportPeriod(getVatPeriod(company.vat_period));
   const reportQuery = useVatReportQuery(period);
 
   return (
@@ -32,7 +39,9 @@ function VatReport({ defaultPeriod }: { defaultPeriod: Period }) {
           <>
             <VatNotices report={report} period={period} />
             <VatSections report={report} period={period} />
-            {[report.output_rows, report.exempt_rows, report.input_rows].flat().length === 0 && <EmptyPeriodState />}
+            <VatReturnBoxes report={report} />
+            {!hasRows(report) && <EmptyPeriodState />}
+            <VatLockRow company={company} period={period} />
           </>
         )}
       </QueryView>
@@ -45,7 +54,7 @@ export default function VatReportScreen() {
   const companyQuery = useCompanyQuery();
   return (
     <QueryScreen title={t("reports.vat.title")} query={companyQuery} hasHero>
-      {(company) => <VatReport defaultPeriod={getVatPeriod(company.vat_period)} />}
+      {(company) => <VatReport company={company} />}
     </QueryScreen>
   );
 }

@@ -125,7 +125,7 @@ function answerVat(state: TrialState, { period = getPeriod("quarter") }: Questio
   };
 }
 
-const ANSWERERS: Record<string, (state: TrialState, question: Question) => Answer | null> = {
+const ANSWER_BUILDERS: Record<string, (state: TrialState, question: Question) => Answer | null> = {
   contact_balance: answerBalance,
   stock_level: answerStock,
   receivables: answerReceivables,
@@ -139,7 +139,7 @@ const ANSWERERS: Record<string, (state: TrialState, question: Question) => Answe
 export function answerQuestion(state: TrialState, question: Question): Answer {
   const { query, records, concepts } = question;
   if (records.length > 1) return { status: "needs_choice", text: t("trial.assistant.whichRecord"), choices: records };
-  const answer = ANSWERERS[query ?? ""]?.(state, question);
+  const answer = ANSWER_BUILDERS[query ?? ""]?.(state, question);
   if (answer) return answer;
   return concepts.has("stock")
     ? { query: "stock_level", status: "record_missing", text: t("trial.assistant.whichProduct") }

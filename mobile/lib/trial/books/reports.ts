@@ -20,13 +20,18 @@ function getVatRows(lines: readonly ReportLine[], getCode: (line: ReportLine) =>
     .sort((first, second) => first.code - second.code);
 }
 
+function isTaxed(line: ReportLine): boolean {
+  return getVatCategory(line.vat_category).ratePercent > 0;
+}
+
 /** Returns the return's boxes for taxed sales and domestic purchases, which is all that the sample has. */
 function getReturnBoxes(sales: readonly ReportLine[], purchases: readonly ReportLine[]): Schemas["ReturnBox"][] {
-  const isTaxed = (line: ReportLine) => getVatCategory(line.vat_category).ratePercent > 0;
   const [output, input] = [sumAmounts(sales.filter(isTaxed)), sumAmounts(purchases.filter(isTaxed))];
   const balanceCents = output.vat_cents - input.vat_cents;
   const amounts: Record<number, number> = {
     307: output.net_cents,
+    311: sumAmounts(sales).net_cents,
+    312: sumAmounts(sales).net_cents,
     337: output.vat_cents,
     361: input.net_cents,
     367: input.net_cents,
@@ -58,11 +63,14 @@ export function getVatReport(state: TrialState, period: Period): Schemas["VatRep
     output_rows: getVatRows(taxedSales, (line) => line.vat_category),
     exempt_rows: getVatRows(exemptSales, (line) => line.exemption_code ?? 0),
     input_rows: getVatRows(purchases, (line) => line.vat_category),
+    special_input_rows: [],
     output_vat_cents: outputCents,
+    self_assessed_vat_cents: 0,
     input_vat_cents: inputCents,
     non_deductible_vat_cents: sumAmounts(purchases).vat_cents - inputCents,
     payable_cents: outputCents - inputCents,
     boxes: getReturnBoxes(sales, deductiblePurchases),
+    unassigned_net_cents: sumAmounts(sales.filter((line) => !isTaxed(line))).net_cents,
     late_document_count: 0,
     late_vat_cents: 0,
     untransmitted_document_count: 0,
@@ -121,16 +129,16 @@ export function getStockReport(state: TrialState): Schemas["StockReport"] {
 
 export function getJournalLines(state: TrialState, period: Period, query: ApiQuery<"/reports/journal">): ReportLine[] {
   // A filter that came from a route parameter is a string, also for a numeric code.
-  const accepts = (expected: unknown, actual: unknown) => !expected || String(expected) === String(actual);
+  const matchesFilter = (expected: unknown, actual: unknown) => !expected || String(expected) === String(actual);
   return getReportLines(state, period, query.side).filter(
     ({ document, ...line }) =>
       (["product_id", "vat_category", "exemption_code", "e3_code", "classification_category"] as const).every((name) =>
-        accepts(query[name], line[name]),
+        matchesFilter(query[name], line[name]),
       ) &&
-      accepts(query.contact_id, document.contact_id) &&
-      accepts(query.is_without_contact, document.contact_id === null) &&
-      accepts(query.is_without_product, line.product_id === null) &&
+      matchesFilter(query.contact_id, document.contact_id) &&
+      matchesFilter(query.is_without_contact, document.contact_id === null) &&
+      matchesFilter(query.is_without_product, line.product_id === null) &&
       (!query.tax_kind ||
-        document.other_taxes.some((tax) => tax.kind === query.tax_kind && accepts(query.tax_code, tax.code))),
+        document.other_taxes.some((tax) => tax.kind === query.tax_kind && matchesFilter(query.tax_code, tax.code))),
   );
 }

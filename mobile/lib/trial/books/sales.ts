@@ -43,7 +43,7 @@ export function getReportLines(state: TrialState, period: Period, side?: Schemas
   );
 }
 
-export function getSalesByDate(lines: readonly ReportLine[], { dateFrom, dateTo }: Period, unit: "day" | "month") {
+function getSalesByDate(lines: readonly ReportLine[], { dateFrom, dateTo }: Period, unit: "day" | "month") {
   const interval = { start: parseISO(dateFrom), end: parseISO(dateTo) };
   return (unit === "day" ? eachDayOfInterval(interval) : eachMonthOfInterval(interval)).map(toIsoDate).map((start) => {
     const end = unit === "day" ? start : getPeriod("month", 0, start).dateTo;

@@ -126,14 +126,14 @@ def answer_vat(membership: Membership, question: ParsedQuestion) -> Answer:
     report = get_vat_report(company=company, period=period)
     period_text = describe_period(period)
     link = build_period_link("Αναφορά ΦΠΑ", "/reports/vat", period)
-    if not (report.output_rows or report.exempt_rows or report.input_rows):
+    if report.is_empty:
         return Answer(Facts(period_text, f"{period_text} δεν έχετε πωλήσεις ή αγορές.", []), link)
 
     is_payable = report.payable_cents >= 0
     balance = build_money_fact("Προς απόδοση" if is_payable else "Πιστωτικό υπόλοιπο", abs(report.payable_cents))
     figures = [
-        build_money_fact("ΦΠΑ πωλήσεων", report.output_vat_cents),
-        build_money_fact("ΦΠΑ αγορών", report.input_vat_cents),
+        build_money_fact("ΦΠΑ εκροών", report.output_vat_cents),
+        build_money_fact("ΦΠΑ εισροών", report.input_vat_cents),
         balance,
     ]
     if untransmitted_count := count_untransmitted_documents(company=company, period=period):

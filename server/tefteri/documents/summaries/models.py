@@ -7,6 +7,7 @@ from django.db import models
 from tefteri.companies.models import Company
 from tefteri.core.models import CentsField, QuantityField
 from tefteri.documents.models import Document, DocumentSide
+from tefteri.documents.summaries.vat_treatments import VatTreatment
 
 TOTAL_KEY_FIELDS = (
     "company_id",
@@ -18,6 +19,8 @@ TOTAL_KEY_FIELDS = (
     "classification_category",
     "e3_code",
     "is_late",
+    "vat_treatment",
+    "self_assessed_category",
 )
 TOTAL_VALUE_FIELDS = ("net_cents", "vat_cents", "document_count")
 
@@ -63,6 +66,9 @@ class SummaryModel(models.Model):
     e3_code = models.CharField(max_length=20, blank=True)
     # The document arrived after its date was locked.
     is_late = models.BooleanField()
+    vat_treatment = models.CharField(max_length=20, choices=VatTreatment, default=VatTreatment.STANDARD)
+    # The VAT category at which the company owes VAT on a reverse-charge purchase, and otherwise 0.
+    self_assessed_category = models.PositiveSmallIntegerField(default=0)
     net_cents = CentsField()
     vat_cents = CentsField()
     # 1 on the first line that a document has on a side, so the sum over all lines counts documents.

@@ -1,9 +1,17 @@
 from collections.abc import Sequence
+from uuid import UUID
 
+from tefteri.catalog.models import Product
 from tefteri.companies.lock_date import is_period_locked
 from tefteri.documents.models import Document, DocumentLine, DocumentOrigin, DocumentSide, LineLink
 from tefteri.documents.summaries.models import ReportLine
+from tefteri.documents.summaries.vat_treatments import (
+    REVERSE_CHARGE_TREATMENTS,
+    get_self_assessed_category,
+    get_vat_treatment,
+)
 from tefteri.tax.classifications import get_line_side
+from tefteri.tax.countries import GREECE
 
 
 def build_report_lines(*, document: Document, lines: Sequence[DocumentLine], is_late: bool) -> list[ReportLine]:
@@ -39,7 +47,27 @@ def build_report_lines(*, document: Document, lines: Sequence[DocumentLine], is_
             )
         )
         counted_sides.add(side)
+    if rules.is_recorded:
+        _assign_vat_treatments(
+            report_lines, country=document.counterparty["country"] if document.counterparty else GREECE
+        )
     return report_lines
+
+
+def _assign_vat_treatments(lines: list[ReportLine], *, country: str) -> None:
+    for line in lines:
+        line.vat_treatment = get_vat_treatment(
+            country=country, vat_category=line.vat_category, exemption_code=line.exemption_code, e3_code=line.e3_code
+        )
+    reverse_charge_lines = [line for line in lines if line.vat_treatment in REVERSE_CHARGE_TREATMENTS]
+    if not reverse_charge_lines:
+        return
+    products = Product.objects.filter(id__in=[line.product_id for line in reverse_charge_lines])
+    categories_by_product_id: dict[UUID | None, int] = dict(products.values_list("id", "vat_category"))
+    for line in reverse_charge_lines:
+        line.self_assessed_category = get_self_assessed_category(
+            line.vat_category, categories_by_product_id.get(line.product_id)
+        )
 
 
 def _get_first_original(document: Document) -> Document:

@@ -17,7 +17,12 @@ from tefteri.documents.summaries.models import TOTAL_KEY_FIELDS, TOTAL_VALUE_FIE
 from tefteri.documents.summaries.services import build_report_lines
 
 BATCH_SIZE = 1_000
-LINE_FIELDS = (*TOTAL_KEY_FIELDS, *TOTAL_VALUE_FIELDS, "document_id", "contact_id", "product_id", "quantity")
+LINE_FIELDS = (
+    # The self-assessed category can come from a product, which may have changed since.
+    *(field for field in TOTAL_KEY_FIELDS if field != "self_assessed_category"),
+    *TOTAL_VALUE_FIELDS,
+    *("document_id", "contact_id", "product_id", "quantity"),
+)
 
 
 def get_late_document_ids(company: Company) -> set[UUID]:

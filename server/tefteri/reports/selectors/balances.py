@@ -3,7 +3,7 @@
 from dataclasses import fields
 from typing import Any
 
-from django.db.models import BigIntegerField, Count, F, Func, Q, QuerySet, Sum, Window
+from django.db.models import BigIntegerField, Count, F, Q, QuerySet, Sum
 from django.db.models.functions import Cast, Round
 
 from tefteri.catalog.models import Product
@@ -26,26 +26,16 @@ def get_stock_values(*, company: Company) -> QuerySet[Any]:
     return (
         Product.objects.filter(company=company, track_stock=True)
         .values("id", "code", "name", "unit", "unit_name", "cost_cents")
-        .annotate(quantity=Sum(F("stock_levels__quantity") + F("stock_levels__transit_quantity"), default=0))
+        .annotate(quantity=F("total_quantity") + F("total_transit_quantity"))
         .annotate(value_cents=Cast(Round(F("quantity") * F("cost_cents")), BigIntegerField()))
         .exclude(quantity=0)
         .order_by("-value_cents", "id")
     )
 
 
-class SumOverGroups(Func):
-    """SUM as a window function over grouped rows. Django's `Sum` refuses an aggregate as its argument."""
-
-    function = "SUM"
-    window_compatible = True
-
-
-def get_largest_stock_values(*, company: Company, limit: int) -> tuple[list[Any], dict[str, int]]:
-    """Return the first `limit` rows of `get_stock_values` and the totals of all its rows, in one query."""
-    totals = {
-        "total_value_cents": Window(SumOverGroups("value_cents")),
-        "product_count": Window(Count("id")),
-        "without_cost_count": Window(Count("id", filter=Q(cost_cents=0))),
-    }
-    rows = list(get_stock_values(company=company).annotate(**totals)[:limit])
-    return rows, {name: rows[0][name] if rows else 0 for name in totals}
+def get_stock_totals(*, company: Company) -> dict[str, int]:
+    return get_stock_values(company=company).aggregate(
+        total_value_cents=Sum("value_cents", default=0),
+        product_count=Count("id"),
+        without_cost_count=Count("id", filter=Q(cost_cents=0)),
+    )

@@ -9,12 +9,9 @@ from uuid import UUID
 from django.db.models import Count, Exists, Min, OuterRef, Q, QuerySet
 
 from tefteri.companies.models import Company
-from tefteri.documents.models import Document, DocumentStatus, Transmission, TransmissionStatus
+from tefteri.documents.models import Document, DocumentSide, DocumentStatus, Transmission, TransmissionStatus
 from tefteri.documents.models.transmission import OPEN_TRANSMISSION_STATUSES
 from tefteri.reports.periods import Period
-from tefteri.tax.document_types import DOCUMENT_TYPES
-
-REPORTED_DOCUMENT_TYPES = [code for code, rules in DOCUMENT_TYPES.items() if rules.sales_sign or rules.purchases_sign]
 
 
 @dataclass(frozen=True)
@@ -58,8 +55,8 @@ def count_unsettled_transmissions(*, companies: list[Company]) -> dict[UUID, Tra
 def count_untransmitted_documents(*, company: Company, period: Period) -> int:
     """Count the sales and expenses of `period` that are queued or failed."""
     return Document.objects.filter(
-        company=company,
+        company_id=company.id,
         status__in=[DocumentStatus.QUEUED, DocumentStatus.FAILED],
         issue_date__range=(period.date_from, period.date_to),
-        document_type__in=REPORTED_DOCUMENT_TYPES,
+        side__in=[DocumentSide.INCOME, DocumentSide.EXPENSE],
     ).count()

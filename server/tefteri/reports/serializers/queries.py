@@ -9,6 +9,7 @@ from rest_framework import serializers
 from tefteri.core.errors import DomainError
 from tefteri.documents.models import DocumentSide
 from tefteri.documents.models.choices import OtherTaxKind
+from tefteri.documents.summaries.vat_treatments import VatTreatment
 from tefteri.ledger.models import Side
 from tefteri.reports.periods import Period
 from tefteri.reports.selectors.sales import SalesGrouping
@@ -42,6 +43,7 @@ class SalesQuerySerializer(PeriodQuerySerializer):
 class JournalQuerySerializer(PeriodQuerySerializer):
     side = serializers.ChoiceField(DocumentSide.choices, required=False)
     vat_category = serializers.IntegerField(min_value=0, max_value=MAX_CODE, required=False)
+    vat_treatment = serializers.ChoiceField(VatTreatment.choices, required=False)
     exemption_code = serializers.IntegerField(min_value=0, max_value=MAX_CODE, required=False)
     classification_category = serializers.CharField(max_length=20, allow_blank=True, required=False)
     e3_code = serializers.CharField(max_length=20, allow_blank=True, required=False)

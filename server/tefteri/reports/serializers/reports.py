@@ -5,6 +5,7 @@ from rest_framework import serializers
 from tefteri.catalog.models import ProductUnit
 from tefteri.documents.models import DocumentSide, DocumentStatus
 from tefteri.documents.models.choices import OtherTaxKind
+from tefteri.documents.summaries.vat_treatments import VatTreatment
 
 
 def build_quantity_field(**options: Any) -> serializers.DecimalField:
@@ -42,6 +43,12 @@ class VatRowSerializer(serializers.Serializer[Any]):
     vat_cents = serializers.IntegerField()
 
 
+class VatTreatmentRowSerializer(serializers.Serializer[Any]):
+    vat_treatment = serializers.ChoiceField(VatTreatment.choices)
+    net_cents = serializers.IntegerField()
+    vat_cents = serializers.IntegerField()
+
+
 class ReturnBoxSerializer(serializers.Serializer[Any]):
     number = serializers.IntegerField()
     amount_cents = serializers.IntegerField()
@@ -51,11 +58,14 @@ class VatReportSerializer(serializers.Serializer[Any]):
     output_rows = VatRowSerializer(many=True)
     exempt_rows = VatRowSerializer(many=True)
     input_rows = VatRowSerializer(many=True)
+    special_input_rows = VatTreatmentRowSerializer(many=True)
     output_vat_cents = serializers.IntegerField()
+    self_assessed_vat_cents = serializers.IntegerField()
     input_vat_cents = serializers.IntegerField()
     non_deductible_vat_cents = serializers.IntegerField()
     payable_cents = serializers.IntegerField()
     boxes = ReturnBoxSerializer(many=True)
+    unassigned_net_cents = serializers.IntegerField()
     late_document_count = serializers.IntegerField()
     late_vat_cents = serializers.IntegerField()
     untransmitted_document_count = serializers.IntegerField()

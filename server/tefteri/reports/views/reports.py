@@ -17,7 +17,7 @@ from tefteri.core.time import get_today
 from tefteri.ledger.selectors import get_aging, get_aging_totals
 from tefteri.reports import exports
 from tefteri.reports.periods import Period
-from tefteri.reports.selectors.balances import get_largest_stock_values, get_stock_values
+from tefteri.reports.selectors.balances import get_stock_totals, get_stock_values
 from tefteri.reports.selectors.classifications import get_e3_rows, get_tax_rows
 from tefteri.reports.selectors.journal import get_journal_documents, get_journal_entries, get_journal_totals
 from tefteri.reports.selectors.sales import SalesGrouping, SalesScope, get_sales_rows, get_sales_totals
@@ -55,9 +55,8 @@ class ReportViewSet(CompanyViewSet):
     }
 
     def get_period(self) -> Period:
-        period: Period = get_shared_serializer(PeriodQuerySerializer).run_validation(self.request.query_params)[
-            "period"
-        ]
+        query = get_shared_serializer(PeriodQuerySerializer).run_validation(self.request.query_params)
+        period: Period = query["period"]
         return period
 
     @extend_schema(parameters=[PeriodQuerySerializer], responses=serializers.VatReportSerializer)
@@ -157,7 +156,8 @@ class ReportViewSet(CompanyViewSet):
     @extend_schema(responses=serializers.StockReportSerializer)
     @action(detail=False, url_path="stock")
     def get_stock(self, request: Request) -> Response:
-        rows, totals = get_largest_stock_values(company=self.company, limit=MAX_RANKED_ROW_COUNT + 1)
+        rows = get_stock_values(company=self.company)[: MAX_RANKED_ROW_COUNT + 1]
+        totals = get_stock_totals(company=self.company)
         return Response(serializers.StockReportSerializer({**truncate_rows(rows), **totals}).data)
 
     @extend_schema(responses=CSV_RESPONSES)

@@ -8,6 +8,7 @@ from tefteri.accounts.api import UserAPIView
 from tefteri.companies.api import CompanyAPIView, CompanyViewSet
 from tefteri.companies.models import Role
 from tefteri.companies.roles import READER_ROLES
+from tefteri.core.serializers import get_shared_serializer
 from tefteri.documents.transmission.queue import retry_company_transmissions
 from tefteri.reports.selectors.dashboard import get_company_overviews, get_dashboard
 from tefteri.reports.selectors.transmissions import list_unsettled_transmissions
@@ -21,12 +22,14 @@ class DashboardView(CompanyAPIView):
 
     @extend_schema(responses=DashboardSerializer)
     def get(self, request: Request) -> Response:
-        return Response(DashboardSerializer(get_dashboard(company=self.company)).data)
+        return Response(
+            get_shared_serializer(DashboardSerializer).to_representation(get_dashboard(company=self.company))
+        )
 
 
 class TransmissionViewSet(CompanyViewSet):
     filter_backends = []
-    allowed_roles = {"list": READER_ROLES, "retry": READER_ROLES}
+    allowed_roles = {"list": READER_ROLES, "retry_all": READER_ROLES}
 
     @extend_schema(responses=UnsettledTransmissionSerializer(many=True))
     def list(self, request: Request) -> Response:
@@ -34,8 +37,8 @@ class TransmissionViewSet(CompanyViewSet):
         return self.get_paginated_response(UnsettledTransmissionSerializer(page, many=True).data)
 
     @extend_schema(request=None, responses={204: None})
-    @action(detail=False, methods=["post"])
-    def retry(self, request: Request) -> Response:
+    @action(detail=False, methods=["post"], url_path="retry")
+    def retry_all(self, request: Request) -> Response:
         """Make every queued operation due now. A rejected document must be corrected instead."""
         retry_company_transmissions(company=self.company)
         return Response(status=status.HTTP_204_NO_CONTENT)
