@@ -1,7 +1,6 @@
 /** HTML for an 80 mm roll. Every function escapes the text that it is given. */
-import { create as createQrCode } from "qrcode";
-
 import type { PageSize } from "@/lib/devices";
+import { createQrCodePath } from "@/lib/format/qr-code";
 
 const ROLL_WIDTH_POINTS = 227;
 const MARGIN_HEIGHT_POINTS = 60;
@@ -56,11 +55,8 @@ export function createRow(label: string, value = "", { isStrong = false } = {}):
 }
 
 export function createQrBlock(value: string): Block {
-  const { size, data } = createQrCode(value).modules;
-  const squares = Array.from(data, (isDark, index) =>
-    isDark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1z` : "",
-  );
-  const html = `<svg viewBox="-2 -2 ${size + 4} ${size + 4}" shape-rendering="crispEdges"><path d="${squares.join("")}"/></svg>`;
+  const { path, moduleCount } = createQrCodePath(value);
+  const html = `<svg viewBox="-2 -2 ${moduleCount + 4} ${moduleCount + 4}" shape-rendering="crispEdges"><path d="${path}"/></svg>`;
   return { html, heightPoints: QR_HEIGHT_POINTS };
 }
 

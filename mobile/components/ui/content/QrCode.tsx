@@ -1,6 +1,8 @@
+import { useMemo } from "react";
 import { View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
+import Svg, { Path } from "react-native-svg";
 
+import { createQrCodePath } from "@/lib/format/qr-code";
 import { spacing, useTheme } from "@/lib/theme";
 
 interface QrCodeProps {
@@ -12,6 +14,7 @@ interface QrCodeProps {
 
 export function QrCode({ value, label, size = 96 }: QrCodeProps) {
   const { colors } = useTheme();
+  const { path, moduleCount } = useMemo(() => createQrCodePath(value), [value]);
   // Scanners need a light margin around the symbol, also in dark mode.
   const padding = Math.max(spacing.sm, Math.round(size / 12));
   return (
@@ -21,7 +24,9 @@ export function QrCode({ value, label, size = 96 }: QrCodeProps) {
       aria-label={label}
       style={{ alignSelf: "center", padding, backgroundColor: colors.paper }}
     >
-      <QRCode value={value} size={size} color={colors.ink} backgroundColor={colors.paper} />
+      <Svg width={size} height={size} viewBox={`0 0 ${moduleCount} ${moduleCount}`}>
+        <Path d={path} fill={colors.ink} />
+      </Svg>
     </View>
   );
 }
