@@ -1,7 +1,8 @@
-import { QueryClient } from "@tanstack/react-query";
+import { QueryObserver } from "@tanstack/react-query";
 
 import { setServerUrl } from "@/lib/api/client";
-import { subscribeToEvents } from "@/lib/api/events";
+import { FIRST_CONNECTION_TIMEOUT_MS, subscribeToEvents } from "@/lib/api/events";
+import { createQueryClient } from "@/lib/api/query-client";
 
 class FakeSocket {
   static instances: FakeSocket[] = [];
@@ -17,10 +18,10 @@ class FakeSocket {
 }
 
 function subscribe() {
-  const queryClient = new QueryClient();
+  const queryClient = createQueryClient();
   const invalidateQueries = jest.spyOn(queryClient, "invalidateQueries");
   const unsubscribe = subscribeToEvents(queryClient, "secret-token", "company-1");
-  return { socket: FakeSocket.instances[0]!, invalidateQueries, unsubscribe };
+  return { socket: FakeSocket.instances[0]!, queryClient, invalidateQueries, unsubscribe };
 }
 
 beforeEach(() => {
@@ -44,7 +45,7 @@ test("a burst of events refetches the resource once", () => {
 
   socket.onmessage?.({ data: '{"resource":"bank","id":"1"}' });
   socket.onmessage?.({ data: '{"resource":"bank","id":"2"}' });
-  jest.runAllTimers();
+  jest.advanceTimersByTime(1_000);
 
   expect(invalidateQueries.mock.calls).toEqual([[{ queryKey: ["bank"] }]]);
 });
@@ -61,4 +62,20 @@ test("unsubscribing does not reconnect", () => {
   jest.runAllTimers();
 
   expect(FakeSocket.instances).toHaveLength(1);
+});
+
+test.each<[string, (socket: FakeSocket) => void]>([
+  ["is ready", (socket) => socket.onmessage?.({ data: '{"type":"ready"}' })],
+  ["fails", (socket) => socket.close()],
+  ["times out", () => jest.advanceTimersByTime(FIRST_CONNECTION_TIMEOUT_MS)],
+])("a cached query is refetched once when the first connection %s", async (_outcome, finishConnecting) => {
+  const { socket, queryClient } = subscribe();
+  const queryFn = jest.fn(async () => "current");
+  queryClient.setQueryData(["company"], "cached", { updatedAt: 1 });
+  new QueryObserver(queryClient, { queryKey: ["company"], queryFn }).subscribe(jest.fn());
+  await jest.advanceTimersByTimeAsync(0);
+
+  finishConnecting(socket);
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
 });

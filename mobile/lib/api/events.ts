@@ -13,8 +13,22 @@ const MAX_RECONNECT_DELAY_MS = 30_000;
 /** Events within one interval cause one refetch per resource. The interval doubles while events keep arriving. */
 const INITIAL_BATCH_INTERVAL_MS = 100;
 const MAX_BATCH_INTERVAL_MS = 3_200;
+/** Cached queries are refetched after this time even if the socket has neither opened nor failed. */
+export const FIRST_CONNECTION_TIMEOUT_MS = 1_500;
 
 const messageSchema = z.object({ type: z.string().optional(), resource: z.string().optional() });
+
+let firstConnectionTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** True until the socket's first connection succeeds or fails. Either refetches every query, so none refetches earlier. */
+export function isAwaitingFirstConnection(): boolean {
+  return firstConnectionTimer !== undefined;
+}
+
+function stopAwaitingFirstConnection(): void {
+  clearTimeout(firstConnectionTimer);
+  firstConnectionTimer = undefined;
+}
 
 /** Invalidates the queries of each resource that the server reports. Returns the function that disconnects. */
 export function subscribeToEvents(queryClient: QueryClient, token: string, companyId: string): () => void {
@@ -23,6 +37,11 @@ export function subscribeToEvents(queryClient: QueryClient, token: string, compa
   let reconnectDelayMs = INITIAL_RECONNECT_DELAY_MS;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let batchTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function refetchAllQueries(): void {
+    stopAwaitingFirstConnection();
+    void queryClient.invalidateQueries({}, { cancelRefetch: false });
+  }
 
   function startBatch(intervalMs: number): void {
     batchTimer = setTimeout(() => {
@@ -45,7 +64,7 @@ export function subscribeToEvents(queryClient: QueryClient, token: string, compa
     } else if (type === "ready") {
       reconnectDelayMs = INITIAL_RECONNECT_DELAY_MS;
       // Events published before this subscription started were not delivered.
-      void queryClient.invalidateQueries({}, { cancelRefetch: false });
+      refetchAllQueries();
     }
   }
 
@@ -55,13 +74,18 @@ export function subscribeToEvents(queryClient: QueryClient, token: string, compa
     socket.onopen = () => socket.send(JSON.stringify({ token, company_id: companyId }));
     socket.onmessage = handleMessage;
     socket.onclose = () => {
+      if (isAwaitingFirstConnection()) {
+        refetchAllQueries();
+      }
       reconnectTimer = setTimeout(connect, reconnectDelayMs);
       reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
     };
   }
 
+  firstConnectionTimer = setTimeout(refetchAllQueries, FIRST_CONNECTION_TIMEOUT_MS);
   connect();
   return () => {
+    stopAwaitingFirstConnection();
     clearTimeout(reconnectTimer);
     clearTimeout(batchTimer);
     socket.onclose = null;

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { type Query, QueryClient } from "@tanstack/react-query";
+import { type InfiniteData, type Query, QueryClient } from "@tanstack/react-query";
 import type { PersistedClient, PersistQueryClientProviderProps } from "@tanstack/react-query-persist-client";
 import { isAxiosError } from "axios";
 import Constants from "expo-constants";
@@ -8,6 +8,7 @@ import Constants from "expo-constants";
 import { useSessionStore } from "@/lib/store/session";
 
 import { isRefusal } from "./errors";
+import { isAwaitingFirstConnection } from "./events";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -18,6 +19,7 @@ declare module "@tanstack/react-query" {
 
 const STORAGE_KEY_PREFIX = "query-cache:";
 const STALE_TIME_MS = 30_000;
+const UNUSED_QUERY_LIFETIME_MS = 24 * 60 * 60 * 1000;
 const MAX_CACHE_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 const MAX_RETRY_COUNT = 2;
 /** Android's AsyncStorage holds 6 MB, and the outbox needs most of it. Only the selected company's cache is kept. */
@@ -28,9 +30,10 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
-        gcTime: 60 * 60 * 1000,
+        gcTime: UNUSED_QUERY_LIFETIME_MS,
         // A read with no connection fails and shows its error state, where the default would stay pending.
         networkMode: "always",
+        refetchOnMount: () => !isAwaitingFirstConnection(),
         refetchOnReconnect: true,
         retry: (failureCount, error) =>
           isAxiosError(error) && error.response !== undefined && !isRefusal(error) && failureCount < MAX_RETRY_COUNT,
@@ -40,13 +43,34 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+type StoredQuery = PersistedClient["clientState"]["queries"][number];
+
+function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === "object" && data !== null && "pageParams" in data;
+}
+
+/** A query is restored as stale and without its last error. A list keeps its first page. */
+function prepareForStorage(query: StoredQuery): StoredQuery {
+  const { data } = query.state;
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: isPagedData(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data,
+      isInvalidated: true,
+      status: "success",
+      error: null,
+      fetchFailureReason: null,
+    },
+  };
+}
+
 /** Serializes the most recently updated queries that fit in MAX_PERSISTED_LENGTH. */
 export function serializeRecentQueries(client: PersistedClient): string {
   let remainingLength = MAX_PERSISTED_LENGTH;
   const queries = [...client.clientState.queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    // A query whose refetch failed still holds its last data, and is restored without the error.
-    .map((query) => ({ ...query, state: { ...query.state, status: "success", error: null, fetchFailureReason: null } }))
+    .map(prepareForStorage)
     .filter((query) => {
       const { length } = JSON.stringify(query);
       const doesFit = length <= remainingLength;

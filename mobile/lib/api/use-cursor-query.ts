@@ -5,6 +5,10 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+
+/** A refetch loads every page again, one after another, so a list relies on live events between refetches. */
+const LIST_STALE_TIME_MS = 10 * 60 * 1000;
 
 export interface CursorPage<Row> {
   results: Row[];
@@ -26,12 +30,16 @@ function flattenPages<Row>({ pages }: InfiniteData<CursorPage<Row>>): Row[] {
   return pages.flatMap((page) => page.results);
 }
 
-/** `data` holds the rows of all loaded pages. The previous rows stay visible while a changed `queryKey` loads. */
+/**
+ * `data` holds the rows of all loaded pages. The previous rows stay visible while a changed `queryKey` loads.
+ * A list on a hidden screen is not refetched until the screen is shown again.
+ */
 export function useCursorQuery<Row>({
   queryKey,
   fetchPage,
   ...options
 }: CursorQueryOptions<Row>): CursorQueryResult<Row> {
+  const isFocused = useIsFocused();
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
@@ -39,6 +47,8 @@ export function useCursorQuery<Row>({
     getNextPageParam: (page) => page.next,
     select: flattenPages<Row>,
     placeholderData: keepPreviousData,
+    staleTime: LIST_STALE_TIME_MS,
+    subscribed: isFocused,
     ...options,
   });
 }
