@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DocumentRow } from "@/components/documents/DocumentRow";
@@ -8,7 +8,7 @@ import { useListFilters } from "@/components/documents/list/use-list-filters";
 import { DocumentView } from "@/components/documents/view/DocumentView";
 import { Button, EmptyState, QueryList, Screen, SearchField, SplitView, useHasTwoPanes } from "@/components/ui";
 import { useDocumentsQuery, type DocumentSummary } from "@/lib/api/documents";
-import { getDocumentPath, isNoteType } from "@/lib/documents/labels";
+import { isNoteType } from "@/lib/documents/labels";
 import { formatDayHeading } from "@/lib/format";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
 import { useCanWrite } from "@/lib/navigation/access";
@@ -32,10 +32,16 @@ export default function DocumentListScreen() {
     router.push("/documents/new");
   }
 
-  function openDocument(document: DocumentSummary) {
-    if (hasTwoPanes && !isNoteType(document.document_type)) setSelectedId(document.id);
-    else router.push(getDocumentPath(document));
-  }
+  const renderDocument = useCallback(
+    (document: DocumentSummary) => (
+      <DocumentRow
+        document={document}
+        isHighlighted={hasTwoPanes && document.id === selectedId}
+        onPress={hasTwoPanes && !isNoteType(document.document_type) ? () => setSelectedId(document.id) : undefined}
+      />
+    ),
+    [hasTwoPanes, selectedId],
+  );
 
   function clearSearchAndFilters() {
     setSearchText("");
@@ -77,13 +83,7 @@ export default function DocumentListScreen() {
           // A new filter shows its results from the top.
           key={JSON.stringify(filters)}
           query={documentsQuery}
-          renderItem={(document) => (
-            <DocumentRow
-              document={document}
-              isHighlighted={hasTwoPanes && document.id === selectedId}
-              onPress={() => openDocument(document)}
-            />
-          )}
+          renderItem={renderDocument}
           getSectionTitle={(document) => formatDayHeading(document.issue_date)}
           isFiltered={isFiltered}
           onClearFilters={clearSearchAndFilters}

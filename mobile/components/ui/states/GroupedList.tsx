@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { createStyles, sizes, spacing } from "@/lib/theme";
@@ -11,7 +11,10 @@ import { useRefreshControl } from "../layout/use-refresh-control";
 export interface GroupedListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
-  /** Returns a `Row`. The list draws the borders. */
+  /**
+   * Returns a `Row`. The list draws the borders. In a long list, wrap it in `useCallback`: its rows then do not render
+   * again on each keystroke of a search or with each loaded page.
+   */
   renderItem: (item: Item) => ReactElement;
   /** Consecutive items with the same title share a heading. */
   getSectionTitle?: (item: Item) => string | undefined;
@@ -25,6 +28,30 @@ export interface GroupedListProps<Item> {
 
 // New rows arrive at the top of these lists and must become visible, so the scroll position is not anchored.
 const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface CellProps<Item> extends Pick<GroupedListProps<Item>, "renderItem"> {
+  item: Item;
+  isFirst: boolean;
+  startsSection: boolean;
+  sectionTitle: string | undefined;
+}
+
+function Cell<Item>({ item, renderItem, isFirst, startsSection, sectionTitle }: CellProps<Item>) {
+  const styles = useStyles();
+  return (
+    <View style={startsSection && !isFirst && styles.sectionStart}>
+      {startsSection && sectionTitle ? (
+        <View style={styles.sectionLabel}>
+          <SectionLabel title={sectionTitle} />
+        </View>
+      ) : null}
+      <View style={[styles.cell, startsSection && styles.firstCell]}>{renderItem(item)}</View>
+    </View>
+  );
+}
+
+// `memo` drops a component's type parameter.
+const MemoizedCell = memo(Cell) as typeof Cell;
 
 /** A virtualized list of bordered rows. Use `QueryList` for server data. */
 export function GroupedList<Item>(props: GroupedListProps<Item>) {
@@ -46,14 +73,13 @@ export function GroupedList<Item>(props: GroupedListProps<Item>) {
     const sectionTitle = getSectionTitle?.(item);
     const startsSection = previousItem === undefined || getSectionTitle?.(previousItem) !== sectionTitle;
     return (
-      <View style={startsSection && index > 0 && styles.sectionStart}>
-        {startsSection && sectionTitle ? (
-          <View style={styles.sectionLabel}>
-            <SectionLabel title={sectionTitle} />
-          </View>
-        ) : null}
-        <View style={[styles.cell, startsSection && styles.firstCell]}>{renderItem(item)}</View>
-      </View>
+      <MemoizedCell
+        item={item}
+        renderItem={renderItem}
+        isFirst={index === 0}
+        startsSection={startsSection}
+        sectionTitle={sectionTitle}
+      />
     );
   }
 
