@@ -8,34 +8,31 @@ import { Text } from "../base/Text";
 import { Button } from "../controls/Button";
 import { VStack } from "../layout/Stacks";
 import { closeDialog, type ConfirmOptions } from "./dialog-store";
-import { OverlayModal } from "./OverlayModal";
 
 export function DialogView({ title, message, confirmLabel, cancelLabel, isDestructive }: ConfirmOptions) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <OverlayModal onRequestClose={() => closeDialog(false)}>
-      <View style={styles.backdrop}>
-        <SlideIn distance={spacing.sm} role="alertdialog" aria-label={title} style={styles.dialog}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          {message ? (
-            <ScrollView>
-              <Text color="textSecondary">{message}</Text>
-            </ScrollView>
-          ) : null}
-          <VStack gap="sm" style={styles.buttons}>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? "danger" : "primary"}
-              onPress={() => closeDialog(true)}
-            />
-            <Button label={cancelLabel ?? t("common.cancel")} variant="secondary" onPress={() => closeDialog(false)} />
-          </VStack>
-        </SlideIn>
-      </View>
-    </OverlayModal>
+    <View style={styles.backdrop}>
+      <SlideIn distance={spacing.sm} role="alertdialog" aria-label={title} style={styles.dialog}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {message ? (
+          <ScrollView>
+            <Text color="textSecondary">{message}</Text>
+          </ScrollView>
+        ) : null}
+        <VStack gap="sm" style={styles.buttons}>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? "danger" : "primary"}
+            onPress={() => closeDialog(true)}
+          />
+          <Button label={cancelLabel ?? t("common.cancel")} variant="secondary" onPress={() => closeDialog(false)} />
+        </VStack>
+      </SlideIn>
+    </View>
   );
 }
 

@@ -1,8 +1,9 @@
 import { useEffect, useId } from "react";
 import { create } from "zustand";
 
-import { useDialogStore } from "./dialog-store";
+import { closeDialog, useDialogStore } from "./dialog-store";
 import { DialogView } from "./DialogView";
+import { OverlayModal } from "./OverlayModal";
 import { useToastStore } from "./toast-store";
 import { ToastView } from "./ToastView";
 
@@ -27,7 +28,9 @@ export function OverlayHost() {
   return (
     <>
       {toast && <ToastView key={toast.message} {...toast} />}
-      {dialog && <DialogView {...dialog.options} />}
+      <OverlayModal isOpen={dialog !== null} onRequestClose={() => closeDialog(false)}>
+        {dialog && <DialogView {...dialog.options} />}
+      </OverlayModal>
     </>
   );
 }

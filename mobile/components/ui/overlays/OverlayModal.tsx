@@ -1,37 +1,58 @@
-import { useLayoutEffect, useRef, useState } from "react";
+import { useId, useLayoutEffect, useState } from "react";
 import { Modal, type ModalProps } from "react-native";
 
-import { runWhenPresentable, trackPresentedModal } from "./modal-dismissal";
+import {
+  finishDismissal,
+  recordPresentation,
+  runWhenPresentable,
+  scheduleDismissalEnd,
+  startDismissal,
+} from "./modal-dismissal";
 
-type OverlayModalProps = Pick<ModalProps, "aria-label" | "onRequestClose" | "children">;
+interface OverlayModalProps extends Pick<ModalProps, "aria-label" | "onRequestClose" | "children"> {
+  isOpen: boolean;
+}
 
-/** A transparent full-screen modal. Mount it to open it: it waits for a modal that is being dismissed. */
-export function OverlayModal(props: OverlayModalProps) {
-  const [isPresentable, setIsPresentable] = useState(false);
-  const stopTracking = useRef<() => void>(null);
+/**
+ * A transparent full-screen modal that waits for one that is being dismissed. Its children mount only while it is open.
+ * Prefer `isOpen={false}` to unmounting it, because iOS reports the end of a dismissal only to a mounted modal.
+ */
+export function OverlayModal({ isOpen, children, ...props }: OverlayModalProps) {
+  const modalId = useId();
+  const [state, setState] = useState<"initial" | "presented" | "dismissed">("initial");
 
   // The cleanup of a modal that closes in the same render runs before this effect.
   useLayoutEffect(() => {
-    runWhenPresentable(() => setIsPresentable(true));
+    if (!isOpen) return;
+    let isCancelled = false;
+    runWhenPresentable(() => {
+      if (!isCancelled) setState("presented");
+    });
     return () => {
-      stopTracking.current?.();
-      stopTracking.current = null;
+      isCancelled = true;
+      startDismissal(modalId);
+      setState("dismissed");
     };
-  }, []);
+  }, [isOpen, modalId]);
 
-  function handleShow() {
-    stopTracking.current ??= trackPresentedModal();
-  }
+  useLayoutEffect(() => () => scheduleDismissalEnd(modalId), [modalId]);
 
-  if (!isPresentable) return null;
+  if (state === "initial") return null;
+  const isVisible = isOpen && state === "presented";
   return (
     <Modal
       {...props}
+      visible={isVisible}
       supportedOrientations={["portrait", "landscape"]}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onShow={handleShow}
-    />
+      onShow={() => {
+        if (isVisible) recordPresentation(modalId);
+      }}
+      onDismiss={() => finishDismissal(modalId)}
+    >
+      {isVisible && children}
+    </Modal>
   );
 }

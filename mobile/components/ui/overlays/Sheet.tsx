@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from "react";
+import { createContext, type ReactNode, type Ref, use, useImperativeHandle, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
@@ -60,7 +60,7 @@ function SheetTitle({ title, subtitle, onClose }: Pick<SheetProps, "title" | "su
   );
 }
 
-function OpenSheet(props: SheetProps) {
+function OpenSheet(props: SheetProps & { requestCloseRef: Ref<() => void> }) {
   const { onClose, hasUnsavedChanges, title, subtitle, header, footer, isScrollable = true, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -74,55 +74,55 @@ function OpenSheet(props: SheetProps) {
     void confirmDiscardChanges().then((isConfirmed) => (isConfirmed ? transition.closeSheet(onClose) : undefined));
   }
 
+  useImperativeHandle(props.requestCloseRef, () => requestClose);
+
+  // On Android a modal is a separate window, which the app's gesture root does not cover.
   return (
-    <OverlayModal aria-label={title} onRequestClose={requestClose}>
-      {/* On Android a modal is a separate window, which the app's gesture root does not cover. */}
-      <GestureHandlerRootView style={styles.fill}>
-        <Animated.View style={[styles.backdrop, transition.backdropStyle]}>
-          <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={requestClose} style={styles.fill} />
-        </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-bottomInset}
+    <GestureHandlerRootView style={styles.fill}>
+      <Animated.View style={[styles.backdrop, transition.backdropStyle]}>
+        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={requestClose} style={styles.fill} />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={[
+          styles.container,
+          isTablet && styles.centered,
+          { paddingTop: insets.top + (isTablet ? sizes.header + spacing.lg : spacing.sm) },
+        ]}
+      >
+        <Animated.View
+          onLayout={transition.measurePanel}
           style={[
-            styles.container,
-            isTablet && styles.centered,
-            { paddingTop: insets.top + (isTablet ? sizes.header + spacing.lg : spacing.sm) },
+            styles.panel,
+            isTablet ? styles.tabletPanel : { paddingLeft: insets.left, paddingRight: insets.right },
+            !isScrollable && styles.fill,
+            transition.isClosing && styles.closingPanel,
+            { paddingBottom: bottomInset },
+            transition.panelStyle,
           ]}
         >
-          <Animated.View
-            onLayout={transition.measurePanel}
-            style={[
-              styles.panel,
-              isTablet ? styles.tabletPanel : { paddingLeft: insets.left, paddingRight: insets.right },
-              !isScrollable && styles.fill,
-              transition.isClosing && styles.closingPanel,
-              { paddingBottom: bottomInset },
-              transition.panelStyle,
-            ]}
-          >
-            <GestureDetector gesture={transition.dragGesture}>
-              <View collapsable={false} style={styles.heading}>
-                {!isTablet && <View style={styles.dragHandle} />}
-                <SheetTitle title={title} subtitle={subtitle} onClose={requestClose} />
-              </View>
-            </GestureDetector>
-            <CloseSheetContext value={transition.closeSheet}>
-              {header ? <View style={styles.heading}>{header}</View> : null}
-              {isScrollable ? (
-                <ScrollBody avoidsKeyboard={false} contentStyle={styles.scrollContent}>
-                  {children}
-                </ScrollBody>
-              ) : (
-                <View style={styles.fill}>{children}</View>
-              )}
-              {footer ? <View style={styles.footer}>{footer}</View> : null}
-            </CloseSheetContext>
-          </Animated.View>
-        </KeyboardAvoidingView>
-        <OverlayHost />
-      </GestureHandlerRootView>
-    </OverlayModal>
+          <GestureDetector gesture={transition.dragGesture}>
+            <View collapsable={false} style={styles.heading}>
+              {!isTablet && <View style={styles.dragHandle} />}
+              <SheetTitle title={title} subtitle={subtitle} onClose={requestClose} />
+            </View>
+          </GestureDetector>
+          <CloseSheetContext value={transition.closeSheet}>
+            {header ? <View style={styles.heading}>{header}</View> : null}
+            {isScrollable ? (
+              <ScrollBody avoidsKeyboard={false} contentStyle={styles.scrollContent}>
+                {children}
+              </ScrollBody>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </CloseSheetContext>
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <OverlayHost />
+    </GestureHandlerRootView>
   );
 }
 
@@ -132,11 +132,13 @@ function OpenSheet(props: SheetProps) {
  * The two must not close in one render: close the inner one, then the outer one in `runAfterDismissal`.
  */
 export function Sheet(props: SheetProps) {
-  if (!props.isOpen) return null;
+  const requestCloseRef = useRef<() => void>(null);
   return (
-    <OnBrandContext value={false}>
-      <OpenSheet {...props} />
-    </OnBrandContext>
+    <OverlayModal isOpen={props.isOpen} aria-label={props.title} onRequestClose={() => requestCloseRef.current?.()}>
+      <OnBrandContext value={false}>
+        <OpenSheet {...props} requestCloseRef={requestCloseRef} />
+      </OnBrandContext>
+    </OverlayModal>
   );
 }
 

@@ -4,34 +4,40 @@
  */
 import { Platform } from "react-native";
 
-/** An unmounted `Modal` emits no `onDismiss`, so the end of its dismissal is estimated. */
-export const DISMISSAL_DURATION_MS = 100;
+/** The time for React to render a modal that was just closed, which starts its dismissal. */
+export const RENDER_DELAY_MS = 50;
+/** A `Modal` that unmounts emits no `onDismiss`, so the end of its dismissal is estimated. */
+export const ESTIMATED_DISMISSAL_MS = 100;
 
-let presentedModalCount = 0;
-let dismissalEndTime = 0;
+const presentedModalIds = new Set<string>();
+const dismissingModalIds = new Set<string>();
+const waitingCallbacks: (() => void)[] = [];
 
-/** Call it when a modal is on screen. Returns the function to call when the modal unmounts. */
-export function trackPresentedModal(): () => void {
-  presentedModalCount += 1;
-  return () => {
-    presentedModalCount -= 1;
-    dismissalEndTime = Date.now() + DISMISSAL_DURATION_MS;
-  };
+export function recordPresentation(modalId: string): void {
+  if (Platform.OS === "ios") presentedModalIds.add(modalId);
+}
+
+export function startDismissal(modalId: string): void {
+  if (presentedModalIds.delete(modalId)) dismissingModalIds.add(modalId);
+}
+
+export function finishDismissal(modalId: string): void {
+  dismissingModalIds.delete(modalId);
+  if (dismissingModalIds.size === 0) waitingCallbacks.splice(0).forEach((callback) => callback());
+}
+
+export function scheduleDismissalEnd(modalId: string): void {
+  if (dismissingModalIds.has(modalId)) setTimeout(() => finishDismissal(modalId), ESTIMATED_DISMISSAL_MS);
 }
 
 /** Runs `callback` when no dismissal is in progress, which is immediately in most cases. */
 export function runWhenPresentable(callback: () => void): void {
-  const remainingMs = dismissalEndTime - Date.now();
-  if (Platform.OS === "ios" && remainingMs > 0) setTimeout(callback, Math.min(remainingMs, DISMISSAL_DURATION_MS));
+  if (dismissingModalIds.size > 0) waitingCallbacks.push(callback);
   else callback();
 }
 
 /** Call it right after closing a modal, when `callback` opens a system dialog or closes the modal underneath. */
 export function runAfterDismissal(callback: () => void): void {
-  // The closed modal unmounts in the next render, which the timeout waits for.
-  if (Platform.OS === "ios" && presentedModalCount > 0) {
-    setTimeout(() => runWhenPresentable(callback), DISMISSAL_DURATION_MS);
-  } else {
-    runWhenPresentable(callback);
-  }
+  if (presentedModalIds.size > 0) setTimeout(() => runWhenPresentable(callback), RENDER_DELAY_MS);
+  else runWhenPresentable(callback);
 }
