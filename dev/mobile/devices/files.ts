@@ -40,6 +40,11 @@ export function createLocalFile(blob: Blob, name: string): LocalFile {
 export const files: FileStorage = {
   writeTemporaryFile: async ({ name, mimeType, content }) =>
     createLocalFile(new Blob([content], { type: mimeType }), name),
+  async downloadTemporaryFile({ url, headers, name }) {
+    const response = await fetch(url, { headers }).catch(() => null);
+    if (!response?.ok) return { errorStatus: response?.status ?? null };
+    return { file: createLocalFile(await response.blob(), name) };
+  },
   deleteTemporaryFiles: async () => {},
   readBytes: async (file) => new Uint8Array(await (await readBlob(file)).arrayBuffer()),
   async readBase64(file) {

@@ -20,6 +20,9 @@ function createFileStorage(): FileStorage {
   const texts = new Map<string, string>();
   return {
     writeTemporaryFile: jest.fn(async ({ name, mimeType }) => ({ uri: `file:///cache/${name}`, name, mimeType })),
+    downloadTemporaryFile: jest.fn(async ({ name, mimeType }) => ({
+      file: { uri: `file:///cache/${name}`, name, mimeType },
+    })),
     deleteTemporaryFiles: jest.fn(async () => {}),
     readBytes: jest.fn(async () => new Uint8Array()),
     readBase64: jest.fn(async () => ""),

@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { isAxiosError } from "axios";
+import { type AxiosAdapter, AxiosError, isAxiosError } from "axios";
 
 import { type FileStorage, type LocalFile, useDevices } from "@/lib/devices";
 
-import { apiClient } from "./client";
+import { apiClient, isUsingNetworkAdapter } from "./client";
 import { type ApiPath, buildUrl, type PathParams } from "./request";
 
 export const FILE_TRANSFER_TIMEOUT_MS = 300_000;
@@ -15,6 +15,8 @@ export interface DownloadRequest {
   headers?: Record<string, string>;
   /** The file name that the user sees, with its extension. */
   name: string;
+  /** Set it for a file that may not fit in memory. The reply is then streamed to disk, and an error has no body. */
+  streamedMimeType?: string;
 }
 
 export type FormFields = Record<string, LocalFile | string | number | boolean | null | undefined>;
@@ -27,17 +29,38 @@ function decodeErrorReply(error: unknown): never {
   throw error;
 }
 
-export async function downloadFile(
-  files: FileStorage,
-  { url, path, query, headers, name }: DownloadRequest,
-): Promise<LocalFile> {
+/** Returns an adapter whose reply is the downloaded `LocalFile`. The client's interceptors apply as to any request. */
+function createStreamingAdapter(files: FileStorage, name: string, mimeType: string): AxiosAdapter {
+  return async (config) => {
+    const headers = config.headers.toJSON(true) as Record<string, string>;
+    const result = await files.downloadTemporaryFile({ url: apiClient.getUri(config), headers, name, mimeType });
+    const response = { config, statusText: "", headers: {} };
+    if ("file" in result) {
+      return { ...response, status: 200, data: result.file };
+    }
+    const { errorStatus } = result;
+    const errorResponse = errorStatus === null ? undefined : { ...response, status: errorStatus, data: null };
+    throw new AxiosError(
+      `Downloading ${name} failed with status ${errorStatus}.`,
+      undefined,
+      config,
+      null,
+      errorResponse,
+    );
+  };
+}
+
+export async function downloadFile(files: FileStorage, request: DownloadRequest): Promise<LocalFile> {
+  const { name, streamedMimeType } = request;
+  const url = buildUrl(request.url, request.path);
+  const options = { params: request.query, headers: request.headers };
+
+  if (streamedMimeType !== undefined && isUsingNetworkAdapter()) {
+    const adapter = createStreamingAdapter(files, name, streamedMimeType);
+    return (await apiClient.get<LocalFile>(url, { ...options, adapter })).data;
+  }
   const response = await apiClient
-    .get<ArrayBuffer>(buildUrl(url, path), {
-      params: query,
-      headers,
-      responseType: "arraybuffer",
-      timeout: FILE_TRANSFER_TIMEOUT_MS,
-    })
+    .get<ArrayBuffer>(url, { ...options, responseType: "arraybuffer", timeout: FILE_TRANSFER_TIMEOUT_MS })
     .catch(decodeErrorReply);
   const mimeType = String(response.headers["content-type"]).replace(/;.*/, "");
   return files.writeTemporaryFile({ name, mimeType, content: new Uint8Array(response.data) });

@@ -41,12 +41,22 @@ export function useStartExport(company: ExportedCompany) {
 }
 
 export function getArchiveRequest(company: ExportedCompany, exportId: string): DownloadRequest {
-  const name = `tefteri-${company.tax_id}.zip`;
-  return { url: "/exports/{id}/archive", path: { id: exportId }, headers: getHeaders(company), name };
+  return {
+    url: "/exports/{id}/archive",
+    path: { id: exportId },
+    headers: getHeaders(company),
+    name: `tefteri-${company.tax_id}.zip`,
+    streamedMimeType: "application/zip",
+  };
 }
 
 export function getTaxRecordsRequest(company: ExportedCompany): DownloadRequest {
-  return { url: "/tax-records", headers: getHeaders(company), name: `tax-records-${company.tax_id}.csv` };
+  return {
+    url: "/tax-records",
+    headers: getHeaders(company),
+    name: `tax-records-${company.tax_id}.csv`,
+    streamedMimeType: "text/csv",
+  };
 }
 
 export function useDeletionPreviewQuery() {

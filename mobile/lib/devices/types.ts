@@ -56,16 +56,28 @@ export interface LocationService {
   getCoordinates(): Promise<Coordinates | null>;
 }
 
-export interface FileContent {
+interface FileContent {
   name: string;
   mimeType: string;
   content: string | Uint8Array<ArrayBuffer>;
 }
 
+export interface RemoteFile {
+  url: string;
+  headers: Record<string, string>;
+  name: string;
+  mimeType: string;
+}
+
+/** `errorStatus` is the HTTP status of the reply, or null when the transfer failed. */
+export type DownloadResult = { file: LocalFile } | { errorStatus: number | null };
+
 /** A `path` is relative to the app's persistent storage, such as `pos/<company id>/catalog.json`. */
 export interface FileStorage {
   /** Writes a file that the system may delete later, for viewing or sharing. */
   writeTemporaryFile(file: FileContent): Promise<LocalFile>;
+  /** Streams a reply into a temporary file, so its size is not limited by the app's memory. */
+  downloadTemporaryFile(source: RemoteFile): Promise<DownloadResult>;
   deleteTemporaryFiles(): Promise<void>;
   readBytes(file: LocalFile): Promise<Uint8Array<ArrayBuffer>>;
   readBase64(file: LocalFile): Promise<string>;

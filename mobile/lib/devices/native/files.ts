@@ -5,6 +5,8 @@ import { Directory, File, Paths } from "expo-file-system";
 import type { FilePicker, FileStorage } from "../types";
 
 const TEMPORARY_DIRECTORY_NAME = "temporary-files";
+/** A download task reports the reply's status only in its error message, in this form on both platforms. */
+const HTTP_STATUS_PATTERN = /HTTP (\d{3})/;
 
 function createParentDirectory(file: File): File {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -22,6 +24,22 @@ export const files: FileStorage = {
     const file = createTemporaryFile(name);
     await file.write(content);
     return { uri: file.uri, name, mimeType };
+  },
+
+  async downloadTemporaryFile({ url, headers, name, mimeType }) {
+    const file = createTemporaryFile(name);
+    // Unlike `File.downloadFileAsync`, a task continues on iOS while the screen is locked.
+    const task = File.createDownloadTask(url, file, { headers });
+    try {
+      await task.downloadAsync();
+      return { file: { uri: file.uri, name, mimeType } };
+    } catch (error) {
+      file.parentDirectory.delete();
+      const statusText = HTTP_STATUS_PATTERN.exec(String(error))?.[1];
+      return { errorStatus: statusText === undefined ? null : Number(statusText) };
+    } finally {
+      task.release();
+    }
   },
 
   async deleteTemporaryFiles() {
