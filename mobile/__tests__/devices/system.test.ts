@@ -2,12 +2,12 @@ import NetInfo from "@react-native-community/netinfo";
 import { Camera } from "expo-camera";
 import { getDocumentAsync } from "expo-document-picker";
 import * as Location from "expo-location";
-import { printAsync } from "expo-print";
+import { printAsync, printToFileAsync } from "expo-print";
 import * as SecureStore from "expo-secure-store";
 import { Linking, Platform } from "react-native";
 
 import { camera } from "@/lib/devices/native/camera";
-import { filePicker } from "@/lib/devices/native/files";
+import { filePicker, files } from "@/lib/devices/native/files";
 import { location } from "@/lib/devices/native/location";
 import { printing } from "@/lib/devices/native/printing";
 import { secureStorage } from "@/lib/devices/native/secure-storage";
@@ -15,8 +15,9 @@ import { links, network } from "@/lib/devices/native/system";
 
 jest.mock("@react-native-community/netinfo", () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
 jest.mock("expo-camera", () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
+jest.mock("expo-crypto", () => ({ randomUUID: () => "unique" }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock("expo-secure-store", () => ({ setItemAsync: jest.fn(), AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1 }));
 jest.mock("expo-location", () => ({
   Accuracy: {},
@@ -69,6 +70,15 @@ test("closing the print dialog is not an error", async () => {
   jest.mocked(printAsync).mockRejectedValue(Object.assign(new Error(), { code: "ERR_PRINT_INCOMPLETE" }));
 
   await expect(printing.printHtml("<p></p>")).resolves.toBeUndefined();
+});
+
+test("a PDF ignores the system's font scale", async () => {
+  const { uri } = await files.writeTemporaryFile({ name: "print.pdf", mimeType: "application/pdf", content: "" });
+  jest.mocked(printToFileAsync).mockResolvedValue({ uri, numberOfPages: 1 });
+
+  await printing.convertHtmlToPdf("<p></p>", "receipt.pdf");
+
+  expect(printToFileAsync).toHaveBeenCalledWith({ html: "<p></p>", textZoom: 100 });
 });
 
 test("a printer failure is reported", async () => {

@@ -4,12 +4,17 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
+import { camera } from "@/lib/devices/native/camera";
 import { DatePicker } from "@/lib/devices/native/DatePicker";
 import { PdfView } from "@/lib/devices/native/PdfView";
 
 jest.mock("@react-native-community/datetimepicker", () => {
   const { View } = jest.requireActual("react-native");
   return { __esModule: true, default: (props: object) => <View testID="picker" {...props} /> };
+});
+jest.mock("expo-camera", () => {
+  const { View } = jest.requireActual("react-native");
+  return { CameraView: (props: object) => <View testID="camera" {...props} /> };
 });
 jest.mock("react-native-webview", () => ({ WebView: jest.requireActual("react-native").View }));
 jest.mock("expo-asset", () => ({ Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: "" }) }) } }));
@@ -44,4 +49,10 @@ test("the date picker reports the confirmed date once", async () => {
   }
 
   expect(onSelect.mock.calls).toEqual([[new Date(2027, 0, 9)]]);
+});
+
+test("only Android limits the size of a photo", async () => {
+  await render(<camera.PhotoView ref={null} />);
+
+  expect(screen.getByTestId("camera").props.pictureSize).toBe(Platform.select({ android: "2048x1536" }));
 });

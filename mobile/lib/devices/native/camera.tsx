@@ -1,9 +1,12 @@
 import { type BarcodeSettings, Camera as ExpoCamera, CameraView, type PermissionResponse } from "expo-camera";
 import { useImperativeHandle, useRef } from "react";
+import { Platform } from "react-native";
 
 import type { BarcodeCameraProps, Camera, PermissionStatus, PhotoCameraProps } from "../types";
 
 const JPEG_QUALITY = 0.5;
+/** Android defaults to the camera's largest size, which can exceed the server's 50 megapixels. iOS has no such preset. */
+const PICTURE_SIZE = Platform.select({ android: "2048x1536" });
 const BARCODE_SETTINGS: BarcodeSettings = {
   barcodeTypes: ["ean13", "ean8", "upc_a", "upc_e", "code128", "code39", "itf14", "qr"],
 };
@@ -28,7 +31,16 @@ function PhotoView({ ref, style, onReady, onError }: PhotoCameraProps) {
     },
   }));
 
-  return <CameraView ref={cameraRef} style={style} facing="back" onCameraReady={onReady} onMountError={onError} />;
+  return (
+    <CameraView
+      ref={cameraRef}
+      style={style}
+      facing="back"
+      pictureSize={PICTURE_SIZE}
+      onCameraReady={onReady}
+      onMountError={onError}
+    />
+  );
 }
 
 function BarcodeView({ style, isTorchEnabled, onScan, onError }: BarcodeCameraProps) {

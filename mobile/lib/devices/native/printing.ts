@@ -6,6 +6,8 @@ import { createTemporaryFile } from "./files";
 
 /** iOS rejects with this code when the user closes the print dialog. Android resolves. */
 const PRINT_CANCELLED_CODE = "ERR_PRINT_INCOMPLETE";
+/** Android's WebView otherwise applies the system's font scale, and the text overflows the page that was sized for it. */
+const TEXT_ZOOM_PERCENT = 100;
 
 async function openPrintDialog(options: PrintOptions): Promise<void> {
   try {
@@ -24,7 +26,7 @@ export const printing: Printing = {
   printPdf: ({ uri }) => openPrintDialog({ uri }),
 
   async convertHtmlToPdf(html, name, pageSize) {
-    const { uri } = await printToFileAsync({ html, ...pageSize });
+    const { uri } = await printToFileAsync({ html, textZoom: TEXT_ZOOM_PERCENT, ...pageSize });
     const namedFile = createTemporaryFile(name);
     await new File(uri).move(namedFile);
     return { uri: namedFile.uri, name, mimeType: "application/pdf" };
