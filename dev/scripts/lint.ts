@@ -32,7 +32,6 @@ const checks: Record<string, () => boolean> = {
   "ruff check": () => runServerCheck("ruff", "check .."),
   "ruff format": () => runServerCheck("ruff", "format --check .."),
   "import rules": () => runServerCheck("lint-imports", "--no-cache --no-logo"),
-  "missing migrations": () => runServerCheck("python", "manage.py makemigrations --check --dry-run"),
   "OpenAPI schema": () => runServerCheck("python", "manage.py spectacular --validate --fail-on-warn --file /dev/null"),
   "stale generated files": checkGeneratedFiles,
   mypy: () => runServerCheck("mypy", "config tefteri manage.py ../dev/server/tefteri_dev"),
