@@ -1,6 +1,6 @@
 from django.db import models
 
-from tefteri.companies.models import CompanyModel
+from tefteri.companies.models import Company, CompanyModel
 from tefteri.core.models import CentsField, QuantityField
 from tefteri.core.search import build_search_field, build_search_index
 
@@ -27,7 +27,13 @@ def build_low_stock_condition(quantity_field: str) -> models.Q:
     return models.Q(track_stock=True, low_stock_level__isnull=False, low_stock_level__gte=models.F(quantity_field))
 
 
+def _build_filter_index(name: str, **lookups: object) -> models.Index:
+    """Return the index of a list filter that few products match."""
+    return models.Index(name=name, fields=["company", "name", "id"], condition=models.Q(**lookups))
+
+
 class Product(CompanyModel):
+    company = models.ForeignKey(Company, on_delete=models.CASCADE, related_name="+", db_index=False)
     code = models.CharField(max_length=50)
     name = models.CharField(max_length=200, db_collation="el-x-icu")
     kind = models.CharField(max_length=7, choices=ProductKind.choices, default=ProductKind.GOODS)
@@ -60,11 +66,12 @@ class Product(CompanyModel):
 
     class Meta:
         indexes = [
-            models.Index(name="product_name_index", fields=["company", "name", "id"]),
+            models.Index(name="product_name_index", fields=["company", "is_archived", "name", "id"]),
+            models.Index(name="product_category_index", fields=["company", "is_archived", "category"]),
             models.Index(name="product_updated_at_index", fields=["company", "updated_at", "id"]),
-            models.Index(
-                name="product_low_stock_index", fields=["company", "name", "id"], condition=models.Q(is_low_stock=True)
-            ),
+            _build_filter_index("product_low_stock_index", is_low_stock=True),
+            _build_filter_index("product_in_transit_index", total_transit_quantity__gt=0),
+            _build_filter_index("product_service_index", kind=ProductKind.SERVICE),
             build_search_index("product_search_index"),
         ]
         constraints = [

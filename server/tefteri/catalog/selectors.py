@@ -37,7 +37,8 @@ def search_products(
         products = products.filter(barcode__in=get_barcode_variants(barcode))
     if is_stock_tracked:
         products = products.filter(track_stock=True)
-    return search_by_name(products, search)
+    # The 12-digit form of a scanned barcode is part of both of its stored forms.
+    return search_by_name(products, get_barcode_variants(search)[0], has_leading_code=True)
 
 
 def annotate_list_price(products: QuerySet[Product], *, price_list: PriceList | None) -> QuerySet[Any]:

@@ -1,6 +1,6 @@
 from django.db import models
 
-from tefteri.companies.models import CompanyModel
+from tefteri.companies.models import Company, CompanyModel
 from tefteri.core.models import AddressFields, CentsField
 from tefteri.core.search import build_search_field, build_search_index
 
@@ -15,6 +15,7 @@ class ContactKind(models.TextChoices):
 
 
 class Contact(CompanyModel, AddressFields):
+    company = models.ForeignKey(Company, on_delete=models.CASCADE, related_name="+", db_index=False)
     kind = models.CharField(max_length=8, choices=ContactKind.choices, default=ContactKind.CUSTOMER)
     name = models.CharField(max_length=200, db_collation="el-x-icu")
     # Stored without the country prefix. It is not unique: the branches of a business share one tax ID.
@@ -37,7 +38,12 @@ class Contact(CompanyModel, AddressFields):
 
     class Meta:
         indexes = [
-            models.Index(name="contact_name_index", fields=["company", "name", "id"]),
+            models.Index(name="contact_name_index", fields=["company", "is_archived", "name", "id"]),
+            models.Index(
+                name="contact_supplier_index",
+                fields=["company", "name", "id"],
+                condition=models.Q(kind__in=[ContactKind.SUPPLIER, ContactKind.BOTH]),
+            ),
             models.Index(name="contact_tax_id_index", fields=["company", "tax_id"]),
             build_search_index("contact_search_index"),
         ]

@@ -69,8 +69,10 @@ def filter_by_search_text(queryset: QuerySetT, text: str, *, field: str = "searc
     return queryset
 
 
-def search_by_name(queryset: QuerySetT, text: str) -> QuerySetT:
+def search_by_name(queryset: QuerySetT, text: str, *, has_leading_code: bool = False) -> QuerySetT:
     """Filter by `text` and order by `search_rank`, then name. Rows whose `search_text` starts with `text` rank first.
+
+    With `has_leading_code`, `search_text` is a code and then the name, and names that start with `text` rank second.
 
     Ranking also keeps PostgreSQL on the trigram index. Ordered by name alone, it would walk the name index from its
     start, past most of the table for a name late in the alphabet. Terms too short for a trigram are not ranked.
@@ -79,7 +81,11 @@ def search_by_name(queryset: QuerySetT, text: str) -> QuerySetT:
     matches = filter_by_search_text(queryset, text)
     if not any(len(term) >= TRIGRAM_LENGTH for term in terms):
         return matches.annotate(search_rank=Value(0)).order_by("name", "id")
-    rank = Case(When(search_text__startswith=" ".join(terms), then=0), default=1)
+    prefix = " ".join(terms)
+    ranks = [When(search_text__startswith=prefix, then=0)]
+    if has_leading_code:
+        ranks.append(When(search_text__regex=rf"^\S* {re.escape(prefix)}", then=1))
+    rank = Case(*ranks, default=len(ranks))
     return matches.annotate(search_rank=rank).order_by("search_rank", "name", "id")
 
 

@@ -3,12 +3,12 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, FilteredRelation, Q, QuerySet, Sum
+from django.db.models import F, FilteredRelation, OuterRef, Q, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce
 
 from tefteri.catalog.models import Product, build_low_stock_condition
 from tefteri.companies.models import Company
-from tefteri.inventory.models import StockLevel, StockMovement
+from tefteri.inventory.models import StockLevel, StockMovement, Warehouse
 
 
 def annotate_stock_quantity(products: QuerySet[Product], *, warehouse_id: UUID | None = None) -> QuerySet[Any]:
@@ -27,6 +27,11 @@ def filter_low_stock(products: QuerySet[Any], *, warehouse_id: UUID | None = Non
     return products.filter(build_low_stock_condition("stock_quantity") if warehouse_id else Q(is_low_stock=True))
 
 
+def filter_in_transit(products: QuerySet[Any]) -> QuerySet[Any]:
+    """Keep the products that have a `transit_quantity`. The condition on the total selects the partial index."""
+    return products.filter(total_transit_quantity__gt=0, transit_quantity__gt=0)
+
+
 def get_low_stock_products(*, company: Company) -> QuerySet[Any]:
     """Return the active products that are low in stock, by name, with `stock_quantity`."""
     products = Product.objects.filter(company=company, is_archived=False, is_low_stock=True)
@@ -39,15 +44,35 @@ def get_product_stock_levels(*, product_id: UUID) -> QuerySet[StockLevel]:
     return levels.order_by("-warehouse__is_default", "warehouse__name")
 
 
-def compute_running_totals(*, movements: QuerySet[StockMovement], page: Sequence[StockMovement]) -> dict[int, Decimal]:
-    """Return, by movement ID, the sum of `movements` up to each movement of `page`, which is newest first."""
+def describe_movements(movements: QuerySet[StockMovement]) -> QuerySet[Any, dict[str, Any]]:
+    """Return the movements as dictionaries, with the names of their products, units and warehouses."""
+    return movements.values(
+        *("id", "product_id", "warehouse_id", "document_id"),
+        *("quantity", "transit_quantity", "reason", "note", "created_at"),
+        product_name=F("product__name"),
+        unit=F("product__unit"),
+        unit_name=F("product__unit_name"),
+        warehouse_name=F("warehouse__name"),
+    )
+
+
+def compute_running_totals(
+    *, page: Sequence[dict[str, Any]], product: Product, warehouse: Warehouse | None = None
+) -> dict[int, Decimal]:
+    """Return, by movement ID, the product's stock after each movement of `page`, which is newest first."""
     if not page:
         return {}
-    total = movements.filter(id__lte=page[0].id).aggregate(total=Sum("quantity"))["total"]
+    # The stock less the later movements. The first page reads no movement, however long the history is.
+    later_movements = StockMovement.objects.filter(
+        product=OuterRef("product"), warehouse=OuterRef("warehouse"), id__gt=page[0]["id"]
+    )
+    later_quantity = Subquery(later_movements.values("product").annotate(total=Sum("quantity")).values("total"))
+    levels = product.stock_levels.filter(warehouse=warehouse) if warehouse else product.stock_levels.all()
+    total = levels.aggregate(total=Sum(F("quantity") - Coalesce(later_quantity, Decimal(0))))["total"]
     running_totals = {}
     for movement in page:
-        running_totals[movement.id] = total
-        total -= movement.quantity
+        running_totals[movement["id"]] = total
+        total -= movement["quantity"]
     return running_totals
 
 

@@ -8,10 +8,11 @@ from rest_framework.response import Response
 from tefteri.companies.api import CompanyViewSet
 from tefteri.companies.records import create_idempotently
 from tefteri.companies.roles import OFFICE_ROLES, READER_ROLES, SELLER_ROLES
+from tefteri.core.serializers import serialize_rows
 from tefteri.documents.models import Document
 from tefteri.inventory.models import StockMovement, Warehouse
 from tefteri.inventory.operations import OperationLine, StockOperation, StockOperationKind, post_stock_operation
-from tefteri.inventory.selectors import compute_running_totals
+from tefteri.inventory.selectors import compute_running_totals, describe_movements
 from tefteri.inventory.serializers import (
     StockMovementQuerySerializer,
     StockMovementSerializer,
@@ -72,15 +73,14 @@ class StockMovementViewSet(CompanyViewSet):
     @extend_schema(parameters=[StockMovementQuerySerializer])
     def list(self, request: Request) -> Response:
         filters = self.validate_query(StockMovementQuerySerializer)
-        movements = self.get_queryset().filter(**filters)
-        page = self.paginate_queryset(movements.select_related("product", "warehouse")) or []
-        running_totals = compute_running_totals(movements=movements, page=page) if "product" in filters else {}
-        documents = Document.objects.filter(id__in={movement.document_id for movement in page})
-        labels = {document.id: document.label for document in documents}
-        for movement in page:
-            movement.running_total = running_totals.get(movement.id)
-            movement.document_label = labels.get(movement.document_id, "")
-        return self.get_paginated_response(StockMovementSerializer(page, many=True).data)
+        page = self.paginate_queryset(describe_movements(self.get_queryset().filter(**filters))) or []
+        running_totals = compute_running_totals(page=page, **filters) if "product" in filters else {}
+        documents = Document.objects.filter(id__in={row["document_id"] for row in page})
+        labels = {document.id: document.label for document in documents.only("series_code", "number")}
+        for row in page:
+            row["running_total"] = running_totals.get(row["id"])
+            row["document_label"] = labels.get(row["document_id"], "")
+        return self.get_paginated_response(serialize_rows(StockMovementSerializer, page))
 
     @extend_schema(request=StockOperationSerializer, responses={204: None})
     def create(self, request: Request) -> Response:

@@ -8,6 +8,10 @@ from tests.inventory.factories import WarehouseFactory, create_stocked_product
 URL = "/api/v1/products"
 
 
+def list_names(api_client, **query):
+    return [product["name"] for product in api_client.get(URL, query).json()["results"]]
+
+
 def post_product(api_client, **fields):
     return api_client.post(URL, {"name": "Φέτα ΠΟΠ", **fields}, format="json")
 
@@ -120,14 +124,34 @@ def test_list_filters(api_client, company, query, expected):
     ProductFactory(company=company, name="Παράδοση", kind="service")
     ProductFactory(company=company, name="Παλιό", is_archived=True)
 
-    assert [product["name"] for product in api_client.get(URL, query).json()["results"]] == expected
+    assert list_names(api_client, **query) == expected
 
 
 @pytest.mark.parametrize(("stored", "scanned"), [("0036000291452", "036000291452"), ("036000291452", "0036000291452")])
 def test_upc_barcode_matches_with_or_without_its_leading_zero(api_client, company, stored, scanned):
     ProductFactory(company=company, name="Γάλα", barcode=stored)
 
-    assert [product["name"] for product in api_client.get(URL, {"barcode": scanned}).json()["results"]] == ["Γάλα"]
+    assert list_names(api_client, barcode=scanned) == ["Γάλα"]
+
+
+def test_search_finds_a_upc_barcode_that_is_scanned_with_a_leading_zero(api_client, company):
+    ProductFactory(company=company, name="Γάλα", barcode="036000291452")
+
+    assert list_names(api_client, search="0036000291452") == ["Γάλα"]
+
+
+def test_search_ranks_codes_then_names_that_start_with_the_text(api_client, company):
+    for code, name in [("1", "Αβγά με γάλα"), ("2", "Γάλα φρέσκο"), ("ΓΑΛΑ-3", "Εβαπορέ")]:
+        ProductFactory(company=company, code=code, name=name)
+
+    assert list_names(api_client, search="γαλα") == ["Εβαπορέ", "Γάλα φρέσκο", "Αβγά με γάλα"]
+
+
+@pytest.mark.parametrize("name", ["(50%) [α] {2}", "Α+Β*Γ?", "α\\β|γ^$", "μέλι & ~#"])
+def test_search_treats_punctuation_as_text(api_client, company, name):
+    ProductFactory(company=company, name=name)
+
+    assert list_names(api_client, search=name) == [name]
 
 
 def test_list_shows_the_stock_of_the_chosen_warehouse(api_client, company):
@@ -143,9 +167,7 @@ def test_low_stock_compares_the_stock_of_the_chosen_warehouse(api_client, compan
     create_stocked_product(company, "9", depot, name="Γάλα", low_stock_level=5)
     create_stocked_product(company, "9", name="Μέλι", low_stock_level=5)
 
-    response = api_client.get(URL, {"warehouse_id": depot.id, "is_low_stock": "true"})
-
-    assert [product["name"] for product in response.json()["results"]] == ["Μέλι"]
+    assert list_names(api_client, warehouse_id=depot.id, is_low_stock="true") == ["Μέλι"]
 
 
 def test_raising_the_low_stock_level_lists_the_product_with_its_stock(api_client, company):

@@ -98,6 +98,17 @@ def test_running_total_continues_across_pages(api_client, product):
     assert [row["running_total"] for row in rows] == ["12.000", "7.000", "10.000"]
 
 
+@pytest.mark.parametrize(("is_filtered", "expected"), [(False, ["10.000", "6.000", "10.000"]), (True, ["4.000"])])
+def test_running_total_covers_the_listed_warehouses(api_client, company, product, is_filtered, expected):
+    depot = WarehouseFactory(company=company)
+    post_operation(api_client, "transfer", (product, "4"), destination_warehouse_id=depot.id)
+    query = {"product_id": product.id} | ({"warehouse_id": depot.id} if is_filtered else {})
+
+    rows = api_client.get(MOVEMENTS_URL, query).json()["results"]
+
+    assert [row["running_total"] for row in rows] == expected
+
+
 def test_new_company_lists_its_default_warehouse(api_client):
     warehouses = api_client.get(WAREHOUSES_URL).json()["results"]
 

@@ -1,3 +1,4 @@
+from collections.abc import Iterable, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -23,9 +24,11 @@ from tefteri.companies.api import CompanyViewSet
 from tefteri.companies.records import create_idempotently
 from tefteri.companies.roles import OFFICE_ROLES, READER_ROLES, SELLER_ROLES
 from tefteri.core.errors import NotFoundError
+from tefteri.core.serializers import serialize_rows
 from tefteri.inventory.operations import check_product_has_no_stock, post_opening_stock
 from tefteri.inventory.selectors import (
     annotate_stock_quantity,
+    filter_in_transit,
     filter_low_stock,
     get_product_stock_levels,
 )
@@ -59,10 +62,10 @@ class ProductViewSet(CompanyViewSet):
         if is_low_stock:
             products = filter_low_stock(products, warehouse_id=warehouse_id)
         if is_in_transit:
-            products = products.filter(transit_quantity__gt=0)
+            products = filter_in_transit(products)
         products = annotate_list_price(products, price_list=price_list)
         rows = self.paginate_queryset(products.values(*PRODUCT_COLUMNS, "search_rank")) or []
-        return self.get_paginated_response(ProductSerializer(map(self.hide_cost, rows), many=True).data)
+        return self.get_paginated_response(self.serialize_products(rows))
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
         return Response(self.serialize_product(pk))
@@ -118,7 +121,9 @@ class ProductViewSet(CompanyViewSet):
         row = products.filter(id=product_id).values(*PRODUCT_COLUMNS).first()
         if row is None:
             raise NotFoundError
-        return ProductSerializer(self.hide_cost(row)).data
+        return self.serialize_products([row])[0]
 
-    def hide_cost(self, row: dict[str, Any]) -> dict[str, Any]:
-        return row if self.membership.role in READER_ROLES else {**row, "cost_cents": None}
+    def serialize_products(self, rows: Iterable[dict[str, Any]]) -> Sequence[dict[str, Any]]:
+        if self.membership.role not in READER_ROLES:
+            rows = (row | {"cost_cents": None} for row in rows)
+        return serialize_rows(ProductSerializer, rows)
