@@ -1,5 +1,6 @@
 """Production settings. Every deployment-specific value is an environment variable, described in docs/deployment.md."""
 
+import ssl
 from pathlib import Path
 from typing import Any
 
@@ -149,6 +150,8 @@ CHANNEL_LAYERS = {
 }
 
 CELERY_BROKER_URL = REDIS_URL
+# Without these options, kombu accepts any certificate on a rediss:// address.
+CELERY_BROKER_USE_SSL = {"ssl_cert_reqs": ssl.CERT_REQUIRED} if REDIS_URL.startswith("rediss://") else None
 CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": REDIS_TIMEOUT_SECONDS, "max_retries": 0}
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None

@@ -74,3 +74,9 @@ def test_https_reply_has_hsts(client):
     response = client.get("/api/v1/company", secure=True)
 
     assert response.headers["Strict-Transport-Security"] == "max-age=31536000; includeSubDomains; preload"
+
+
+def test_broker_verifies_the_certificate_of_redis():
+    script = "from config.celery import app; print(app.connection().ssl['ssl_cert_reqs'].name)"
+
+    assert run_python("-c", script).stdout.strip() == "CERT_REQUIRED"
