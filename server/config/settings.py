@@ -165,6 +165,7 @@ CELERY_TASK_ROUTES = {
     "tefteri.privacy.tasks.build_company_export": {"queue": "bulk"},
 }
 TASK_INTERVALS_SECONDS = {
+    "tefteri.assistant.tasks.index_record_names": 30,
     "tefteri.accounts.tasks.delete_expired_sign_in_records": 3600,
     "tefteri.documents.tasks.enqueue_due_transmissions": 15,
     "tefteri.imports.tasks.maintain_import_jobs": 60,

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 
 import type { Period } from "@/lib/format";
 
@@ -18,17 +19,20 @@ export function toPeriodQuery({ dateFrom, dateTo }: Period) {
 
 /** A report is not persisted: it can be large, and each period is a query of its own. */
 function useReportQuery<Report>(name: string, query: object, fetchReport: () => Promise<Report>) {
-  return useQuery({ queryKey: ["reports", name, query], queryFn: fetchReport, meta: { isPersisted: false } });
+  const subscribed = useIsFocused();
+  return useQuery({ queryKey: ["reports", name, query], queryFn: fetchReport, subscribed, meta: { isPersisted: false } });
 }
 
+/** While another screen covers the dashboard, a change only marks it as stale. */
 export function useDashboardQuery() {
-  return useQuery({ queryKey: ["reports", "dashboard"], queryFn: () => api.get("/dashboard") });
+  return useQuery({ queryKey: ["reports", "dashboard"], queryFn: () => api.get("/dashboard"), subscribed: useIsFocused() });
 }
 
 export function useRecentDocumentsQuery(documentCount: number) {
   return useQuery({
     queryKey: ["documents", "recent", documentCount],
     queryFn: async () => (await api.get("/documents", { query: { page_size: documentCount } })).results,
+    subscribed: useIsFocused(),
   });
 }
 

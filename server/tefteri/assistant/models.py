@@ -1,7 +1,9 @@
+from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 
-from tefteri.companies.models import CompanyModel, Membership, Role
+from tefteri.companies.models import Company, CompanyModel, Membership, Role
 
 
 class AssistantQuery(models.TextChoices):
@@ -51,3 +53,33 @@ class AssistantMessage(CompanyModel):
 
     class Meta:
         indexes = [models.Index(name="assistant_message_newest", fields=["membership", "-created_at", "-id"])]
+
+
+class RecordName(models.Model):
+    """A contact or product, with the keys by which a question can name it.
+
+    Triggers on both tables (migration 0003) write the row and reset its keys to NULL. `indexing` fills them in.
+    """
+
+    # The ID of the contact or product.
+    id = models.UUIDField(primary_key=True)
+    company = models.ForeignKey(Company, on_delete=models.CASCADE, related_name="+", db_index=False)
+    # The fields of `parsing.records.Record`.
+    kind = models.TextField()
+    name = models.TextField()
+    code = models.TextField()
+
+    name_keys = ArrayField(models.TextField(), null=True)
+    code_key = models.TextField(db_default="")
+
+    class Meta:
+        indexes = [
+            GinIndex(
+                name="record_name_keys",
+                fields=["company", "name_keys"],
+                condition=models.Q(name_keys__isnull=False),
+                gin_pending_list_limit=128,
+            ),
+            models.Index(name="record_name_code", fields=["company", "code_key"]),
+            models.Index(name="record_name_pending", fields=["company"], condition=models.Q(name_keys__isnull=True)),
+        ]

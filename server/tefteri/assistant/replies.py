@@ -59,7 +59,7 @@ def build_missing_record_reply(membership: Membership, question: ParsedQuestion)
     return Reply(AnswerStatus.RECORD_MISSING, text, link=Link("Είδη", "/products"))
 
 
-def request_wording(text: str, facts: Facts) -> tuple[AnswerStatus, str]:
+def request_model_text(text: str, facts: Facts) -> tuple[AnswerStatus, str]:
     try:
         reply = get_language_model().answer_question(text, facts)
     except ModelUnavailableError as error:
@@ -91,4 +91,4 @@ def build_reply(*, membership: Membership, text: str, question: ParsedQuestion) 
     facts = answer.facts
     if not facts.figures:
         return Reply(AnswerStatus.NO_DATA, f"{NO_DATA_TEXT} {facts.summary}", facts.subject, link=answer.link)
-    return Reply(*request_wording(text, facts), facts.subject, facts.figures, answer.link)
+    return Reply(*request_model_text(text, facts), facts.subject, facts.figures, answer.link)

@@ -7,13 +7,14 @@ from uuid import UUID
 
 from django.utils import timezone
 
+from tefteri.assistant.indexing import index_pending_names
 from tefteri.assistant.models import AnswerStatus, AssistantMessage, AssistantQuery
 from tefteri.assistant.parsing.parser import ParsedQuestion, build_arguments, parse_question
 from tefteri.assistant.parsing.period_expressions import TimeExpression
-from tefteri.assistant.parsing.records import Record
+from tefteri.assistant.parsing.records import Record, RecordIndex
 from tefteri.assistant.queries.periodic import apply_default_period
 from tefteri.assistant.replies import MAX_CHOICE_COUNT, build_reply
-from tefteri.assistant.selectors import get_messages, get_record_index
+from tefteri.assistant.selectors import get_messages, get_visible_names
 from tefteri.companies.models import Membership
 from tefteri.companies.records import create_idempotently
 from tefteri.core.errors import NotFoundError
@@ -42,6 +43,12 @@ def get_previous_question(membership: Membership) -> ParsedQuestion | None:
     return deserialize_question(data) if data and data["query"] != AssistantQuery.UNSUPPORTED else None
 
 
+def load_record_index(membership: Membership) -> RecordIndex:
+    names = get_visible_names(membership)
+    index_pending_names(names)
+    return RecordIndex(names)
+
+
 def build_reply_fields(membership: Membership, text: str, question: ParsedQuestion) -> dict[str, Any]:
     reply = build_reply(membership=membership, text=text, question=question)
     return {**asdict(reply), "choices": [record._asdict() for record in reply.choices]}
@@ -67,11 +74,9 @@ def ask_question(
     if message_id and (message := get_messages(membership).filter(id=message_id).first()):
         return retry_message(message, membership) if message.status == AnswerStatus.UNAVAILABLE else message
 
-    load_index = cache(lambda: get_record_index(membership))
+    load_index = cache(lambda: load_record_index(membership))
     selected_ids = [str(record_id) for record_id in record_ids]
-    selected_records = (
-        {record.id: record for record in load_index().records if record.id in selected_ids} if record_ids else {}
-    )
+    selected_records = load_index().get_records(selected_ids) if selected_ids else {}
     if len(selected_records) != len(set(selected_ids)):
         raise NotFoundError(field="record_ids")
     asked_question = parse_question(

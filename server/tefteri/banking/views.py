@@ -68,7 +68,9 @@ class BankMovementViewSet(CompanyViewSet):
     filter_backends = []
     allowed_roles = {
         **dict.fromkeys(["list", "retrieve"], READER_ROLES),
-        **dict.fromkeys(["create", "partial_update", "destroy", "match", "unmatch", "list_payments"], OFFICE_ROLES),
+        **dict.fromkeys(
+            ["create", "partial_update", "destroy", "match_movement", "unmatch_movement", "list_payments"], OFFICE_ROLES
+        ),
     }
 
     def load_suggestions(self, rows: Sequence[Any]) -> dict[UUID, list[Suggestion]]:
@@ -124,16 +126,16 @@ class BankMovementViewSet(CompanyViewSet):
         return Response(status=204)
 
     @extend_schema(request=serializers.BankMatchInputSerializer, responses=serializers.BankMovementSerializer)
-    @action(detail=True, methods=["post"])
-    def match(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="match")
+    def match_movement(self, request: Request, pk: UUID) -> Response:
         movement = self.get_object()
         data = self.validate_body(serializers.BankMatchInputSerializer)
         matching.match_movement(membership=self.membership, movement=movement, **data)
         return self.retrieve(request, pk)
 
     @extend_schema(request=None, responses=serializers.BankMovementSerializer)
-    @action(detail=True, methods=["post"])
-    def unmatch(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="unmatch")
+    def unmatch_movement(self, request: Request, pk: UUID) -> Response:
         matching.unmatch_movement(membership=self.membership, movement=self.get_object())
         return self.retrieve(request, pk)
 

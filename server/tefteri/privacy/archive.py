@@ -32,6 +32,7 @@ EXPORT_SUBDIRECTORY = "exports"
 EXCLUDED_MODELS = {
     "companies.EncryptedCredentials",
     "assistant.AssistantMessage",
+    "assistant.RecordName",
     "summaries.DailyTotal",
     "summaries.ReportLine",
     "privacy.CompanyExport",

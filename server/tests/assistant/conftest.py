@@ -1,10 +1,14 @@
 from datetime import UTC, datetime
+from functools import cache
 
 import pytest
 import time_machine
 
 from tefteri.assistant import replies
 from tefteri.assistant.language_model import ModelUnavailableError
+from tefteri.assistant.parsing.parser import parse_question
+from tefteri.assistant.services import load_record_index
+from tests.assistant.sample_data import TODAY, create_sample_records
 
 MODEL_PREFIX = "Απάντηση μοντέλου: "
 
@@ -41,7 +45,16 @@ def ask(api_client, model):
     return post_question
 
 
+@pytest.fixture
+def parse_text(membership):
+    """A function that parses a question about the sample company."""
+    create_sample_records(membership.company)
+    return lambda text, today=TODAY, **options: parse_question(
+        text, load_index=cache(lambda: load_record_index(membership)), today=today, **options
+    )
+
+
 @pytest.fixture(autouse=True)
-def traveller():
-    with time_machine.travel(datetime(2027, 1, 10, 10, tzinfo=UTC)) as traveller:
-        yield traveller
+def clock():
+    with time_machine.travel(datetime(2027, 1, 10, 10, tzinfo=UTC)) as clock:
+        yield clock

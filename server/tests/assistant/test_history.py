@@ -68,9 +68,9 @@ def test_follow_up_steps_back_from_default_period(ask):
     assert ask("και το προηγούμενο;")["arguments"]["date_from"] == "2026-10-01"
 
 
-def test_follow_up_expires(ask, traveller):
+def test_follow_up_expires(ask, clock):
     ask("πωλήσεις σήμερα")
-    traveller.shift(timedelta(minutes=31))
+    clock.shift(timedelta(minutes=31))
 
     assert ask("και χθες;")["query"] == "unsupported"
 

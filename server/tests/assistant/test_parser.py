@@ -3,16 +3,19 @@ from datetime import date
 from pathlib import Path
 
 import pytest
-from hypothesis import given
+from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from tefteri.assistant.models import AssistantQuery
 from tefteri.assistant.parsing.parser import build_arguments, parse_question
 from tefteri.assistant.parsing.period_expressions import PATTERNS
-from tefteri.assistant.parsing.records import Record
 from tefteri.assistant.parsing.vocabulary import load_rule_set, read_data_file, split_entries
+from tefteri.catalog.models import Product
+from tefteri.contacts.models import Contact
 from tefteri.reports.periods import Period
-from tests.assistant.sample_data import TODAY, parse_text
+from tests.assistant.sample_data import TODAY
+from tests.catalog.factories import ProductFactory
+from tests.contacts.factories import ContactFactory
 
 
 def read_cases(file_name):
@@ -23,14 +26,22 @@ def read_cases(file_name):
 TUNING_CASES = read_cases("tuning_questions.jsonl")
 HELD_OUT_CASES = read_cases("held_out_questions.jsonl")
 CONCEPT_ENTRIES = read_data_file("vocabulary.toml")["concepts"]
-SECOND_PAPADOPOULOS = Record("8", "contact", "Παπαδοπούλου Ελένη")
+
+
+@pytest.fixture
+def similar_contact(company):
+    return ContactFactory(company=company, name="Παπαδοπούλου Ελένη")
+
+
+def get_choice_names(question):
+    return sorted(record.name for record in question.choices)
 
 
 def get_named_arguments(question):
     return {name: value for name, value in build_arguments(question).items() if value}
 
 
-def find_misread_questions(cases):
+def find_misread_questions(parse_text, cases):
     """Return the parsed form of each question whose query or arguments differ from its label, by its text."""
     misread_questions = {}
     for case in cases:
@@ -41,74 +52,82 @@ def find_misread_questions(cases):
     return misread_questions
 
 
-def test_every_tuning_question_gives_its_query_and_arguments():
-    assert find_misread_questions(TUNING_CASES) == {}
+def test_every_tuning_question_gives_its_query_and_arguments(parse_text):
+    assert find_misread_questions(parse_text, TUNING_CASES) == {}
 
 
-def test_at_least_95_percent_of_held_out_questions_are_read_correctly():
-    assert len(find_misread_questions(HELD_OUT_CASES)) <= 0.05 * len(HELD_OUT_CASES)
+def test_at_least_95_percent_of_held_out_questions_are_read_correctly(parse_text):
+    assert len(find_misread_questions(parse_text, HELD_OUT_CASES)) <= 0.05 * len(HELD_OUT_CASES)
 
 
-def test_no_held_out_question_is_answered_as_different_question():
-    misread_questions = find_misread_questions(HELD_OUT_CASES).values()
+def test_no_held_out_question_is_answered_as_different_question(parse_text):
+    misread_questions = find_misread_questions(parse_text, HELD_OUT_CASES).values()
 
     assert all(item.query == "unsupported" or item.choices or item.is_record_missing for item in misread_questions)
 
 
-def test_name_of_several_records_gives_choices_and_no_argument():
-    question = parse_text("υπόλοιπο Παπαδόπουλου", extra_records=[SECOND_PAPADOPOULOS])
+def test_name_of_several_records_gives_choices_and_no_argument(parse_text, similar_contact):
+    question = parse_text("υπόλοιπο Παπαδόπουλου")
 
-    assert ([record.id for record in question.choices], question.contact) == (["1", "8"], None)
+    assert (get_choice_names(question), question.contact) == (["Παπαδοπούλου Ελένη", "Παπαδόπουλος Α.Ε."], None)
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_id"), [("υπόλοιπο Ελένης Παπαδοπούλου", "8"), ("υπόλοιπο Παπαδόπουλος ΑΕ", "1")]
+    ("text", "expected_name"),
+    [("υπόλοιπο Ελένης Παπαδοπούλου", "Παπαδοπούλου Ελένη"), ("υπόλοιπο Παπαδόπουλος ΑΕ", "Παπαδόπουλος Α.Ε.")],
 )
-def test_further_word_of_name_settles_choice(text, expected_id):
-    assert parse_text(text, extra_records=[SECOND_PAPADOPOULOS]).contact.id == expected_id
+def test_further_word_of_name_settles_choice(parse_text, similar_contact, text, expected_name):
+    assert parse_text(text).contact.name == expected_name
 
 
-def test_word_of_contact_and_product_gives_both_as_choices():
-    assert [record.name for record in parse_text("υπόλοιπο καφέ").choices] == ["Καφέ Ακρόπολη", "Καφές φίλτρου"]
+def test_word_of_contact_and_product_gives_both_as_choices(parse_text):
+    assert get_choice_names(parse_text("υπόλοιπο καφέ")) == ["Καφέ Ακρόπολη", "Καφές φίλτρου"]
 
 
-def test_selected_record_decides_query():
-    question = parse_text("υπόλοιπο καφέ", selected_ids=["7"])
+def test_selected_record_decides_query(parse_text):
+    question = parse_text("υπόλοιπο καφέ", selected_ids=[str(Product.objects.get(code="3050").id)])
 
     assert (question.query, question.product.name) == ("stock_level", "Καφές φίλτρου")
 
 
-def test_second_ambiguous_name_is_asked_after_first():
-    extra_records = [SECOND_PAPADOPOULOS, Record("9", "product", "Φέτα βαρελίσια", "B-221")]
+def test_second_ambiguous_name_is_asked_after_first(parse_text, company, similar_contact):
+    ProductFactory(company=company, name="Φέτα βαρελίσια")
+    selected_ids = [str(Contact.objects.get(name="Παπαδόπουλος Α.Ε.").id)]
 
-    question = parse_text("πόση φέτα πούλησα στον Παπαδόπουλο", extra_records=extra_records, selected_ids=["1"])
+    question = parse_text("πόση φέτα πούλησα στον Παπαδόπουλο", selected_ids=selected_ids)
 
-    assert [record.id for record in question.choices] == ["6", "9"]
+    assert get_choice_names(question) == ["Φέτα ΠΟΠ", "Φέτα βαρελίσια"]
 
 
 @pytest.mark.parametrize(
     "text", ["υπόλοιπο Μαρίας Γεωργίου", "απόθεμα ελαιόλαδο 1L", "απόθεμα A-101", "απόθεμα φέτας Δωδώνης"]
 )
-def test_partly_matching_name_is_not_taken_for_record(text):
+def test_partly_matching_name_is_not_taken_for_record(parse_text, text):
     question = parse_text(text)
 
     assert (question.is_record_missing, question.contact, question.product) == (True, None, None)
 
 
-def test_weekday_inside_name_is_not_period():
-    question = parse_text("πωλήσεις στην Κυριακή Αντωνίου", extra_records=[Record("8", "contact", "Αντωνίου Κυριακή")])
+def test_weekday_inside_name_is_not_period(parse_text, company):
+    ContactFactory(company=company, name="Αντωνίου Κυριακή")
+
+    question = parse_text("πωλήσεις στην Κυριακή Αντωνίου")
 
     assert get_named_arguments(question) == {"contact_name": "Αντωνίου Κυριακή"}
 
 
-def test_name_is_not_corrected_into_vocabulary_word():
-    question = parse_text("πωλήσεις Μαρίου", extra_records=[Record("8", "contact", "Μάριος Ιωάννου")])
+def test_name_is_not_corrected_into_vocabulary_word(parse_text, company):
+    ContactFactory(company=company, name="Μάριος Ιωάννου")
+
+    question = parse_text("πωλήσεις Μαρίου")
 
     assert question.period is None
 
 
-def test_number_of_period_is_not_product_code():
-    question = parse_text("πωλήσεις Νικολάου 15 Δεκεμβρίου", extra_records=[Record("8", "product", "Νερό", "15")])
+def test_number_of_period_is_not_product_code(parse_text, company):
+    ProductFactory(company=company, name="Νερό", code="15")
+
+    question = parse_text("πωλήσεις Νικολάου 15 Δεκεμβρίου")
 
     assert (question.product, question.period) == (None, Period(date(2026, 12, 15), date(2026, 12, 15)))
 
@@ -130,14 +149,14 @@ def test_number_of_period_is_not_product_code():
         ("υπόλοιπο Παπαδόπουλου", "και πέρσι;", "κάτι άσχετο"),
     ],
 )
-def test_follow_up_inherits_what_it_leaves_out(first_text, follow_up_text, equivalent_text):
+def test_follow_up_inherits_what_it_leaves_out(parse_text, first_text, follow_up_text, equivalent_text):
     question = parse_text(follow_up_text, previous=parse_text(first_text))
 
     expected = parse_text(equivalent_text)
     assert (question.query, build_arguments(question)) == (expected.query, build_arguments(expected))
 
 
-def test_follow_up_without_previous_question_is_unsupported():
+def test_follow_up_without_previous_question_is_unsupported(parse_text):
     assert parse_text("και τον προηγούμενο;").query == "unsupported"
 
 
@@ -161,8 +180,9 @@ FRAGMENTS = st.sampled_from(
 )
 
 
+@settings(suppress_health_check=[HealthCheck.function_scoped_fixture])
 @given(st.lists(FRAGMENTS | st.text(max_size=5), max_size=8), st.dates(date(2026, 1, 1), date(2029, 1, 1)))
-def test_any_text_gives_query_and_no_future_period(fragments, today):
+def test_any_text_gives_query_and_no_future_period(parse_text, fragments, today):
     question = parse_text(" ".join(["πωλήσεις", *fragments]), today=today)
 
     assert question.query in AssistantQuery.values

@@ -32,19 +32,19 @@ class December:
     consulting_client: Contact
 
 
-def move_to(traveller, month, day, hour=10, minute=0):
-    traveller.move_to(datetime(2027 if month == 1 else 2026, month, day, hour, minute, tzinfo=UTC))
+def move_to(clock, month, day, hour=10, minute=0):
+    clock.move_to(datetime(2027 if month == 1 else 2026, month, day, hour, minute, tzinfo=UTC))
 
 
 @pytest.fixture(autouse=True)
-def traveller():
+def clock():
     """Today is Sunday 10 January 2027."""
-    with time_machine.travel(datetime(2027, 1, 10, 10, tzinfo=UTC)) as traveller:
-        yield traveller
+    with time_machine.travel(datetime(2027, 1, 10, 10, tzinfo=UTC)) as clock:
+        yield clock
 
 
 @pytest.fixture
-def december(membership, traveller):
+def december(membership, clock):
     company, actor = membership.company, {"company": membership.company, "user": membership.user}
     oil = ProductFactory(company=company, code="A-100", name="Ελαιόλαδο 5L")
     feta = ProductFactory(company=company, code="0010", name="Φέτα ΠΟΠ", vat_category=2, wholesale_price_cents=1250)
@@ -56,19 +56,19 @@ def december(membership, traveller):
         return create(membership, document_type, contact=contact, lines=lines, payment_method="credit", **fields)
 
     # 23:59 in Athens is still November: 10.00 + 2.40.
-    move_to(traveller, 11, 30, 21, 59)
+    move_to(clock, 11, 30, 21, 59)
     create_invoice(customer, build_line(oil))
     # 00:01 on 1 December: 100.00 + 24.00 of oil, and 25.00 + 3.25 of feta.
-    move_to(traveller, 11, 30, 22, 1)
+    move_to(clock, 11, 30, 22, 1)
     invoice = create_invoice(customer, build_line(oil, 10), build_line(feta, 2))
     # A credit of two oils: -20.00 - 4.80.
-    move_to(traveller, 12, 5)
+    move_to(clock, 12, 5)
     run_transmissions(issue_credit(**actor, original_id=invoice.id, quantities={invoice.lines.first().id: Decimal(2)}))
     # Services: 2,000.00 + 480.00, with 400.00 withheld.
     withholding = TaxContent(kind="withholding", code=3)
     create_invoice(client, build_line(unit_price_cents=200_000), document_type="2.1", other_taxes=[withholding])
     # Cancelled by a credit: two documents that sum to zero.
-    move_to(traveller, 12, 7)
+    move_to(clock, 12, 7)
     cancelled_invoice = create_invoice(customer, build_line(unit_price_cents=5_000))
     cancel_document(**actor, document_id=cancelled_invoice.id)
     run_transmissions(cancelled_invoice)
@@ -81,7 +81,7 @@ def december(membership, traveller):
     create_issued_document(membership, "quote", contact=customer, other_taxes=[withholding])
     create_transmitted_document(membership, "9.3", contact=customer, lines=[build_line(oil)])
     # Purchases: 200.00 + 48.00, and 100.00 + 24.00 whose VAT is not deductible.
-    move_to(traveller, 12, 10)
+    move_to(clock, 12, 10)
     purchase = {"create": create_issued_document, "issue_date": date(2026, 12, 10)}
     create_invoice(
         supplier, build_line(unit_price_cents=20_000), document_type="purchase", external_number="1", **purchase
@@ -92,8 +92,8 @@ def december(membership, traveller):
     exempt_line = build_line(unit_price_cents=30_000, vat_category=7, exemption_code=8)
     create_invoice(client, exempt_line, create=create_issued_document)
     # Two offline receipts arrive in January. The one sold at 23:50 is December's: 20.00 + 4.80.
-    move_to(traveller, 1, 1)
+    move_to(clock, 1, 1)
     create_offline_receipt(membership, oil, quantity=2, sold_at=datetime(2026, 12, 31, 21, 50, tzinfo=UTC))
     create_offline_receipt(membership, oil, quantity=1, sold_at=datetime(2026, 12, 31, 22, 30, tzinfo=UTC))
-    move_to(traveller, 1, 10)
+    move_to(clock, 1, 10)
     return December(oil, feta, customer, client)

@@ -20,12 +20,12 @@ def test_new_company_has_no_setup_step_done(api_client):
     assert set(get_dashboard(api_client)["setup"].values()) == {False}
 
 
-def test_dashboard_compares_today_with_same_weekday(api_client, membership, traveller):
+def test_dashboard_compares_today_with_same_weekday(api_client, membership, clock):
     now = timezone.now()
     create_issued_document(membership, lines=[build_line(quantity=3)])
-    traveller.move_to(now - timedelta(days=7))
+    clock.move_to(now - timedelta(days=7))
     create_issued_document(membership)
-    traveller.move_to(now)
+    clock.move_to(now)
 
     dashboard = get_dashboard(api_client)
 
@@ -44,11 +44,11 @@ def test_dashboard_figures_equal_their_reports(api_client, december):
     assert dashboard["receivables"]["total_cents"] == 251_985
 
 
-def test_dashboard_vat_follows_company_vat_period(api_client, membership, traveller):
+def test_dashboard_vat_follows_company_vat_period(api_client, membership, clock):
     create_issued_document(membership)
     membership.company.vat_period = VatPeriod.MONTHLY
     membership.company.save()
-    traveller.shift(timedelta(days=25))
+    clock.shift(timedelta(days=25))
 
     assert get_dashboard(api_client)["vat_payable_cents"] == 0
 

@@ -5,7 +5,7 @@ export const dashboard = {
   newInvoice: "Νέο τιμολόγιο",
   newPayment: "Είσπραξη",
   receivables: "Απαιτήσεις",
-  overdue: "{{overdue_cents, money}} ληξιπρόθεσμα",
+  overdue: "Έληξαν {{overdue_cents, money}}",
   noOverdue: "Τίποτα ληξιπρόθεσμο",
   vat: { monthly: "ΦΠΑ μήνα", quarterly: "ΦΠΑ τριμήνου" },
   vatEstimate: "Εκτίμηση έως σήμερα",

@@ -13,7 +13,7 @@ from tefteri.assistant.parsing.periods import (
     relabel_by_preceding_token,
 )
 from tefteri.assistant.parsing.records import Mention, Record, RecordIndex
-from tefteri.assistant.parsing.tokens import FILLER, UNKNOWN, Token, correct_typo, merge_phrases, split_tokens
+from tefteri.assistant.parsing.tokens import STOP_WORD, UNKNOWN, Token, correct_typo, merge_phrases, split_tokens
 from tefteri.assistant.parsing.vocabulary import load_rule_set
 from tefteri.reports.periods import Period
 
@@ -107,7 +107,7 @@ def interpret_tokens(tokens: list[Token], mentions: list[Mention], context: Cont
         else:
             question = replace(question, contact=mention.records[0])
     tokens = tokens[:1] + [relabel_by_preceding_token(*pair, context.today) for pair in pairwise(tokens)]
-    tokens = [token for token in tokens if token.concept != FILLER]
+    tokens = [token for token in tokens if token.concept != STOP_WORD]
     starts_with_and = bool(tokens) and tokens[0].concept == "and"
     limit, tokens = extract_limit(tokens)
     try:
@@ -131,14 +131,14 @@ def interpret_tokens(tokens: list[Token], mentions: list[Mention], context: Cont
     return replace(question, query=query)
 
 
-def score_mentions(tokens: list[Token], mentions: list[Mention]) -> tuple[int, int, int]:
-    """Prefer fewer records, then longer names, then the kind that the word before the name suggests."""
+def score_mentions(tokens: list[Token], mentions: list[Mention]) -> tuple[int, int]:
+    """Prefer longer names, then the kind that the word before the name suggests."""
     hint_count = 0
     for mention in mentions:
-        preceding_tokens = [token for token in tokens[: min(mention.token_indexes)] if token.concept != FILLER]
+        preceding_tokens = [token for token in tokens[: min(mention.token_indexes)] if token.concept != STOP_WORD]
         hints = ("how_much", "how_many", "quantity", "code") if mention.kind == "product" else ("to", "customers")
         hint_count += bool(preceding_tokens) and preceding_tokens[-1].concept in hints
-    return -len(mentions), sum(len(mention.token_indexes) for mention in mentions), hint_count
+    return sum(len(mention.token_indexes) for mention in mentions), hint_count
 
 
 def resolve_ambiguity(
@@ -159,14 +159,30 @@ def resolve_ambiguity(
 
 
 def interpret_with_records(tokens: list[Token], index: RecordIndex, context: Context) -> ParsedQuestion | None:
-    mentions = index.find_code_mentions(tokens) + index.find_name_mentions(tokens)
-    combinations = [[mention] for mention in mentions] + [
+    """Read the question as naming one record, or else a contact and a product."""
+    code_mentions = index.find_code_mentions(tokens)
+    mentions = code_mentions + index.find_name_mentions(tokens, required_indexes=get_unknown_indexes(tokens))
+    if question := interpret_best_combination(tokens, [[mention] for mention in mentions], context):
+        return question
+
+    mentions = code_mentions + index.find_name_mentions(tokens)
+    pairs = [
         [contact, product]
         for contact in mentions
         for product in mentions
         if contact.kind != "product" and product.kind == "product" and not contact.token_indexes & product.token_indexes
     ]
-    unknown_indexes = {token_index for token_index, token in enumerate(tokens) if token.concept == UNKNOWN}
+    return interpret_best_combination(tokens, pairs, context)
+
+
+def get_unknown_indexes(tokens: list[Token]) -> set[int]:
+    return {index for index, token in enumerate(tokens) if token.concept == UNKNOWN}
+
+
+def interpret_best_combination(
+    tokens: list[Token], combinations: list[list[Mention]], context: Context
+) -> ParsedQuestion | None:
+    unknown_indexes = get_unknown_indexes(tokens)
     interpretations = [
         (score_mentions(tokens, combination), combination)
         for combination in combinations

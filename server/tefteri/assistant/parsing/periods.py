@@ -27,7 +27,7 @@ class InvalidPeriodError(Exception):
     """The question names an impossible date, a future period, or several periods."""
 
 
-def label_year(token: Token, today: date) -> Token:
+def relabel_year_token(token: Token, today: date) -> Token:
     if token.concept == "years_ago":
         return replace(token, concept="year_number", value=today.year - token.value)
     if token.concept == "number" and token.value in YEAR_RANGE:
@@ -36,7 +36,7 @@ def label_year(token: Token, today: date) -> Token:
 
 
 def relabel_by_preceding_token(previous: Token, token: Token, today: date) -> Token:
-    """Call this while fillers are still present: "το 26" is a year, and "ποια μέρα" asks for a day."""
+    """Call this while stop words are still present: "το 26" is a year, and "ποια μέρα" asks for a day."""
     if token.concept in UNITS.split("|") and previous.concept in UNIT_QUESTION_CONCEPTS:
         return replace(token, concept="unsupported")
     is_short_year = token.concept == "number" and today.year - SHORT_YEAR_SPAN <= 2000 + token.value <= today.year
@@ -75,7 +75,7 @@ def find_expressions(tokens: list[Token], today: date) -> tuple[list[tuple[set[s
     other_tokens: list[Token] = []
     index = previous_end_index = 0
     while index < len(tokens):
-        match = match_expression([label_year(token, today) for token in tokens[index:]], today)
+        match = match_expression([relabel_year_token(token, today) for token in tokens[index:]], today)
         if match is None:
             other_tokens.append(tokens[index])
             index += 1

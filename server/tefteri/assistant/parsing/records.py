@@ -1,23 +1,20 @@
 """Finds the contacts and products that a question names."""
 
-import re
 from collections import defaultdict
+from collections.abc import Collection
 from dataclasses import dataclass
-from typing import NamedTuple
+from functools import cached_property
+from typing import Any, NamedTuple
 
-from rapidfuzz import process
-from rapidfuzz.distance import OSA
+from django.contrib.postgres.fields import ArrayField
+from django.db.models import Func, QuerySet, TextField, Value
 
-from tefteri.assistant.parsing.phonetics import GREEK_TO_LATIN, build_phonetic_keys, fold_text, get_typo_allowance
-from tefteri.assistant.parsing.tokens import FILLER, UNKNOWN, Token, normalize_text
+from tefteri.assistant.models import RecordName
+from tefteri.assistant.parsing.name_keys import build_code_key, find_closest_keys, get_inflections
+from tefteri.assistant.parsing.phonetics import get_typo_allowance
+from tefteri.assistant.parsing.tokens import STOP_WORD, UNKNOWN, Token
 from tefteri.assistant.parsing.vocabulary import load_vocabulary
 
-NAME_WORD_PATTERN = re.compile(r"[^\W\d_]+|\d+")
-CODE_SEPARATOR_PATTERN = re.compile(r"[^\w\n]|_")
-# A code is often typed with the Greek capitals that look like its Latin ones.
-CODE_LETTERS = GREEK_TO_LATIN | str.maketrans("βηρ", "bhp")
-MIN_STEM_LENGTH = 3
-MAX_ENDING_LENGTH = 4
 MAX_CODE_TOKEN_COUNT = 7
 
 
@@ -40,83 +37,60 @@ class Mention:
     is_code: bool = False
 
 
-def build_code_keys(codes: list[str]) -> list[str]:
-    text = fold_text("\n".join(code.replace("\n", "") for code in codes))
-    return CODE_SEPARATOR_PATTERN.sub("", text if text.isascii() else text.translate(CODE_LETTERS)).split("\n")
-
-
-def get_stems(key: str) -> set[str]:
-    endings = load_vocabulary().name_endings
-    stem_lengths = range(max(MIN_STEM_LENGTH, len(key) - MAX_ENDING_LENGTH), len(key))
-    return {key} | {key[:length] for length in stem_lengths if key[length:] in endings}
-
-
-def build_name_keys(names: list[str]) -> list[tuple[str, ...]]:
-    """Return the phonetic keys of each name's words. Each distinct word is converted once."""
-    lines = normalize_text("\n".join(name.replace("\n", " ") for name in names)).split("\n")
-    name_words = [NAME_WORD_PATTERN.findall(line) for line in lines[: len(names)]]
-    words = list(set().union(*name_words))
-    keys_by_word = dict(zip(words, build_phonetic_keys(words), strict=True))
-    return [tuple({keys_by_word[word] for word in words}) for words in name_words]
-
-
 class RecordIndex:
-    """The company's records by word and by code."""
+    """Looks up `names` for one question. It loads only the records that share a word or a code with it."""
 
-    def __init__(self, records: list[Record]) -> None:
-        self.records = records
-        self.record_keys = build_name_keys([record.name for record in records])
-        self.record_indexes_by_key: dict[str, list[int]] = {}
-        for record_index, keys in enumerate(self.record_keys):
-            for key in keys:
-                self.record_indexes_by_key.setdefault(key, []).append(record_index)
-        self.name_keys = set(self.record_indexes_by_key)
+    def __init__(self, names: QuerySet[RecordName]) -> None:
+        self.names = names
+        self.known_keys_by_key: dict[str, set[str]] = {}
 
-        products = [record for record in records if record.kind == "product"]
-        self.products_by_code_key: dict[str, tuple[Record, ...]] = {}
-        for code_key, product in zip(build_code_keys([product.code for product in products]), products, strict=False):
-            self.products_by_code_key[code_key] = (*self.products_by_code_key.get(code_key, ()), product)
+    @cached_property
+    def all_name_keys(self) -> list[str]:
+        return load_distinct_keys(self.names)
+
+    def get_records(self, record_ids: Collection[str]) -> dict[str, Record]:
+        """Return the records by ID. An unknown ID is left out."""
+        return {record.id: record for _, record in load_records(self.names.filter(id__in=record_ids), with_field="id")}
 
     def find_inflected_keys(self, key: str) -> set[str]:
         """Return the name words that differ from `key` only in their ending."""
-        if len(key) < MIN_STEM_LENGTH:
-            return {key} & self.name_keys
-        endings = load_vocabulary().name_endings
-        return {stem + ending for stem in get_stems(key) for ending in endings} & self.name_keys
+        inflections = get_inflections(key)
+        return inflections.intersection(load_distinct_keys(filter_by_any_key(self.names, inflections)))
 
     def find_known_keys(self, key: str) -> set[str]:
-        synonym_key = load_vocabulary().name_synonym_keys.get(key, key)
-        return self.find_inflected_keys(key) or self.find_inflected_keys(synonym_key)
-
-    def find_misspelt_keys(self, key: str) -> set[str]:
-        allowance = get_typo_allowance(key)
-        if not allowance:
-            return set()
-        stems = [stem for stem in get_stems(key) if get_typo_allowance(stem)]
-        candidates = process.extract(
-            key, list(self.name_keys), scorer=OSA.distance, score_cutoff=allowance + 2, limit=50
-        )
-        distances = {
-            name_key: min(OSA.distance(stem, name_stem) for stem in stems for name_stem in get_stems(name_key))
-            for name_key, _, _ in candidates
-        }
-        lowest_distance = min([allowance, *distances.values()])
-        return {name_key for name_key, distance in distances.items() if distance == lowest_distance}
+        if key not in self.known_keys_by_key:
+            known_keys = self.find_inflected_keys(key)
+            if not known_keys and (synonym_key := load_vocabulary().name_synonym_keys.get(key)):
+                known_keys = self.find_inflected_keys(synonym_key)
+            self.known_keys_by_key[key] = known_keys
+        return self.known_keys_by_key[key]
 
     def find_token_keys(self, token: Token) -> set[str]:
         if token.concept != UNKNOWN:
-            return {token.key} & self.name_keys
-        return self.find_known_keys(token.key) or self.find_misspelt_keys(token.key)
+            return {token.key}
+        known_keys = self.find_known_keys(token.key)
+        if known_keys or not get_typo_allowance(token.key):
+            return known_keys
+        return find_closest_keys(token.key, self.all_name_keys)
 
-    def find_name_mentions(self, tokens: list[Token]) -> list[Mention]:
-        """A name is mentioned by any of its words that the vocabulary lacks, or else by all of its words."""
-        keys_by_index = {index: keys for index, token in enumerate(tokens) if (keys := self.find_token_keys(token))}
+    def find_name_mentions(self, tokens: list[Token], *, required_indexes: Collection[int] = ()) -> list[Mention]:
+        """A name is mentioned by any of its words that the vocabulary lacks, or else by all of its words.
+
+        A name that lacks the word of one of the tokens at `required_indexes` is not loaded.
+        """
+        keys_by_index = {index: self.find_token_keys(token) for index, token in enumerate(tokens)}
         anchor_keys = set().union(*(keys for index, keys in keys_by_index.items() if is_name_anchor(tokens[index])))
+        required_key_sets = [keys_by_index[index] for index in required_indexes] or [anchor_keys]
+        if not all(required_key_sets):
+            return []
+        names = self.names
+        for keys in required_key_sets:
+            names = filter_by_any_key(names, keys)
+
         question_keys = frozenset().union(*keys_by_index.values())
         # Records that share the same words with the question match alike, and thousands can share one word.
         records_by_shared_keys = defaultdict(list)
-        for record_index in sorted(set().union(*(self.record_indexes_by_key[key] for key in anchor_keys))):
-            record, name_keys = self.records[record_index], self.record_keys[record_index]
+        for name_keys, record in load_records(names, with_field="name_keys"):
             records_by_shared_keys[question_keys.intersection(name_keys), len(name_keys), record.kind].append(record)
 
         records_by_mention: dict[tuple[frozenset[int], str], list[Record]] = defaultdict(list)
@@ -126,20 +100,40 @@ class RecordIndex:
         return [Mention(indexes, kind, tuple(records)) for (indexes, kind), records in records_by_mention.items()]
 
     def find_code_mentions(self, tokens: list[Token]) -> list[Mention]:
-        mentions = []
-        for start in range(len(tokens)):
-            for stop in range(start + 1, min(start + MAX_CODE_TOKEN_COUNT, len(tokens)) + 1):
-                run = tokens[start:stop]
-                if not any(token.concept in (UNKNOWN, "date") or token.text.isdigit() for token in run):
-                    continue
-                [code_key] = build_code_keys(["".join(token.text for token in run)])
-                if products := self.products_by_code_key.get(code_key):
-                    mentions.append(Mention(frozenset(range(start, stop)), "product", products, is_code=True))
-        return mentions
+        code_keys_by_run = {
+            frozenset(range(start, stop)): build_code_key("".join(token.text for token in tokens[start:stop]))
+            for start in range(len(tokens))
+            for stop in range(start + 1, min(start + MAX_CODE_TOKEN_COUNT, len(tokens)) + 1)
+            if any(token.concept in (UNKNOWN, "date") or token.text.isdigit() for token in tokens[start:stop])
+        }
+        products_by_code_key = defaultdict(list)
+        names = self.names.filter(kind="product", code_key__in=code_keys_by_run.values())
+        for code_key, product in load_records(names, with_field="code_key"):
+            products_by_code_key[code_key].append(product)
+        return [
+            Mention(token_indexes, "product", tuple(products_by_code_key[code_key]), is_code=True)
+            for token_indexes, code_key in code_keys_by_run.items()
+            if code_key in products_by_code_key
+        ]
+
+
+def filter_by_any_key(names: QuerySet[RecordName], keys: set[str]) -> QuerySet[RecordName]:
+    # Given a plain list, the ORM builds an expression for each of its items.
+    return names.filter(name_keys__overlap=Value(list(keys), ArrayField(TextField())))
+
+
+def load_distinct_keys(names: QuerySet[RecordName]) -> list[str]:
+    keys = names.annotate(key=Func("name_keys", function="unnest", output_field=TextField()))
+    return list(keys.values_list("key", flat=True).distinct())
+
+
+def load_records(names: QuerySet[RecordName], *, with_field: str) -> list[tuple[Any, Record]]:
+    rows = names.order_by("kind", "id").values_list(with_field, *Record._fields)
+    return [(value, Record(str(record_id), *fields)) for value, record_id, *fields in rows]
 
 
 def is_name_anchor(token: Token) -> bool:
-    return token.concept not in (FILLER, "legal_form", "number", "and", "to", "what")
+    return token.concept not in (STOP_WORD, "legal_form", "number", "and", "to", "what")
 
 
 def match_name(
@@ -151,13 +145,13 @@ def match_name(
         if token_keys.isdisjoint(shared_keys):
             continue
         is_adjacent = bool(runs) and all(
-            token.concept in (FILLER, "until") for token in tokens[runs[-1][-1] + 1 : index]
+            token.concept in (STOP_WORD, "until") for token in tokens[runs[-1][-1] + 1 : index]
         )
         if not is_adjacent:
             runs.append([])
         runs[-1].append(index)
     return [
-        frozenset(index for index in range(run[0], run[-1] + 1) if tokens[index].concept != FILLER)
+        frozenset(index for index in range(run[0], run[-1] + 1) if tokens[index].concept != STOP_WORD)
         for run in runs
         if any(tokens[index].concept == UNKNOWN for index in run)
         or len({tokens[index].key for index in run}) == key_count

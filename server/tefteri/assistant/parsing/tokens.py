@@ -10,7 +10,7 @@ from tefteri.assistant.parsing.phonetics import build_phonetic_keys, fold_text, 
 from tefteri.assistant.parsing.vocabulary import Meaning, load_vocabulary
 
 UNKNOWN = "unknown"
-FILLER = "filler"
+STOP_WORD = "stop_word"
 ACRONYM_DOT_PATTERN = re.compile(r"(?<=\b[^\W\d_])\.(?=[^\W\d_]\b)")
 # Greeklish writes theta as 8 and xi as 3, so those digits can be part of a word.
 WORD_PATTERN = r"(?:8(?=[aei])|3(?=[eo][a-z]{2}))?[^\W\d_]+(?:[83][a-z]+)*"
@@ -19,7 +19,7 @@ TOKEN_PATTERN = re.compile(
     rf"(?P<date>(?:{DATE_PATTERN})(?!\d))|(?P<word>{WORD_PATTERN}|[-%])|(?P<number>\d+)",
 )
 ENGLISH_ORDINAL_PATTERN = re.compile(r"(?<=\d)(?:st|nd|rd|th)\b(?! quarter)")
-MIN_FILLER_TYPO_LENGTH = 7
+MIN_STOP_WORD_TYPO_LENGTH = 7
 MIN_SUBSTITUTION_TYPO_LENGTH = 6
 
 
@@ -77,9 +77,9 @@ def merge_phrases(tokens: list[Token]) -> list[Token]:
 
 
 def is_plausible_typo(typed_form: str, known_form: str, meaning: Meaning) -> bool:
-    """Short words that differ by one letter are usually different words, and a false filler would drop a condition."""
-    if meaning.concept == FILLER:
-        return len(typed_form) >= MIN_FILLER_TYPO_LENGTH
+    """Short words that differ by one letter are usually different words, and a false stop word drops a condition."""
+    if meaning.concept == STOP_WORD:
+        return len(typed_form) >= MIN_STOP_WORD_TYPO_LENGTH
     if OSA.distance(typed_form, known_form) > 1:
         return typed_form[:3] == known_form[:3]
     is_substitution = len(typed_form) == len(known_form) and sorted(typed_form) != sorted(known_form)

@@ -77,8 +77,8 @@ def rank_suggestions(
     suggestions = list(unique_candidates.values())
     if suggestions:
         best, *others = suggestions
-        has_rival = any(other.score == best.score or other.payment for other in others)
-        best.is_confident = MatchReason.AMOUNT in best.reasons and len(best.reasons) > 1 and not has_rival
+        is_ambiguous = any(other.score == best.score or other.payment for other in others)
+        best.is_confident = MatchReason.AMOUNT in best.reasons and len(best.reasons) > 1 and not is_ambiguous
     return suggestions[:MAX_SUGGESTION_COUNT]
 
 

@@ -49,7 +49,7 @@ def get_suggestions(*, company_id: UUID, remaining_amounts: Mapping[BankMovement
     }
     entries = _load_entries(open_entries, list(evidence_by_id.values()))
     return {
-        movement_id: rank_suggestions(evidence, entries=entries.find(evidence), payments=payments)
+        movement_id: rank_suggestions(evidence, entries=entries.find_entries(evidence), payments=payments)
         for movement_id, evidence in evidence_by_id.items()
     }
 
@@ -75,7 +75,7 @@ class _EntryIndex:
             self._indexes["number", get_label_number(entry.label)].append(index)
             self._indexes["contact", entry.contact_id].append(index)
 
-    def find(self, evidence: Evidence) -> list[LedgerEntry]:
+    def find_entries(self, evidence: Evidence) -> list[LedgerEntry]:
         """Return the entries that share an amount, a number or a contact with `evidence`, in their original order."""
         keys: list[tuple[str, object]] = [
             ("amount", evidence.remaining_cents),

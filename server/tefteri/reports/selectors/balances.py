@@ -8,6 +8,7 @@ from django.db.models.functions import Cast, Round
 
 from tefteri.catalog.models import Product
 from tefteri.companies.models import Company
+from tefteri.contacts.models import Contact
 from tefteri.ledger.models import Side
 from tefteri.ledger.selectors import AgingRow, get_open_entries
 
@@ -18,7 +19,10 @@ def get_largest_debtors(*, company: Company, limit: int) -> list[tuple[str, int]
     """Return the name and total of the first rows of the receivables aging."""
     entries = get_open_entries(company_id=company.id, side=Side.RECEIVABLE)
     totals = entries.values("contact_id").annotate(total=Sum("open_cents")).filter(total__gt=0)
-    return list(totals.order_by("-total", "contact_id").values_list("contact__name", "total")[:limit])
+    rows = list(totals.order_by("-total", "contact_id").values_list("contact_id", "total")[:limit])
+    # Reading the few names afterwards is faster than joining every contact.
+    names_by_id = dict(Contact.objects.filter(id__in=[contact_id for contact_id, _ in rows]).values_list("id", "name"))
+    return [(names_by_id[contact_id], total_cents) for contact_id, total_cents in rows]
 
 
 def get_stock_values(*, company: Company) -> QuerySet[Any]:
