@@ -52,6 +52,7 @@ def test_archive_has_rows_of_every_company_table(api_client, membership):
         "accounts_signincode",
         "accounts_token",
         "assistant_assistantmessage",
+        "assistant_recordname",
         "companies_encryptedcredentials",
         "django_migrations",
         "privacy_companyexport",

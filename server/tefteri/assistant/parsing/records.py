@@ -55,7 +55,11 @@ class RecordIndex:
     def find_inflected_keys(self, key: str) -> set[str]:
         """Return the name words that differ from `key` only in their ending."""
         inflections = get_inflections(key)
-        return inflections.intersection(load_distinct_keys(filter_by_any_key(self.names, inflections)))
+        names = filter_by_any_key(self.names, inflections)
+        if len(inflections) == 1:
+            # A short word, such as the unit "ml", can be in most names.
+            return inflections if names.exists() else set()
+        return inflections.intersection(load_distinct_keys(names))
 
     def find_known_keys(self, key: str) -> set[str]:
         if key not in self.known_keys_by_key:
