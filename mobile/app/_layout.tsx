@@ -14,7 +14,7 @@ import { QueryProvider } from "@/lib/api/QueryProvider";
 import { useSessionStore } from "@/lib/store/session";
 import { useAppFonts, useTheme } from "@/lib/theme";
 
-export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
+export { AppErrorBoundary as ErrorBoundary } from "@/components/shell/ErrorBoundaries";
 
 export default function RootLayout() {
   const areFontsLoaded = useAppFonts();
