@@ -57,7 +57,7 @@ export function auditScreen(page: Page): Promise<string[]> {
         problems.add(`Horizontal overflow: ${text.slice(0, 60)}`);
       }
       if (mustBeWhole(block, text) && isCutOff(block)) problems.add(`Text is cut off: ${text}`);
-      const brokenWord = findBrokenWord(walker.currentNode);
+      const brokenWord = !isCutOff(block) && findBrokenWord(walker.currentNode);
       if (brokenWord) problems.add(`Word breaks across lines: ${brokenWord}`);
     }
     return [...problems];

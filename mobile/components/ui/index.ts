@@ -48,6 +48,7 @@ export * from "./layout/ScrollBody";
 export * from "./layout/ScrollTarget";
 export * from "./layout/SplitView";
 export * from "./layout/Stacks";
+export { confirmTrialExit } from "./layout/TrialBanner";
 
 export * from "./overlays/ActionMenu";
 export { confirmAction, type ConfirmOptions } from "./overlays/dialog-store";

@@ -34,3 +34,8 @@ export function createStyles<Styles extends Record<string, ViewStyle | TextStyle
 export function useIsTablet(): boolean {
   return useWindowDimensions().width >= sizes.tabletBreakpoint;
 }
+
+/** True on a phone in landscape, which has a tablet's width but no height to spare. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < sizes.shortWindowHeight;
+}

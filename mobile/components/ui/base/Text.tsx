@@ -10,13 +10,14 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
+/** A figure is large already, and does not grow. */
 const MAX_FONT_SCALE = 1.6;
 
 export function Text({ variant = "body", color = "text", align, isTabular, style, ...props }: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === "figure" ? 1 : MAX_FONT_SCALE}
       {...props}
       style={[typography[variant], { color: colors[color], textAlign: align }, isTabular && styles.tabular, style]}
     />

@@ -12,6 +12,7 @@ export interface ChoiceRowProps extends RowProps {
 export function ChoiceRow({ isChecked, ...rowProps }: ChoiceRowProps) {
   return (
     <Row
+      numberOfLines={4}
       {...rowProps}
       role="radio"
       aria-checked={isChecked}

@@ -18,7 +18,7 @@ interface HeroFigureProps {
 export function HeroFigure({ label, value, caption, accessory, isCentered }: HeroFigureProps) {
   return (
     <View style={isCentered && styles.centered}>
-      <Text variant="caption" color="textOnBrandSecondary" numberOfLines={1}>
+      <Text variant="caption" color="textOnBrandSecondary" numberOfLines={2}>
         {label}
       </Text>
       <View style={styles.figureLine}>

@@ -18,7 +18,7 @@ export interface RowProps extends Pick<TouchableProps, "role" | "aria-checked" |
   valueColor?: ColorName;
   /** A `Badge`, or caption text, at the end of the subtitle's line. */
   detail?: ReactNode;
-  /** Secondary text before the chevron, such as a setting's current value. */
+  /** Secondary text before the chevron, such as a setting's current value. On a narrow screen it is the subtitle. */
   hint?: string;
   /** Shown in red under the text. */
   error?: string;
@@ -40,7 +40,7 @@ export interface RowProps extends Pick<TouchableProps, "role" | "aria-checked" |
   /** By default a pressable row has a chevron unless it ends in something else. */
   hasChevron?: boolean;
   isHighlighted?: boolean;
-  /** Lines per text before truncation. The default is 2. */
+  /** Lines per text before truncation. The default is 2, and 3 on a narrow screen. */
   numberOfLines?: number;
   /** Defaults to the row's text. */
   accessibilityLabel?: string;
@@ -56,7 +56,7 @@ function RowValue({ value, valueColor }: RowProps) {
 }
 
 function RowText(props: RowProps) {
-  const { title, titleColor, subtitle, detail, error, children, numberOfLines = 2 } = props;
+  const { title, titleColor, subtitle, detail, error, children, numberOfLines } = props;
   const styles = useStyles();
   return (
     <View style={styles.text}>
@@ -92,18 +92,19 @@ function RowText(props: RowProps) {
 
 /** One entry of a `RowGroup` or a `QueryList`. */
 export function Row(props: RowProps) {
-  const { icon, tile, leading, hint, accessory, trailing, onPress, value, detail } = props;
+  const { icon, tile, leading, accessory, trailing, onPress, value, detail } = props;
   const styles = useStyles();
   const hasChevron = props.hasChevron ?? Boolean(onPress && !value && !detail && !accessory && !trailing);
   const isNarrow = useIsNarrow();
   const hasTile = !(isNarrow && props.isTileOptional);
   const isStacked = isNarrow && props.isTrailingWide;
+  const { subtitle, hint } = isNarrow && !props.subtitle ? { subtitle: props.hint, hint: undefined } : props;
   const contentStyle = [styles.content, !isStacked && styles.fill];
 
   const content = (
     <>
       {leading ?? (tile ? hasTile && <Tile {...tile} /> : icon && <Icon name={icon} color={props.titleColor} />)}
-      <RowText {...props} />
+      <RowText {...props} subtitle={subtitle} numberOfLines={props.numberOfLines ?? (isNarrow ? 3 : 2)} />
       {detail ? null : <RowValue {...props} />}
       {hint ? (
         <Text variant="caption" color="textSecondary" align="right" numberOfLines={2} style={styles.hint}>

@@ -25,32 +25,39 @@ export function getPresentActions(actions: ActionList): Action[] {
   return actions.filter((action): action is Action => Boolean(action));
 }
 
-function ActionTile({ label, icon, onPress }: Action) {
+const MAX_TILES_IN_NARROW_ROW = 3;
+
+function ActionTile({ label, icon, onPress, isHalfWidth }: Action & { isHalfWidth: boolean }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { handlePress, isBusy } = useAsyncPress(onPress);
-  const isNarrow = useIsNarrow();
   return (
-    <Touchable aria-label={label} aria-busy={isBusy} onPress={handlePress} style={styles.tile}>
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      onPress={handlePress}
+      style={[styles.tile, isHalfWidth && styles.halfWidth]}
+    >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors.accentText} style={styles.spinner} />
       ) : (
         <Icon name={icon} color="accentText" size={sizes.iconLarge} />
       )}
-      <Text variant={isNarrow ? "tab" : "badge"} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="badge" align={isHalfWidth ? "left" : "center"} style={styles.label}>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-/** A row of up to four shortcuts at the top of a detail screen. */
+/** Up to four shortcuts at the top of a detail screen. On a narrow screen four take two rows. */
 export function ActionTiles({ actions }: { actions: ActionList }) {
-  const isNarrow = useIsNarrow();
+  const presentActions = getPresentActions(actions);
+  const hasTwoRows = useIsNarrow() && presentActions.length > MAX_TILES_IN_NARROW_ROW;
   return (
-    <HStack align="stretch" gap={isNarrow ? "xs" : "sm"}>
-      {getPresentActions(actions).map((action) => (
-        <ActionTile key={action.label} {...action} />
+    <HStack align="stretch" style={hasTwoRows && { flexWrap: "wrap" }}>
+      {presentActions.map((action) => (
+        <ActionTile key={action.label} {...action} isHalfWidth={hasTwoRows} />
       ))}
     </HStack>
   );
@@ -58,7 +65,8 @@ export function ActionTiles({ actions }: { actions: ActionList }) {
 
 const useStyles = createStyles((colors) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: "center",
     gap: spacing.xs,
     paddingVertical: spacing.md,
@@ -66,5 +74,7 @@ const useStyles = createStyles((colors) => ({
     borderWidth: sizes.border,
     borderColor: colors.border,
   },
+  halfWidth: { flexBasis: "40%", flexDirection: "row", gap: spacing.sm, paddingHorizontal: spacing.md },
+  label: { flexShrink: 1 },
   spinner: { height: sizes.iconLarge },
 }));

@@ -49,7 +49,8 @@ export function ChipRow({ children }: { children: ReactNode }) {
   );
 }
 
-const MAX_CHIP_WIDTH = 240;
+/** The content width of a 320-point screen. */
+const MAX_CHIP_WIDTH = 288;
 
 const useStyles = createStyles((colors) => ({
   chip: {

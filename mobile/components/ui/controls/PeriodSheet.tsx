@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { arePeriodsEqual, formatPeriod, getPeriod, getToday, type Period } from "@/lib/format";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 
 import { RowGroup } from "../content/Card";
 import { Section } from "../content/Section";
@@ -30,6 +31,7 @@ interface PeriodSheetProps {
 
 export function PeriodSheet({ value, onSelect, onClear, onClose }: PeriodSheetProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const [customPeriod, setCustomPeriod] = useState(value ?? { dateFrom: getToday(), dateTo: getToday() });
   const isRangeValid = customPeriod.dateFrom <= customPeriod.dateTo;
 
@@ -59,7 +61,7 @@ export function PeriodSheet({ value, onSelect, onClear, onClose }: PeriodSheetPr
         })}
       </RowGroup>
       <Section title={t("ui.period.custom")}>
-        <Columns>
+        <Columns isStacked={isNarrow}>
           <DateInput
             label={t("ui.period.dateFrom")}
             value={customPeriod.dateFrom}

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 import { createStyles, sizes, spacing } from "@/lib/theme";
 
 import { Icon } from "../base/Icon";
@@ -17,6 +18,7 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -29,7 +31,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isNarrow ? styles.labelWidth : styles.equalWidth, isSelected && styles.selected]}
           >
             {option.icon && <Icon name={option.icon} color={color} />}
             <Text
@@ -49,8 +51,9 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
 
 const useStyles = createStyles((colors) => ({
   group: { flexDirection: "row", gap: sizes.border, padding: sizes.border, backgroundColor: colors.border },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1 },
   segment: {
-    flex: 1,
     minHeight: sizes.input - 2 * sizes.border,
     flexDirection: "row",
     alignItems: "center",

@@ -5,9 +5,10 @@ import { KeyboardAvoidingView, KeyboardStickyView } from "react-native-keyboard-
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useIsOnline } from "@/lib/api/online";
-import { createStyles, sizes, spacing, useIsTablet } from "@/lib/theme";
+import { createStyles, sizes, spacing, useIsShortWindow, useIsTablet } from "@/lib/theme";
 
 import { Banner } from "../content/Banner";
+import { OnBrandContext } from "../controls/on-brand";
 import { useToastClearance } from "../overlays/toast-store";
 import { IsListPaneContext, ScreenPlacementContext } from "./placement";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
@@ -42,6 +43,16 @@ function OfflineBanner() {
   return useIsOnline() ? null : <Banner icon="cloud-offline-outline" message={t("ui.offline")} />;
 }
 
+/** In a short window the header's content scrolls with the body, which would otherwise have no room. */
+function ScrollingHeader({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <OnBrandContext value>
+      <View style={styles.scrollingHeader}>{children}</View>
+    </OnBrandContext>
+  );
+}
+
 export function Screen(props: ScreenProps) {
   const { children, isScrollable = true, isWide, footer, toolbar, banner, onRefresh, header, ...headerProps } = props;
   const styles = useStyles();
@@ -53,6 +64,7 @@ export function Screen(props: ScreenProps) {
   // Beside a detail pane the search field moves under the navy bar, so that all bars have one height.
   const isListPane = use(IsListPaneContext);
   const toolbarHeader = isListPane ? header : null;
+  const isHeaderScrolling = useIsShortWindow() && isScrollable && !isListPane;
 
   const footerView = footer ? (
     <View style={[styles.footer, { paddingBottom: bottomInset }]}>
@@ -67,7 +79,7 @@ export function Screen(props: ScreenProps) {
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader {...headerProps} header={!isListPane && header} contentStyle={widthStyle} />
+      <ScreenHeader {...headerProps} header={!isListPane && !isHeaderScrolling && header} contentStyle={widthStyle} />
       <TrialBanner />
       {banner ?? <OfflineBanner />}
       {toolbarHeader || toolbar ? (
@@ -83,6 +95,7 @@ export function Screen(props: ScreenProps) {
             footerHeight={footerHeight}
             contentStyle={[widthStyle, !footer && { paddingBottom: spacing.lg + bottomInset }]}
           >
+            {isHeaderScrolling && header ? <ScrollingHeader>{header}</ScrollingHeader> : null}
             {children}
           </ScrollBody>
           <KeyboardStickyView offset={{ opened: bottomInset }}>{footerView}</KeyboardStickyView>
@@ -106,6 +119,13 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   readableWidth: { width: "100%", maxWidth: sizes.readableWidth, alignSelf: "center" },
+  scrollingHeader: {
+    gap: spacing.md,
+    margin: -spacing.lg,
+    marginBottom: 0,
+    padding: spacing.lg,
+    backgroundColor: colors.brand,
+  },
   toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
   footer: { backgroundColor: colors.surface, borderTopWidth: sizes.border, borderColor: colors.border },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

@@ -38,7 +38,6 @@ function OpenSelectSheet<Value>({ onClose, title, options, value, onSelect }: Se
       subtitle={option.description}
       icon={option.icon}
       tile={option.code ? { text: option.code } : undefined}
-      numberOfLines={4}
       isChecked={option.value === value}
       onPress={() => {
         onClose();

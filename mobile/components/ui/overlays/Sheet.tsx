@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { createStyles, sizes, spacing, useIsTablet } from "@/lib/theme";
+import { createStyles, sizes, spacing, useIsShortWindow, useIsTablet } from "@/lib/theme";
 
 import { Text } from "../base/Text";
 import { IconButton } from "../controls/IconButton";
@@ -64,9 +64,10 @@ function OpenSheet(props: SheetProps & { requestCloseRef: Ref<() => void> }) {
   const { onClose, hasUnsavedChanges, title, subtitle, header, footer, isScrollable = true, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTablet = useIsTablet();
-  const bottomInset = isTablet ? 0 : insets.bottom;
-  const transition = useSheetTransition({ isCentered: isTablet, onSwipeDown: requestClose });
+  const isShortWindow = useIsShortWindow();
+  const isCentered = useIsTablet() && !isShortWindow;
+  const bottomInset = isCentered ? 0 : insets.bottom;
+  const transition = useSheetTransition({ isCentered, onSwipeDown: requestClose });
 
   function requestClose() {
     if (!hasUnsavedChanges) return void transition.closeSheet(onClose);
@@ -87,15 +88,15 @@ function OpenSheet(props: SheetProps & { requestCloseRef: Ref<() => void> }) {
         keyboardVerticalOffset={-bottomInset}
         style={[
           styles.container,
-          isTablet && styles.centered,
-          { paddingTop: insets.top + (isTablet ? sizes.header + spacing.lg : spacing.sm) },
+          isCentered && styles.centered,
+          { paddingTop: insets.top + (isCentered ? sizes.header + spacing.lg : spacing.sm) },
         ]}
       >
         <Animated.View
           onLayout={transition.measurePanel}
           style={[
             styles.panel,
-            isTablet ? styles.tabletPanel : { paddingLeft: insets.left, paddingRight: insets.right },
+            isCentered ? styles.centeredPanel : { paddingLeft: insets.left, paddingRight: insets.right },
             !isScrollable && styles.fill,
             transition.isClosing && styles.closingPanel,
             { paddingBottom: bottomInset },
@@ -104,7 +105,7 @@ function OpenSheet(props: SheetProps & { requestCloseRef: Ref<() => void> }) {
         >
           <GestureDetector gesture={transition.dragGesture}>
             <View collapsable={false} style={styles.heading}>
-              {!isTablet && <View style={styles.dragHandle} />}
+              {!isCentered && <View style={styles.dragHandle} />}
               <SheetTitle title={title} subtitle={subtitle} onClose={requestClose} />
             </View>
           </GestureDetector>
@@ -148,7 +149,7 @@ const useStyles = createStyles((colors) => ({
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   centered: { justifyContent: "center", alignItems: "center" },
   panel: { flexShrink: 1, width: "100%", backgroundColor: colors.surface },
-  tabletPanel: {
+  centeredPanel: {
     maxWidth: sizes.sheetWidth,
     marginBottom: spacing.xxl,
     borderWidth: sizes.border,
