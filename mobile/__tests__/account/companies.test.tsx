@@ -84,6 +84,14 @@ test("the setup sends the starting number of a series and opens the company", as
   );
 });
 
+test("a series is removed from the setup", async () => {
+  await renderScreen(NewCompanyScreen);
+
+  await pressButton("Αφαίρεση: Τιμολόγιο υπηρεσιών");
+
+  expect(screen.queryByText("Τιμολόγιο υπηρεσιών")).toBeNull();
+});
+
 test("a repeated setup after a connection failure sends the same ID", async () => {
   const { api } = await submitSetup({ "POST /companies": NETWORK_FAILURE });
   await screen.findByText(/Δεν υπάρχει σύνδεση με τον διακομιστή/);

@@ -24,6 +24,7 @@ export function CompanyFields({ control }: { control: CompanyControl }) {
           name="tax_office"
           label={t("companies.form.taxOffice")}
           options={taxOffices.map((name) => ({ value: name, label: name }))}
+          isOptional
         />
         <TextField control={control} name="activity" label={t("companies.form.activity")} isOptional />
       </Section>

@@ -72,23 +72,21 @@ export function SeriesSheet({ series, onClose }: { series: Series | null; onClos
           />
         </>
       )}
-      <RowGroup>
+      <SwitchField
+        control={control}
+        name="is_default"
+        label={t("series.isDefault")}
+        hint={t(series?.is_default ? "series.isDefaultLockedHint" : "series.isDefaultHint")}
+        disabled={series?.is_default}
+      />
+      {series && !series.is_default && (
         <SwitchField
           control={control}
-          name="is_default"
-          label={t("series.isDefault")}
-          hint={t(series?.is_default ? "series.isDefaultLockedHint" : "series.isDefaultHint")}
-          disabled={series?.is_default}
+          name="is_archived"
+          label={t("series.isArchived")}
+          hint={t("series.isArchivedHint")}
         />
-        {series && !series.is_default && (
-          <SwitchField
-            control={control}
-            name="is_archived"
-            label={t("series.isArchived")}
-            hint={t("series.isArchivedHint")}
-          />
-        )}
-      </RowGroup>
+      )}
     </RecordFormSheet>
   );
 }

@@ -3,19 +3,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { CompanyFields } from "@/components/companies/CompanyFields";
-import {
-  Button,
-  FormError,
-  RowGroup,
-  Screen,
-  Section,
-  showToast,
-  SwitchField,
-  TextField,
-  useUnsavedChangesGuard,
-} from "@/components/ui";
+import { RecordFormScreen } from "@/components/records/RecordForm";
+import { Section, SwitchField, TextField } from "@/components/ui";
 import { type Company, useUpdateCompany } from "@/lib/api/companies";
-import { applyErrorToForm } from "@/lib/api/errors";
 import { EMAIL_INPUT_PROPS } from "@/lib/forms/account";
 import { companySchema, getCompanyFormValues } from "@/lib/forms/company";
 import { useGoBack } from "@/lib/hooks/use-go-back";
@@ -30,26 +20,18 @@ export function CompanyForm({ company }: { company: Company }) {
     resolver: zodResolver(companySchema),
     // A refetch updates the fields that the user has not edited.
     values: getCompanyFormValues(company),
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
+    resetOptions: { keepDirty: true, keepDirtyValues: true, keepErrors: true },
     mode: "onTouched",
   });
-  const { control, formState } = form;
-  const allowLeaving = useUnsavedChangesGuard(Object.keys(formState.dirtyFields).length > 0);
-
-  const saveCompany = form.handleSubmit(async ({ series: _series, ...details }) => {
-    try {
-      await updateCompany.mutateAsync(details);
-      allowLeaving();
-      showToast(t("common.saved"));
-      goBack();
-    } catch (error) {
-      applyErrorToForm(error, form);
-    }
-  });
+  const { control } = form;
 
   return (
-    <Screen title={t("settings.screens.company")} footer={<Button label={t("common.save")} onPress={saveCompany} />}>
-      <FormError control={control} />
+    <RecordFormScreen
+      title={t("settings.screens.company")}
+      form={form}
+      save={({ series: _series, ...details }) => updateCompany.mutateAsync(details)}
+      onSaved={goBack}
+    >
       <CompanyFields control={control} />
       <Section title={t("companies.form.contact")} footnote={t("companies.form.contactNote")}>
         <TextField
@@ -69,16 +51,14 @@ export function CompanyForm({ company }: { company: Company }) {
         />
       </Section>
       <Section title={t("companies.form.warehouse")}>
-        <RowGroup>
-          <SwitchField
-            control={control}
-            name="allow_negative_stock"
-            label={t("companies.form.allowNegativeStock")}
-            hint={t("companies.form.allowNegativeStockHint")}
-          />
-        </RowGroup>
+        <SwitchField
+          control={control}
+          name="allow_negative_stock"
+          label={t("companies.form.allowNegativeStock")}
+          hint={t("companies.form.allowNegativeStockHint")}
+        />
       </Section>
       <LogoField logoVersion={company.logo_version} />
-    </Screen>
+    </RecordFormScreen>
   );
 }

@@ -1,17 +1,19 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { type Action, confirmAction } from "@/components/ui";
+import { type Action, confirmAction, confirmTrialExit } from "@/components/ui";
 import { revokeCurrentSession } from "@/lib/api/account";
 import { useDevices } from "@/lib/devices";
 import { useOutboxStore } from "@/lib/offline/outbox";
 import { useFlushOutbox } from "@/lib/offline/use-outbox-sync";
 import { useSessionStore } from "@/lib/store/session";
+import { useIsTrial } from "@/lib/trial/identity";
 
 /** The account's screens and sign-out, which need no company. */
 export function useAccountActions(): Action[] {
   const { t } = useTranslation();
   const router = useRouter();
+  const isTrial = useIsTrial();
   const { files } = useDevices();
   const flushOutbox = useFlushOutbox();
   const signOut = useSessionStore((state) => state.signOut);
@@ -38,7 +40,11 @@ export function useAccountActions(): Action[] {
       onPress: () => router.push("/settings/devices"),
     },
     { label: t("privacy.title"), icon: "shield-checkmark-outline", onPress: () => router.push("/settings/privacy") },
-    { label: t("settings.signOut.label"), icon: "log-out-outline", onPress: () => void confirmSignOut() },
+    {
+      label: t(isTrial ? "settings.signOut.trialLabel" : "settings.signOut.label"),
+      icon: "log-out-outline",
+      onPress: () => void (isTrial ? confirmTrialExit() : confirmSignOut()),
+    },
     {
       label: t("privacy.deletion.title"),
       icon: "trash-outline",

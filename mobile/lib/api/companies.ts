@@ -10,6 +10,7 @@ import { useApiMutation } from "./use-api-mutation";
 import { useCursorQuery } from "./use-cursor-query";
 
 export type Company = Schemas["Company"];
+export type ProviderConnection = Schemas["ProviderConnection"];
 
 /** The selected company, with the user's role in it. */
 export function useCompanyQuery() {

@@ -29,9 +29,7 @@ function SessionRow({ session }: { session: Schemas["Session"] }) {
       title={name}
       subtitle={t("settings.devices.lastUsed", { day: formatDayHeading(toAthensDate(session.last_used_at)) })}
       trailing={
-        session.is_current ? (
-          <Badge tone="success" icon="checkmark-circle" label={t("settings.devices.current")} />
-        ) : (
+        !session.is_current && (
           <IconButton
             icon="log-out-outline"
             color="danger"
@@ -40,7 +38,9 @@ function SessionRow({ session }: { session: Schemas["Session"] }) {
           />
         )
       }
-    />
+    >
+      {session.is_current && <Badge tone="success" icon="checkmark-circle" label={t("settings.devices.current")} />}
+    </Row>
   );
 }
 

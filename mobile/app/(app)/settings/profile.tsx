@@ -2,9 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button, FormError, Input, Screen, showToast, TextField, useUnsavedChangesGuard } from "@/components/ui";
+import { RecordFormScreen } from "@/components/records/RecordForm";
+import { Input, TextField } from "@/components/ui";
 import { useUpdateProfile } from "@/lib/api/account";
-import { applyErrorToForm } from "@/lib/api/errors";
 import { profileSchema } from "@/lib/forms/account";
 import { useGoBack } from "@/lib/hooks/use-go-back";
 import { useSessionStore } from "@/lib/store/session";
@@ -18,22 +18,9 @@ export default function ProfileScreen() {
     resolver: zodResolver(profileSchema),
     defaultValues: { display_name: user?.displayName ?? "" },
   });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
-
-  const saveProfile = form.handleSubmit(async (profile) => {
-    try {
-      await updateProfile.mutateAsync(profile);
-      allowLeaving();
-      showToast(t("common.saved"));
-      goBack();
-    } catch (error) {
-      applyErrorToForm(error, form);
-    }
-  });
 
   return (
-    <Screen title={t("settings.profile.title")} footer={<Button label={t("common.save")} onPress={saveProfile} />}>
-      <FormError control={form.control} />
+    <RecordFormScreen title={t("settings.profile.title")} form={form} save={updateProfile.mutateAsync} onSaved={goBack}>
       <TextField
         control={form.control}
         name="display_name"
@@ -43,6 +30,6 @@ export default function ProfileScreen() {
         autoComplete="name"
       />
       <Input label={t("auth.email")} hint={t("settings.profile.emailHint")} value={user?.email ?? ""} readOnly />
-    </Screen>
+    </RecordFormScreen>
   );
 }
