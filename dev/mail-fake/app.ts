@@ -4,7 +4,7 @@ import { SMTPServer } from "smtp-server";
 
 import { escapeHtml } from "../stand-in/escape-html";
 
-export interface Message {
+interface Message {
   to: string[];
   subject: string;
   text: string;

@@ -72,7 +72,7 @@ function createMethodRouter(registry: Registry, getMode: () => Mode): Router {
     if (getMode() === "reject") {
       refuseUnchanged(invoice, request.body);
     }
-    const document = registry.accept(invoice);
+    const document = registry.acceptInvoice(invoice);
     const { uid, mark } = document;
     return buildSuccessReply({
       invoiceUid: uid,

@@ -24,7 +24,7 @@ export interface Classified {
   expensesClassification?: Classification[];
 }
 
-export interface InvoiceLine extends Classified {
+interface InvoiceLine extends Classified {
   itemCode?: string;
   itemDescr?: string;
   quantity?: string;

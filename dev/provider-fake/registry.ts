@@ -97,7 +97,7 @@ export class Registry {
     );
   }
 
-  accept(invoice: Invoice): AcceptedDocument {
+  acceptInvoice(invoice: Invoice): AcceptedDocument {
     const { invoiceHeader: header, invoiceSummary: summary } = invoice;
     const netCents = parseCents(summary.totalNetValue);
     // An unknown original is let through: it may come from a previous program, or from before a restart.

@@ -27,8 +27,8 @@ export function createApp(): Express {
       response.status(400).json({ error: { message: "messages must hold a user message with facts" } });
       return;
     }
-    const invention = getMode() === "ungrounded_numbers" ? ` Προβλέπω άλλα ${UNGROUNDED_AMOUNT}.` : "";
-    const content = `Κοίταξα τα στοιχεία σας. ${facts.summary}${invention}`;
+    const ungroundedText = getMode() === "ungrounded_numbers" ? ` Προβλέπω άλλα ${UNGROUNDED_AMOUNT}.` : "";
+    const content = `Κοίταξα τα στοιχεία σας. ${facts.summary}${ungroundedText}`;
     response.json({
       object: "chat.completion",
       model: request.body.model,

@@ -52,13 +52,13 @@ export const browserDevices: Devices = {
   },
   network: {
     subscribe(listener) {
-      const notify = () => listener(navigator.onLine);
-      notify();
-      window.addEventListener("online", notify);
-      window.addEventListener("offline", notify);
+      const reportConnection = () => listener(navigator.onLine);
+      reportConnection();
+      window.addEventListener("online", reportConnection);
+      window.addEventListener("offline", reportConnection);
       return () => {
-        window.removeEventListener("online", notify);
-        window.removeEventListener("offline", notify);
+        window.removeEventListener("online", reportConnection);
+        window.removeEventListener("offline", reportConnection);
       };
     },
   },

@@ -26,10 +26,10 @@ export function prorateLineAmounts({
   pricesIncludeVat,
   ...share
 }: Share & { remaining: Pick<LineAmounts, "netCents" | "vatCents">; pricesIncludeVat: boolean }): LineAmounts {
-  const prorate = (remainingCents: number) => prorateAmount({ ...share, remainingCents });
-  const vatCents = prorate(remaining.vatCents);
+  const calculateShare = (remainingCents: number) => prorateAmount({ ...share, remainingCents });
+  const vatCents = calculateShare(remaining.vatCents);
   const netCents = pricesIncludeVat
-    ? prorate(remaining.netCents + remaining.vatCents) - vatCents
-    : prorate(remaining.netCents);
+    ? calculateShare(remaining.netCents + remaining.vatCents) - vatCents
+    : calculateShare(remaining.netCents);
   return { netCents, vatCents, grossCents: netCents + vatCents };
 }

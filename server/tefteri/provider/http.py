@@ -55,7 +55,7 @@ class HttpProvider:
     def submit_document(self, document: ProviderDocument) -> Acceptance:
         uid = calculate_uid(document)
         try:
-            reply = self._post("SendInvoices", body=build_document_xml(document))
+            reply = self._call_method("SendInvoices", body=build_document_xml(document))
         except RejectedError as error:
             for reason in error.reasons:
                 if reason.code == _DUPLICATE_ERROR_CODE and (match := _EXISTING_MARK_PATTERN.search(reason.message)):
@@ -72,22 +72,24 @@ class HttpProvider:
     def cancel_document(self, *, document_type: str, mark: str, issuer_tax_id: str) -> str:
         is_receiving_note = DOCUMENT_TYPES[document_type].group == DocumentGroup.RECEIVING_NOTE
         method_name = "CancelReceivingNote" if is_receiving_note else "CancelDeliveryNote"
-        reply = self._post(method_name, query={"mark": mark, "entityVatNumber": issuer_tax_id})
+        reply = self._call_method(method_name, query={"mark": mark, "entityVatNumber": issuer_tax_id})
         return reply.get_mark("cancellationMark")
 
     def register_transfer(self, transfer: TransferStart) -> str:
-        return self._post("RegisterTransfer", body=delivery_xml.build_transfer_xml(transfer)).get_mark("transferMark")
+        return self._call_method("RegisterTransfer", body=delivery_xml.build_transfer_xml(transfer)).get_mark(
+            "transferMark"
+        )
 
     def confirm_delivery_outcome(self, *, qr_url: str, outcome: DeliveryOutcome) -> str:
         body = delivery_xml.build_outcome_xml(qr_url=qr_url, outcome=outcome)
-        return self._post("ConfirmDeliveryOutcome", body=body).get_mark("deliveryOutcomeMark")
+        return self._call_method("ConfirmDeliveryOutcome", body=body).get_mark("deliveryOutcomeMark")
 
     def confirm_delivery_return(self, *, qr_url: str) -> str:
         body = delivery_xml.build_return_xml(qr_url=qr_url)
-        return self._post("ConfirmDeliveryReturn", body=body).get_mark("deliveryReturnMark")
+        return self._call_method("ConfirmDeliveryReturn", body=body).get_mark("deliveryReturnMark")
 
     def generate_group_qr(self, qr_urls: Sequence[str]) -> GroupQr:
-        reply = self._post(
+        reply = self._call_method(
             "GenerateGroupQRCode", body=delivery_xml.build_group_qr_xml(qr_urls), timeout=GROUP_QR_TIMEOUT
         )
         url = reply.get_text("groupQrUrl")
@@ -95,7 +97,7 @@ class HttpProvider:
             raise ProviderUnavailableError("The reply has no groupQrUrl", may_have_arrived=True)
         return GroupQr(url=url, expires_at=_parse_timestamp(reply.get_text("expiresAt")))
 
-    def _post(
+    def _call_method(
         self,
         method_name: str,
         *,

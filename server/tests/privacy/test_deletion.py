@@ -128,11 +128,11 @@ def test_deletion_revokes_the_tokens(api_client, user):
 
 
 def test_documents_in_another_company_stay(company):
-    clerk = MembershipFactory(company=company, role="backoffice")
-    create_transmitted_document(clerk)
+    backoffice_member = MembershipFactory(company=company, role="backoffice")
+    create_transmitted_document(backoffice_member)
     document_before = Document.objects.values().get()
 
-    delete_account(create_member_client(clerk), clerk.user.email)
+    delete_account(create_member_client(backoffice_member), backoffice_member.user.email)
 
     assert (Document.objects.values().get(), company.memberships.count()) == (document_before, 1)
 

@@ -54,9 +54,10 @@ def revoke_sent_invitations(*, actor: Membership, inviter: User) -> None:
 @transaction.atomic
 def accept_invitation(*, user: User, invitation_id: UUID) -> Membership:
     invitation = consume_invitation(user=user, invitation_id=invitation_id, action="invitation.accepted")
-    return Membership.objects.get_or_create(company=invitation.company, user=user, defaults={"role": invitation.role})[
-        0
-    ]
+    membership, _ = Membership.objects.get_or_create(
+        company=invitation.company, user=user, defaults={"role": invitation.role}
+    )
+    return membership
 
 
 @transaction.atomic

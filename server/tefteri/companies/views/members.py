@@ -78,12 +78,12 @@ class ReceivedInvitationViewSet(ListModelMixin, UserViewSet):
         return invitations.get_received_invitations(self.user)
 
     @extend_schema(request=None, responses=CompanySummarySerializer)
-    @action(detail=True, methods=["post"])
-    def accept(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="accept")
+    def accept_invitation(self, request: Request, pk: UUID) -> Response:
         return Response(CompanySummarySerializer(invitations.accept_invitation(user=self.user, invitation_id=pk)).data)
 
     @extend_schema(request=None, responses={204: None})
-    @action(detail=True, methods=["post"])
-    def decline(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="decline")
+    def decline_invitation(self, request: Request, pk: UUID) -> Response:
         invitations.decline_invitation(user=self.user, invitation_id=pk)
         return Response(status=204)

@@ -48,7 +48,6 @@ def render_code_tables() -> str:
         "OTHER_TAX_CODES: Record<Tax.TaxKind, Record<number, Tax.OtherTaxCode>>": {
             kind: _convert_rows(rows) for kind, rows in OTHER_TAX_CODES.items()
         },
-        "PAYMENT_METHOD_LABELS: Record<Tax.PaymentMethod, string>": codes.PAYMENT_METHOD_LABELS,
         "MEASUREMENT_UNITS: Record<number, Tax.MeasurementUnit>": _convert_rows(codes.MEASUREMENT_UNITS),
         "MOVEMENT_PURPOSES: Record<number, Tax.MovementPurpose>": _convert_rows(codes.MOVEMENT_PURPOSES),
         "TRANSPORT_TYPES: Record<number, string>": codes.TRANSPORT_TYPES,
