@@ -1,4 +1,5 @@
 import { QueryClient } from "@tanstack/react-query";
+import { waitFor } from "@testing-library/react-native";
 
 import { createErrorReply, type FakeRequest, NETWORK_FAILURE } from "@/__tests__/support/fake-api";
 import { createFakeDevices } from "@/__tests__/support/fake-devices";
@@ -20,7 +21,7 @@ async function addItems(ids: string[], owner = { companyId: "company-1", userId:
   }
 }
 
-const flush = (handlers = [handler]) =>
+const flushHandlers = (handlers = [handler]) =>
   flushOutbox(handlers, { files: createFakeDevices().files, queryClient: new QueryClient() });
 const getWaitingIds = () => useOutboxStore.getState().items.map(({ id }) => id);
 
@@ -29,7 +30,7 @@ test("items are sent in order after a restart", async () => {
   await addItems(["c", "a", "b"]);
   useOutboxStore.setState(useOutboxStore.getInitialState());
 
-  await flush();
+  await flushHandlers();
 
   expect(api.getRequests("POST /items").map(({ body }) => body.id)).toEqual(["c", "a", "b"]);
   expect(getWaitingIds()).toEqual([]);
@@ -39,7 +40,7 @@ test("concurrent flushes send an item once", async () => {
   const api = startTestSession({ "POST /items": {} });
   await addItems(["a"]);
 
-  await Promise.all([flush(), flush()]);
+  await Promise.all([flushHandlers(), flushHandlers()]);
 
   expect(api.getRequests("POST /items")).toHaveLength(1);
 });
@@ -48,7 +49,7 @@ test("a lost connection stops the flush and keeps every item", async () => {
   const api = startTestSession({ "POST /items": NETWORK_FAILURE });
   await addItems(["a", "b"]);
 
-  await flush();
+  await flushHandlers();
 
   expect(api.getRequests("POST /items")).toHaveLength(1);
   expect(getWaitingIds()).toEqual(["a", "b"]);
@@ -59,7 +60,7 @@ test("a refused item stays with its message and does not block later ones", asyn
   startTestSession({ "POST /items": ({ body }: FakeRequest) => (body.id === "a" ? refusal : {}) });
   await addItems(["a", "b"]);
 
-  await flush();
+  await flushHandlers();
 
   expect(useOutboxStore.getState().items).toMatchObject([{ id: "a", errorMessage: "Η τιμή δεν είναι έγκυρη." }]);
 });
@@ -68,7 +69,7 @@ test("an item goes to its own company after a company switch", async () => {
   const api = startTestSession({ "POST /items": {} });
   await addItems(["a"], { companyId: "company-2", userId: "user-1" });
 
-  await flush();
+  await flushHandlers();
 
   expect(api.getRequests("POST /items")[0]?.headers["X-Company-Id"]).toBe("company-2");
 });
@@ -81,7 +82,7 @@ test.each([
   startTestSession({ "POST /items": {} }, role);
   await addItems(["a"], { companyId, userId: "user-2" });
 
-  await flush();
+  await flushHandlers();
 
   expect(getWaitingIds()).toEqual(expectedIds);
 });
@@ -91,7 +92,47 @@ test("an upload that fails at network level does not block items of another kind
   await addOutboxItem({ id: "photo", kind: "upload", payload: null, companyId: "company-1", userId: "user-1" });
   await addItems(["a"]);
 
-  await flush([{ ...handler, kind: "upload" }, handler]);
+  await flushHandlers([{ ...handler, kind: "upload" }, handler]);
 
   expect(getWaitingIds()).toEqual(["photo"]);
+});
+
+describe("uploads", () => {
+  const uploadHandler: OutboxHandler = { ...handler, isUpload: ({ id }) => id.startsWith("photo") };
+
+  test("follow the other items", async () => {
+    const api = startTestSession({ "POST /items": {} });
+    await addItems(["photo", "a"]);
+
+    await flushHandlers([uploadHandler]);
+
+    expect(api.getRequests("POST /items").map(({ body }) => body.id)).toEqual(["a", "photo"]);
+  });
+
+  test("do not delay an item that is queued while one is in progress", async () => {
+    const uploadReply = Promise.withResolvers<object>();
+    const api = startTestSession({
+      "POST /items": ({ body }: FakeRequest) => (body.id === "photo" ? uploadReply.promise : {}),
+    });
+    await addItems(["photo"]);
+    const firstFlush = flushHandlers([uploadHandler]);
+    await waitFor(() => expect(api.getRequests("POST /items")).toHaveLength(1));
+
+    await addItems(["a"]);
+    const secondFlush = flushHandlers([uploadHandler]);
+
+    await waitFor(() => expect(getWaitingIds()).toEqual(["photo"]));
+    uploadReply.resolve({});
+    await Promise.all([firstFlush, secondFlush]);
+  });
+
+  test("are not blocked by an earlier one that always times out", async () => {
+    startTestSession({ "POST /items": ({ body }: FakeRequest) => (body.id === "photo-1" ? NETWORK_FAILURE : {}) });
+    await addItems(["photo-1", "photo-2"]);
+
+    await flushHandlers([uploadHandler]);
+    await flushHandlers([uploadHandler]);
+
+    expect(getWaitingIds()).toEqual(["photo-1"]);
+  });
 });

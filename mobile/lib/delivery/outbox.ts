@@ -52,6 +52,7 @@ export const deliveryOutboxHandler: OutboxHandler<DeliveryPayload> = {
   kind: DELIVERY_OUTBOX_KIND,
   roles: ["admin", "backoffice"],
   invalidates: ["notes", "documents", "stock"],
+  isUpload: ({ payload }) => payload.type === "proof",
 
   async send(item, { files, queryClient, headers }) {
     try {

@@ -22,12 +22,16 @@ export interface OutboxHandler<Payload = unknown> {
   invalidates: readonly string[];
   /** Must be idempotent, and must pass `headers`, which name the item's company, to the request. */
   send(item: OutboxItem<Payload>, context: OutboxContext & { headers: Record<string, string> }): Promise<void>;
+  /** True for an item that can take minutes. Uploads follow the other items, in a queue of their own, in any order. */
+  isUpload?(item: OutboxItem<Payload>): boolean;
   /** Deletes the item's files. It runs after the item has left the outbox. */
   deleteFiles?(item: OutboxItem<Payload>, files: FileStorage): Promise<void>;
 }
 
 const heldItemIds = new Set<string>();
-const lastFlushByKind = new Map<string, Promise<void>>();
+const failedAttemptCounts = new Map<string, number>();
+/** The latest flush of each queue. It resolves to false if a connection failure stopped it. */
+const lastFlushByQueue = new Map<string, { result: Promise<boolean>; hasStarted: boolean }>();
 
 /** Keeps `flushOutbox` from sending the item while `action` makes its own first attempt. */
 export async function holdOutboxItem<Result>(itemId: string, action: () => Promise<Result>): Promise<Result> {
@@ -50,40 +54,81 @@ function isItemFailure(error: unknown): boolean {
   return !isAxiosError(error) || isRefusal(error) || error.response?.status === 500;
 }
 
-async function sendItems(handler: OutboxHandler, context: OutboxContext): Promise<void> {
-  await loadOutbox();
-  const changedResources = new Set<string>();
+function getItems({ kind }: OutboxHandler): OutboxItem[] {
+  return useOutboxStore.getState().items.filter((item) => item.kind === kind);
+}
 
-  for (const item of useOutboxStore.getState().items) {
-    if (item.kind !== handler.kind || !useOutboxStore.getState().items.includes(item) || !canSendItem(item, handler)) {
+function getOrderedItems(handler: OutboxHandler): OutboxItem[] {
+  return getItems(handler).filter((item) => !handler.isUpload?.(item));
+}
+
+/** The uploads that have failed least come first, so one that always times out does not block the others. */
+function getUploads(handler: OutboxHandler): OutboxItem[] {
+  const getFailureCount = ({ id }: OutboxItem) => failedAttemptCounts.get(id) ?? 0;
+  return getItems(handler)
+    .filter((item) => handler.isUpload?.(item))
+    .sort((first, second) => getFailureCount(first) - getFailureCount(second));
+}
+
+/** Returns false if a failure that is not the item's own stopped it. */
+async function sendItems(items: OutboxItem[], handler: OutboxHandler, context: OutboxContext): Promise<boolean> {
+  let sentCount = 0;
+  let isConnected = true;
+
+  for (const item of items) {
+    if (!useOutboxStore.getState().items.includes(item) || !canSendItem(item, handler)) {
       continue;
     }
     try {
       await handler.send(item, { ...context, headers: { [COMPANY_HEADER]: item.companyId } });
       await removeOutboxItem(item.id);
-      handler.invalidates.forEach((resource) => changedResources.add(resource));
+      sentCount += 1;
+      failedAttemptCounts.delete(item.id);
       await handler.deleteFiles?.(item, context.files);
     } catch (error) {
+      failedAttemptCounts.set(item.id, (failedAttemptCounts.get(item.id) ?? 0) + 1);
       if (!isItemFailure(error)) {
+        isConnected = false;
         break;
       }
       setOutboxItemError(item.id, getErrorMessage(error));
     }
   }
 
-  invalidateResources(context.queryClient, changedResources);
+  invalidateResources(context.queryClient, sentCount > 0 ? handler.invalidates : []);
+  return isConnected;
 }
 
-/** A call waits for the previous one of the same kind, so no item is sent twice at once. */
-function flushKind(handler: OutboxHandler, context: OutboxContext): Promise<void> {
-  const flush = (lastFlushByKind.get(handler.kind) ?? Promise.resolve())
-    .then(() => sendItems(handler, context))
-    .catch((error: unknown) => console.warn("Could not read the outbox from storage.", error));
-  lastFlushByKind.set(handler.kind, flush);
-  return flush;
+/** Runs `send` after the queue's previous flush, so no item is sent twice at once. Calls that wait share one run. */
+function flushQueue(queueName: string, send: () => Promise<boolean>): Promise<boolean> {
+  const lastFlush = lastFlushByQueue.get(queueName);
+  if (lastFlush && !lastFlush.hasStarted) {
+    return lastFlush.result;
+  }
+  const flush = {
+    hasStarted: false,
+    result: Promise.resolve(lastFlush?.result).then(() => {
+      flush.hasStarted = true;
+      return send();
+    }),
+  };
+  lastFlushByQueue.set(queueName, flush);
+  return flush.result;
 }
 
-/** Attempts each item once, oldest first. Kinds are sent concurrently, so a slow upload does not delay a sale. */
+async function flushKind(handler: OutboxHandler, context: OutboxContext): Promise<void> {
+  const isConnected = await flushQueue(handler.kind, () => sendItems(getOrderedItems(handler), handler, context));
+  if (isConnected) {
+    await flushQueue(`${handler.kind}:uploads`, () => sendItems(getUploads(handler), handler, context));
+  }
+}
+
+/** Attempts each item once, oldest first. Kinds are sent concurrently, so a delivery does not delay a sale. */
 export async function flushOutbox(handlers: readonly OutboxHandler[], context: OutboxContext): Promise<void> {
+  try {
+    await loadOutbox();
+  } catch (error) {
+    return console.warn("Could not read the outbox from storage.", error);
+  }
   await Promise.all(handlers.map((handler) => flushKind(handler, context)));
 }
