@@ -4878,6 +4878,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /pos/scale-settings:
+    put:
+      operationId: pos_scale_settings_update
+      parameters:
+      - in: header
+        name: X-Company-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScaleSettingsRequest'
+        required: true
+      security:
+      - memberBearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScaleSettings'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /pos/shifts:
     get:
       operationId: pos_shifts_list
@@ -12021,6 +12060,8 @@ components:
           nullable: true
         product_count:
           type: integer
+          nullable: true
+          description: Null on every page but the last.
         next_updated_since:
           type: string
           format: date-time
@@ -12260,6 +12301,8 @@ components:
         transmission_failure:
           type: integer
           nullable: true
+        error_code:
+          type: string
         error_message:
           type: string
         original_label:
@@ -12279,6 +12322,7 @@ components:
       - authentication_code
       - document_type
       - download_url
+      - error_code
       - error_message
       - external_number
       - gross_cents
@@ -12569,6 +12613,10 @@ components:
           description: The register's warehouse, or the default one.
         has_card_gateway:
           type: boolean
+        price_label_prefixes:
+          type: array
+          items:
+            type: integer
         next_numbers:
           type: object
           additionalProperties:
@@ -12588,6 +12636,7 @@ components:
       - has_card_gateway
       - issuer
       - next_numbers
+      - price_label_prefixes
       - register
       - server_time
       - stock_warehouse_id
@@ -12872,6 +12921,34 @@ components:
       - gross_cents
       - net_cents
       - vat_cents
+    ScaleSettings:
+      type: object
+      properties:
+        price_label_prefixes:
+          type: array
+          items:
+            type: integer
+            maximum: 29
+            minimum: 20
+          description: The prefixes of the scale labels that encode a price. All others
+            encode a weight.
+          maxItems: 10
+      required:
+      - price_label_prefixes
+    ScaleSettingsRequest:
+      type: object
+      properties:
+        price_label_prefixes:
+          type: array
+          items:
+            type: integer
+            maximum: 29
+            minimum: 20
+          description: The prefixes of the scale labels that encode a price. All others
+            encode a weight.
+          maxItems: 10
+      required:
+      - price_label_prefixes
     Series:
       type: object
       properties:

@@ -71,7 +71,9 @@ export function describeReceipt(state: TrialState, document: TrialDocument): Sch
   return {
     document: {
       ...describeReceiptRow(document),
-      ...{ mark: "", uid: "", authentication_code: "", qr_url: "", download_url: "", error_message: "" },
+      ...{ mark: "", uid: "", authentication_code: "", qr_url: "", download_url: "" },
+      error_code: "",
+      error_message: "",
       transmission_failure: null,
       original_label: original ? `${original.series_code} ${original.number}` : null,
       issuer: state.company,

@@ -35,6 +35,8 @@ export interface TrialState extends Books {
   /** Oldest first. */
   stockMovements: TrialStockMovement[];
   shifts: TrialShift[];
+  /** Absent until the scale settings are saved. */
+  priceLabelPrefixes?: number[];
   /** The started deliveries, by note ID. */
   deliveries: Record<string, { startedAt: string; outcome: Schemas["NoteOutcome"] | null }>;
   /** Newest first. */

@@ -1,6 +1,7 @@
 from typing import Any
 
 from django.conf import settings
+from django.contrib.postgres.fields import ArrayField
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 from django.utils import timezone
@@ -45,6 +46,16 @@ class Register(CompanyModel):
     @property
     def code(self) -> str:
         return f"{REGISTER_CODE_PREFIX}{self.number}"
+
+
+class ScaleSettings(CompanyModel):
+    """How the company's registers read scale labels. With no row, every label encodes a weight."""
+
+    # The two-digit prefixes of the labels that encode a price in cents instead of a weight in grams.
+    price_label_prefixes = ArrayField(models.PositiveSmallIntegerField())
+
+    class Meta:
+        constraints = [models.UniqueConstraint(name="scale_settings_unique_company", fields=["company"])]
 
 
 class Shift(CompanyModel):

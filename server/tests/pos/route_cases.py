@@ -48,6 +48,11 @@ def update_register(membership):
     return RouteRequest([create_register(membership.company).id], body=body)
 
 
+@route_case("PUT /pos/scale-settings", roles=OFFICE_ROLES)
+def update_scale_settings(membership):
+    return RouteRequest(body={"price_label_prefixes": [21]})
+
+
 @route_case("GET /pos/registers/{id}/stock", roles=SELLER_ROLES)
 def get_stock(membership):
     create_stocked_product(membership.company, "1")

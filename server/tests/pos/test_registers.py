@@ -2,9 +2,10 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from django.core.management import CommandError, call_command
 from django.utils import timezone
 
-from tefteri.documents.models import Series
+from tefteri.documents.models import Document, Series
 from tefteri.pos.models import Register
 from tefteri.pos.selectors import catalog
 from tests.catalog.factories import ProductFactory
@@ -43,19 +44,50 @@ def test_reinstalled_device_continues_its_numbers(api_client):
 
 
 def test_best_sellers_are_ordered_by_how_often_they_sell(api_client, register, company):
-    rare_product, common_product = ProductFactory.create_batch(2, company=company)
-    post_cash_sale(api_client, register, [build_sale_line(rare_product), build_sale_line(common_product)], number=1)
-    post_cash_sale(api_client, register, [build_sale_line(common_product)], number=2)
+    less_sold_product, best_seller = ProductFactory.create_batch(2, company=company)
+    post_cash_sale(api_client, register, [build_sale_line(less_sold_product), build_sale_line(best_seller)], number=1)
+    post_cash_sale(api_client, register, [build_sale_line(best_seller)], number=2)
 
-    assert set_up_register(api_client)["best_seller_ids"] == [str(common_product.id), str(rare_product.id)]
+    assert set_up_register(api_client)["best_seller_ids"] == [str(best_seller.id), str(less_sold_product.id)]
 
 
-def test_terminal_of_another_company_is_refused(api_client, company, other_company):
+@pytest.mark.parametrize("terminal_id", ["TID-9", "tid-9"])
+def test_terminal_of_another_company_is_refused(api_client, register, other_company, terminal_id):
     create_register(other_company, terminal_id="TID-9")
 
-    response = api_client.put(f"/api/v1/pos/registers/{create_register(company).id}", {"terminal_id": "TID-9"}, "json")
+    response = api_client.put(f"/api/v1/pos/registers/{register.id}", {"terminal_id": terminal_id}, "json")
 
     assert get_errors(response) == [("terminal_in_use", "terminal_id")]
+
+
+def test_assign_terminal_takes_the_terminal_from_another_company(register, company, other_company):
+    other_register = create_register(other_company, terminal_id="TID-9")
+
+    call_command("assign_terminal", "TID-9", owner_email=company.owner.email, tax_id=company.tax_id, register_number=1)
+
+    assert dict(Register.objects.values_list("id", "terminal_id")) == {register.id: "TID-9", other_register.id: ""}
+
+
+def test_assign_terminal_refuses_an_unknown_register(company):
+    with pytest.raises(CommandError, match="has no register 1"):
+        call_command("assign_terminal", "T", owner_email=company.owner.email, tax_id=company.tax_id, register_number=1)
+
+
+def test_scale_labels_encode_a_weight_by_default(api_client):
+    assert set_up_register(api_client)["price_label_prefixes"] == []
+
+
+def test_scale_settings_reach_a_new_register(api_client):
+    api_client.put("/api/v1/pos/scale-settings", {"price_label_prefixes": [22, 21, 22]}, "json")
+
+    assert set_up_register(api_client)["price_label_prefixes"] == [21, 22]
+
+
+def test_rejected_receipt_has_the_error_code_of_the_provider(api_client, register):
+    receipt_id = post_cash_sale(api_client, register).json()["id"]
+    Document.objects.update(status="failed", error_code="217")
+
+    assert api_client.get(f"/api/v1/pos/receipts/{receipt_id}").json()["document"]["error_code"] == "217"
 
 
 def test_product_changes_hold_only_what_changed(api_client, company):
@@ -77,7 +109,7 @@ def test_product_pages_cover_the_catalog(api_client, company, monkeypatch):
     last_page = api_client.get("/api/v1/pos/products", {"after_id": first_page["next_after_id"]}).json()
 
     assert len({row["id"] for row in first_page["products"] + last_page["products"]}) == 3
-    assert last_page["next_after_id"] is None
+    assert (last_page["next_after_id"], last_page["product_count"]) == (None, 3)
 
 
 def test_stock_changes_include_a_sale(api_client, register, company):

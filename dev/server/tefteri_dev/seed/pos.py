@@ -37,7 +37,7 @@ def seed_pos(demo: Demo) -> None:
     with time_machine.travel(now - timedelta(days=DAY_COUNT)):
         seeder = _PosSeeder(demo)
     for days_ago in reversed(range(DAY_COUNT)):
-        seeder.work_shift(now - timedelta(days=days_ago) - SHIFT_LENGTH, is_closed=days_ago > 0)
+        seeder.seed_shift(now - timedelta(days=days_ago) - SHIFT_LENGTH, is_closed=days_ago > 0)
     seeder.return_first_line_of_last_sale()
     transmit_all(demo.company)
 
@@ -52,7 +52,7 @@ class _PosSeeder:
         self.random = Random(6)
         self.numbers = count(1)
 
-    def work_shift(self, opened_at: datetime, *, is_closed: bool) -> None:
+    def seed_shift(self, opened_at: datetime, *, is_closed: bool) -> None:
         with time_machine.travel(opened_at) as clock:
             shift = shifts.open_shift(
                 company=self.company,

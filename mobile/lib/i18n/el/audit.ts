@@ -68,6 +68,7 @@ export const audit = {
     register: { updated: "Αλλαγή ρυθμίσεων ταμείου" },
     reminder: { emailed: "Αποστολή υπενθύμισης οφειλής" },
     review_item: { resolved: "Τακτοποίηση εκκρεμότητας ταμείου" },
+    scale_settings: { updated: "Αλλαγή ετικετών ζυγαριάς" },
     series: { created: "Νέα σειρά", updated: "Αλλαγή σειράς", numbers_skipped: "Παράλειψη αριθμών μετά από επαναφορά" },
     shift: { opened: "Άνοιγμα βάρδιας", closed: "Κλείσιμο βάρδιας" },
     statement: { emailed: "Αποστολή καρτέλας με email" },

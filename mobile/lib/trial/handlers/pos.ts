@@ -50,6 +50,7 @@ export const posHandlers: TrialHandlers = {
     allow_negative_stock: state.company.allow_negative_stock,
     stock_warehouse_id: getDefaultWarehouseId(state),
     has_card_gateway: false,
+    price_label_prefixes: state.priceLabelPrefixes ?? [],
     next_numbers: Object.fromEntries(
       state.series
         .filter(({ code }) => code === REGISTER_CODE)
@@ -59,6 +60,10 @@ export const posHandlers: TrialHandlers = {
     server_time: new Date().toISOString(),
   }),
   "GET /pos/registers": ({ state, devices }) => paginate([describeRegister(state, devices.deviceName)]),
+  "PUT /pos/scale-settings": ({ state, body }) => {
+    state.priceLabelPrefixes = body.price_label_prefixes;
+    return body;
+  },
   "GET /pos/products": ({ state }) => ({
     products: state.products.map((product) => ({
       ...product,

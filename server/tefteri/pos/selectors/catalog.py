@@ -11,7 +11,7 @@ from tefteri.catalog.models import Product
 from tefteri.companies.models import Company
 from tefteri.documents.models import DocumentLine, Series
 from tefteri.inventory.models import StockLevel
-from tefteri.pos.models import Receipt, ReceiptType, Register
+from tefteri.pos.models import Receipt, ReceiptType, Register, ScaleSettings
 
 PRODUCT_PAGE_SIZE = 5_000
 # A row becomes visible when its transaction commits, which is later than its `updated_at`.
@@ -38,17 +38,18 @@ PRODUCT_FIELDS = (
 
 
 def get_product_changes(*, company: Company, updated_since: datetime | None, after_id: UUID | None) -> dict[str, Any]:
-    """Return one page of changed products. `product_count` lets the device notice a deleted product."""
+    """Return one page of changed products. The last page's `product_count` reveals a deleted product."""
     next_updated_since = timezone.now() - COMMIT_DELAY_MARGIN
     all_products = Product.objects.filter(company=company)
     products = all_products.filter(updated_at__gte=updated_since) if updated_since else all_products
     if after_id:
         products = products.filter(id__gt=after_id)
     rows = list(products.order_by("id").values(*PRODUCT_FIELDS)[:PRODUCT_PAGE_SIZE])
+    is_last_page = len(rows) < PRODUCT_PAGE_SIZE
     return {
         "products": rows,
-        "next_after_id": rows[-1]["id"] if len(rows) == PRODUCT_PAGE_SIZE else None,
-        "product_count": all_products.count(),
+        "next_after_id": None if is_last_page else rows[-1]["id"],
+        "product_count": all_products.count() if is_last_page else None,
         "next_updated_since": next_updated_since,
     }
 
@@ -80,3 +81,8 @@ def get_next_device_numbers(register: Register) -> dict[str, int]:
         company=register.company_id, code=register.code, document_type__in=ReceiptType.values
     )
     return dict.fromkeys(ReceiptType.values, 1) | dict(series.values_list("document_type", "next_number"))
+
+
+def get_price_label_prefixes(company: Company) -> list[int]:
+    scale_settings = ScaleSettings.objects.filter(company=company).first()
+    return scale_settings.price_label_prefixes if scale_settings else []

@@ -51,6 +51,7 @@ class ReceiptDocumentSerializer(ReceiptNumberSerializer):
     qr_url = serializers.CharField()
     download_url = serializers.CharField()
     transmission_failure = serializers.IntegerField(allow_null=True)
+    error_code = serializers.CharField()
     error_message = serializers.CharField()
     original_label = serializers.CharField(source="related_document.label", allow_null=True)
     issuer = ReceiptIssuerSerializer()

@@ -22,6 +22,14 @@ class RegisterSettingsSerializer(serializers.Serializer[Any]):
     )
 
 
+class ScaleSettingsSerializer(serializers.Serializer[Any]):
+    price_label_prefixes = serializers.ListField(
+        child=serializers.IntegerField(min_value=20, max_value=29),
+        max_length=10,
+        help_text="The prefixes of the scale labels that encode a price. All others encode a weight.",
+    )
+
+
 class RegisterSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     code = serializers.CharField()
@@ -56,6 +64,7 @@ class RegisterProfileSerializer(serializers.Serializer[Any]):
     allow_negative_stock = serializers.BooleanField(source="register.company.allow_negative_stock")
     stock_warehouse_id = serializers.UUIDField(help_text="The register's warehouse, or the default one.")
     has_card_gateway = serializers.BooleanField()
+    price_label_prefixes = serializers.ListField(child=serializers.IntegerField())
     next_numbers = serializers.DictField(child=serializers.IntegerField(), help_text="By document type.")
     best_seller_ids = serializers.ListField(child=serializers.UUIDField())
     server_time = serializers.DateTimeField()
@@ -89,7 +98,7 @@ class PosProductSerializer(serializers.Serializer[Any]):
 class ProductChangesSerializer(serializers.Serializer[Any]):
     products = PosProductSerializer(many=True)
     next_after_id = serializers.UUIDField(allow_null=True)
-    product_count = serializers.IntegerField()
+    product_count = serializers.IntegerField(allow_null=True, help_text="Null on every page but the last.")
     next_updated_since = serializers.DateTimeField()
 
 

@@ -1,8 +1,9 @@
 import hashlib
+from collections.abc import Iterable
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Max
+from django.db.models import Max, QuerySet
 
 from tefteri.accounts.models import User
 from tefteri.companies.audit import record_audit_entry
@@ -14,7 +15,7 @@ from tefteri.core.locks import acquire_advisory_lock
 from tefteri.documents.models import Series, SeriesKind
 from tefteri.inventory.models import Warehouse
 from tefteri.inventory.services import get_default_warehouse
-from tefteri.pos.models import Register
+from tefteri.pos.models import Register, ScaleSettings
 
 SERIES_CODE_SUFFIXES = {
     SeriesKind.DEVICE: "",
@@ -43,14 +44,35 @@ def set_up_register(*, company: Company, secret: str, device_name: str) -> Regis
 
 @transaction.atomic
 def update_register(*, register: Register, user: User, terminal_id: str, warehouse: Warehouse | None) -> Register:
-    if terminal_id:
-        # One gateway serves all companies, so a shared terminal would let one company charge another's customers.
-        acquire_advisory_lock(f"terminal:{terminal_id}")
-        if Register.objects.filter(terminal_id=terminal_id).exclude(company=register.company).exists():
-            message = f"Terminal {terminal_id} belongs to another company."
-            raise ConflictError(code="terminal_in_use", message=message, field="terminal_id")
+    # One gateway serves all companies, so a shared terminal would let one company charge another's customers.
+    if terminal_id and lock_terminal(terminal_id).exclude(company=register.company).exists():
+        message = f"Terminal {terminal_id} belongs to another company."
+        raise ConflictError(code="terminal_in_use", message=message, field="terminal_id")
     register.terminal_id = terminal_id
     register.warehouse = warehouse
+    save_register_settings(register, user=user)
+    return register
+
+
+@transaction.atomic
+def assign_terminal(*, register: Register, terminal_id: str) -> int:
+    """Give the terminal to `register`, for the operator. Return how many registers of other companies lost it."""
+    previous_registers = list(lock_terminal(terminal_id).exclude(company=register.company))
+    for previous_register in previous_registers:
+        previous_register.terminal_id = ""
+        save_register_settings(previous_register, user=None)
+    register.terminal_id = terminal_id
+    save_register_settings(register, user=None)
+    return len(previous_registers)
+
+
+def lock_terminal(terminal_id: str) -> QuerySet[Register]:
+    """Return the registers of all companies that name the terminal, in either letter case."""
+    acquire_advisory_lock(f"terminal:{terminal_id.upper()}")
+    return Register.objects.filter(terminal_id__iexact=terminal_id)
+
+
+def save_register_settings(register: Register, *, user: User | None) -> None:
     register.save(update_fields=["terminal_id", "warehouse"])
     record_audit_entry(
         company=register.company,
@@ -58,10 +80,18 @@ def update_register(*, register: Register, user: User, terminal_id: str, warehou
         action="register.updated",
         resource_id=register.id,
         label=register.code,
-        details={"terminal_id": terminal_id},
+        details={"terminal_id": register.terminal_id},
     )
     publish_event(company_id=register.company_id, resource="company")
-    return register
+
+
+@transaction.atomic
+def update_scale_settings(*, company: Company, user: User, price_label_prefixes: Iterable[int]) -> ScaleSettings:
+    values = {"price_label_prefixes": sorted(set(price_label_prefixes))}
+    scale_settings, _ = ScaleSettings.objects.update_or_create(company=company, defaults=values)
+    record_audit_entry(company=company, user=user, action="scale_settings.updated", details=values)
+    publish_event(company_id=company.id, resource="company")
+    return scale_settings
 
 
 def lock_register(*, company: Company, register_id: UUID) -> Register:
@@ -71,11 +101,13 @@ def lock_register(*, company: Company, register_id: UUID) -> Register:
     return register
 
 
-def get_register_warehouse_id(register: Register) -> UUID:
-    """An archived warehouse has no stock, so its registers sell from the default one."""
-    if register.warehouse and not register.warehouse.is_archived:
-        return register.warehouse.id
-    return get_default_warehouse(company=register.company).id
+def get_own_warehouse_id(register: Register) -> UUID | None:
+    """None means the default warehouse. An archived one has no stock, so its registers sell from the default too."""
+    return register.warehouse.id if register.warehouse and not register.warehouse.is_archived else None
+
+
+def get_stock_warehouse_id(register: Register) -> UUID:
+    return get_own_warehouse_id(register) or get_default_warehouse(company=register.company).id
 
 
 def get_register_series(*, register: Register, document_type: str, kind: SeriesKind) -> Series:

@@ -18,7 +18,7 @@ from tefteri.inventory.services import Shortfall
 from tefteri.pos.models import PaymentOperation, Receipt, ReviewItem, ReviewKind
 
 
-def record_sale_irregularities(
+def record_review_items(
     *, receipt: Receipt, lines: Sequence[LineContent], products: Mapping[UUID, Product], shortfalls: Sequence[Shortfall]
 ) -> None:
     document = receipt.document

@@ -15,8 +15,8 @@ from tefteri.documents.content import DocumentContent, LineContent, PaymentConte
 from tefteri.documents.models import Document, Series, SeriesKind
 from tefteri.documents.services.sales import post_sale
 from tefteri.pos.models import PaymentOperation, Receipt, Register
-from tefteri.pos.services.registers import get_register_series, get_register_warehouse_id, lock_register
-from tefteri.pos.services.review import record_sale_irregularities, update_number_gaps
+from tefteri.pos.services.registers import get_own_warehouse_id, get_register_series, lock_register
+from tefteri.pos.services.review import record_review_items, update_number_gaps
 from tefteri.pos.services.shifts import get_or_open_shift
 from tefteri.tax.codes import PaymentMethod
 from tefteri.tax.totals import calculate_line_value
@@ -111,7 +111,7 @@ def record_sale(
         document_id=basket.id,
         content=DocumentContent(
             document_type=basket.document_type,
-            warehouse_id=get_register_warehouse_id(register),
+            warehouse_id=get_own_warehouse_id(register),
             # The line of a deleted product becomes free text.
             lines=[line if line.product_id in products else replace(line, product_id=None) for line in basket.lines],
         ),
@@ -126,7 +126,7 @@ def record_sale(
     receipt = create_receipt(
         register=register, user=user, document=document, sold_at=sold_at, change_cents=change_cents
     )
-    record_sale_irregularities(receipt=receipt, lines=basket.lines, products=products, shortfalls=shortfalls)
+    record_review_items(receipt=receipt, lines=basket.lines, products=products, shortfalls=shortfalls)
     if number is not None:
         update_number_gaps(series=series, number=number, expected_number=expected_number)
     return receipt
@@ -165,7 +165,8 @@ def calculate_change(basket: Basket, payments: Sequence[PaymentContent]) -> int:
 
 def load_products(company: Company, lines: Sequence[LineContent], *, is_final: bool) -> dict[UUID, Product]:
     """Return the products that still exist. Unless `is_final`, a deleted or archived one refuses the sale."""
-    products = Product.objects.in_bulk({line.product_id for line in lines if line.product_id})
+    checked_products = Product.objects.only("company_id", "name", "retail_price_cents", "is_archived", "updated_at")
+    products = checked_products.in_bulk({line.product_id for line in lines if line.product_id})
     for index, line in enumerate(lines):
         product = products.get(line.product_id) if line.product_id else None
         field = f"lines.{index}.product_id"

@@ -8,6 +8,7 @@ from rest_framework.response import Response
 
 from tefteri.companies.api import CompanyViewSet
 from tefteri.companies.roles import OFFICE_ROLES, READER_ROLES, SELLER_ROLES
+from tefteri.core.serializers import serialize_rows
 from tefteri.pos.models import Receipt, ReviewItem
 from tefteri.pos.selectors.receipts import get_receipt_detail, get_receipt_rows
 from tefteri.pos.selectors.review import get_open_review_items
@@ -27,7 +28,7 @@ class ReceiptViewSet(CompanyViewSet):
     @extend_schema(parameters=[ReceiptQuerySerializer], responses=ReceiptRowSerializer(many=True))
     def list(self, request: Request) -> Response:
         rows = get_receipt_rows(company=self.company, **self.validate_query(ReceiptQuerySerializer))
-        return self.get_paginated_response(ReceiptRowSerializer(self.paginate_queryset(rows), many=True).data)
+        return self.get_paginated_response(serialize_rows(ReceiptRowSerializer, self.paginate_queryset(rows)))
 
     @extend_schema(responses=ReceiptSerializer)
     def retrieve(self, request: Request, pk: UUID) -> Response:

@@ -20,9 +20,15 @@ from tefteri.pos.serializers.registers import (
     RegisterSerializer,
     RegisterSettingsSerializer,
     RegisterSetupSerializer,
+    ScaleSettingsSerializer,
     StockChangesSerializer,
 )
-from tefteri.pos.services.registers import get_register_warehouse_id, set_up_register, update_register
+from tefteri.pos.services.registers import (
+    get_stock_warehouse_id,
+    set_up_register,
+    update_register,
+    update_scale_settings,
+)
 
 
 class RegisterViewSet(ListModelMixin, CompanyViewSet):
@@ -35,8 +41,9 @@ class RegisterViewSet(ListModelMixin, CompanyViewSet):
         register = set_up_register(company=self.company, **self.validate_body(RegisterSetupSerializer))
         profile = {
             "register": register,
-            "stock_warehouse_id": get_register_warehouse_id(register),
+            "stock_warehouse_id": get_stock_warehouse_id(register),
             "has_card_gateway": is_gateway_configured(),
+            "price_label_prefixes": catalog.get_price_label_prefixes(self.company),
             "next_numbers": catalog.get_next_device_numbers(register),
             "best_seller_ids": catalog.get_best_seller_ids(self.company),
             "server_time": timezone.now(),
@@ -52,9 +59,19 @@ class RegisterViewSet(ListModelMixin, CompanyViewSet):
     @extend_schema(parameters=[ChangesQuerySerializer], responses=StockChangesSerializer)
     @action(detail=True, url_path="stock")
     def get_stock(self, request: Request, pk: UUID) -> Response:
-        warehouse_id = get_register_warehouse_id(self.get_object())
+        warehouse_id = get_stock_warehouse_id(self.get_object())
         changes = catalog.get_stock_changes(warehouse_id=warehouse_id, **self.validate_query(ChangesQuerySerializer))
         return Response(changes)
+
+
+class ScaleSettingsView(CompanyAPIView):
+    allowed_roles = {"put": OFFICE_ROLES}
+
+    @extend_schema(request=ScaleSettingsSerializer, responses=ScaleSettingsSerializer)
+    def put(self, request: Request) -> Response:
+        body = self.validate_body(ScaleSettingsSerializer)
+        scale_settings = update_scale_settings(company=self.company, user=self.user, **body)
+        return Response(ScaleSettingsSerializer(scale_settings).data)
 
 
 class ProductChangesView(CompanyAPIView):
