@@ -30,7 +30,7 @@ function takeStep(): boolean {
   return !doesStepFail(stepIndex++);
 }
 
-function overNetwork(handleRequest: (request: FakeRequest) => unknown) {
+function addNetworkSteps(handleRequest: (request: FakeRequest) => unknown) {
   return (request: FakeRequest) => {
     if (!takeStep()) return NETWORK_FAILURE;
     const reply = handleRequest(request);
@@ -45,13 +45,13 @@ function postSale({ body }: FakeRequest) {
 
 function startServer(overrides = {}) {
   return startTestSession({
-    "POST /pos/cash-sales": overNetwork(postSale),
-    "POST /pos/card-sales": overNetwork((request) => {
+    "POST /pos/cash-sales": addNetworkSteps(postSale),
+    "POST /pos/card-sales": addNetworkSteps((request) => {
       // Each request counts, so the test fails if the app ever asks for a charge twice.
       chargeCount += request.body.approval_code ? 0 : 1;
       return postSale(request);
     }),
-    "POST /pos/operations/{id}/resolve": overNetwork(({ path }) => ({
+    "POST /pos/operations/{id}/resolve": addNetworkSteps(({ path }) => ({
       status: receipts.has(path.id!) ? "succeeded" : "not_processed",
     })),
     ...overrides,
@@ -76,12 +76,14 @@ async function restoreConnection() {
 const fillBasket = () => updateTill(COMPANY_ID, () => ({ lines: [createBasketLine(COFFEE)] }));
 const createContext = () => ({ saleId: `sale-${++saleCount}`, companyId: COMPANY_ID, profile: PROFILE });
 
-function payWithCash(stockLimit: string | null = null) {
+function payWithCash(stockLimit: string | null = null, refreshedStockLimit = stockLimit) {
+  let currentLimit = stockLimit;
   return checkOutWithCash({
     ...createContext(),
     userId: "user-1",
     tenderedCents: null,
-    getStockLimit: () => stockLimit,
+    getStockLimit: () => currentLimit,
+    refreshStock: async () => (currentLimit = refreshedStockLimit),
   });
 }
 
@@ -96,13 +98,13 @@ function countUnsoldBaskets(): number {
 
 beforeEach(async () => {
   jest.spyOn(console, "warn").mockImplementation(() => {});
-  const failure = () => Promise.reject(new Error("The write failed."));
+  const rejectWrite = () => Promise.reject(new Error("The write failed."));
   jest
     .mocked(AsyncStorage.setItem)
-    .mockImplementation((...args) => (takeStep() ? storageWrites.setItem(...args) : failure()));
+    .mockImplementation((...args) => (takeStep() ? storageWrites.setItem(...args) : rejectWrite()));
   jest
     .mocked(AsyncStorage.removeItem)
-    .mockImplementation((key) => (takeStep() ? storageWrites.removeItem(key) : failure()));
+    .mockImplementation((key) => (takeStep() ? storageWrites.removeItem(key) : rejectWrite()));
   doesStepFail = () => false;
   receipts = new Map();
   chargeCount = 0;
@@ -112,14 +114,14 @@ beforeEach(async () => {
 });
 
 describe.each([
-  { name: "an online cash sale", pay: () => payWithCash(), isCharged: false },
-  { name: "an offline cash sale", pay: () => (onlineManager.setOnline(false), payWithCash()), isCharged: false },
-  { name: "a card sale", pay: () => payWithCard(), isCharged: true },
-  { name: "a recorded card sale", pay: () => payWithCard("A12"), isCharged: false },
-])("$name", ({ pay, isCharged }) => {
+  { name: "an online cash sale", checkOut: () => payWithCash(), isCharged: false },
+  { name: "an offline cash sale", checkOut: () => (onlineManager.setOnline(false), payWithCash()), isCharged: false },
+  { name: "a card sale", checkOut: () => payWithCard(), isCharged: true },
+  { name: "a recorded card sale", checkOut: () => payWithCard("A12"), isCharged: false },
+])("$name", ({ checkOut, isCharged }) => {
   async function interruptSale(isFailingStep: (index: number) => boolean) {
     doesStepFail = isFailingStep;
-    const outcome = await pay();
+    const outcome = await checkOut();
     await restoreConnection();
     doesStepFail = () => false;
     return outcome;
@@ -215,4 +217,18 @@ test("offline, waiting sales count against the last known stock", async () => {
     status: "refused",
     message: expect.stringContaining("Το απόθεμα δεν επαρκεί"),
   });
+});
+
+test("a sale beyond the last known stock is refused when the server does not answer", async () => {
+  startServer({ "POST /pos/cash-sales": NETWORK_FAILURE });
+
+  const { status } = await payWithCash("0");
+
+  expect([status, useOutboxStore.getState().items]).toEqual(["refused", []]);
+});
+
+test("online, goods that came in after the last download can be sold", async () => {
+  const { status } = await payWithCash("0", "5");
+
+  expect([status, receipts.size]).toEqual(["completed", 1]);
 });

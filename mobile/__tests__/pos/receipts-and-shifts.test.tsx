@@ -95,6 +95,23 @@ test("a receipt prints on an 80 mm page with its MARK and QR code", async () => 
   );
 });
 
+test("a rejected receipt explains the provider's error in Greek", async () => {
+  await renderReceipt(ReceiptRoute, {
+    "GET /pos/receipts/{id}": createReceipt({ status: "failed", mark: "", error_code: "217" }),
+  });
+
+  expect(await screen.findByText("Μια γραμμή χωρίς ΦΠΑ δεν έχει αιτία απαλλαγής.")).toBeOnTheScreen();
+});
+
+test("a receipt shows how much of a line has been returned", async () => {
+  const receipt = createReceipt();
+  receipt.lines[0]!.returnable_quantity = "1.000";
+
+  await renderReceipt(ReceiptRoute, { "GET /pos/receipts/{id}": receipt });
+
+  expect(await screen.findByText("3 × 3,50 € · Επιστροφή 2")).toBeOnTheScreen();
+});
+
 test("a partial return sends the chosen quantity", async () => {
   const { api } = await renderReceipt(ReturnRoute, { "POST /pos/returns": { status: "succeeded" } });
 

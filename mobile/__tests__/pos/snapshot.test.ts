@@ -35,3 +35,9 @@ test("a deleted product causes a full download", async () => {
 
   expect((await fetchProductSnapshot(PREVIOUS)).products).toEqual([FETA]);
 });
+
+test("changes that the device already has keep the same products", async () => {
+  startTestSession({ "GET /pos/products": createChanges([FETA], 2) });
+
+  expect((await fetchProductSnapshot(PREVIOUS)).products).toBe(PREVIOUS.products);
+});

@@ -37,6 +37,7 @@ export function RegisterSheet({ register, onSaved, onClose }: RegisterSheetProps
     <Sheet
       isOpen
       onClose={onClose}
+      hasUnsavedChanges={form.formState.isDirty}
       title={t("pos.registers.name", { code: register.code })}
       subtitle={register.device_name}
       footer={<Button label={t("common.save")} onPress={saveRegister} />}

@@ -108,6 +108,13 @@ export function useUpdateRegister(id: string) {
   });
 }
 
+export function useUpdateScaleSettings() {
+  return useApiMutation({
+    mutationFn: (body: Schemas["ScaleSettingsRequest"]) => api.put("/pos/scale-settings", { body }),
+    invalidates: ["company"],
+  });
+}
+
 export function useReviewItemsQuery() {
   return useCursorQuery({
     queryKey: ["pos", "review-items"],

@@ -9,7 +9,9 @@ import { useCompanyId } from "@/lib/store/session";
 
 const PRODUCT_PAGE_TIMEOUT_MS = 60_000;
 
-export type RegisterProfile = Schemas["RegisterProfile"] & {
+export type RegisterProfile = Omit<Schemas["RegisterProfile"], "price_label_prefixes"> & {
+  /** Absent from a profile that version 0.1.0 stored. */
+  price_label_prefixes?: number[];
   /** The server's clock minus the device's. */
   clockOffsetMs: number;
 };
@@ -28,8 +30,9 @@ interface SnapshotOptions<Snapshot> {
   /** Starts with the resource whose events refresh the snapshot. */
   queryKey: readonly unknown[];
   getFileName: (client: QueryClient) => string | Promise<string>;
-  /** Returns `previous` itself when nothing changed. */
   fetchSnapshot: (previous: Snapshot | undefined, client: QueryClient) => Promise<Snapshot>;
+  /** False skips the write of the file. By default a snapshot that is not `previous` itself is written. */
+  hasChanged?: (previous: Snapshot, snapshot: Snapshot) => boolean;
   enabled?: boolean;
 }
 
@@ -41,7 +44,8 @@ export function getRegisterSecretKey(companyId: string): string {
   return `tefteri.register.${companyId}`;
 }
 
-function useSnapshotQuery<Snapshot>({ queryKey, getFileName, fetchSnapshot, enabled }: SnapshotOptions<Snapshot>) {
+function useSnapshotQuery<Snapshot>(options: SnapshotOptions<Snapshot>) {
+  const { queryKey, getFileName, fetchSnapshot, hasChanged = (first, second) => first !== second, enabled } = options;
   const { files } = useDevices();
   const companyId = useCompanyId() ?? "";
 
@@ -65,7 +69,7 @@ function useSnapshotQuery<Snapshot>({ queryKey, getFileName, fetchSnapshot, enab
       const previous =
         client.getQueryData<Snapshot>(queryKey) ?? client.setQueryData(queryKey, await readSnapshot(path));
       const snapshot = await fetchSnapshot(previous, client);
-      if (snapshot !== previous) {
+      if (previous === undefined || hasChanged(previous, snapshot)) {
         await files
           .writeText(path, JSON.stringify(snapshot))
           .catch((error: unknown) => console.warn(`Could not write ${path}.`, error));
@@ -124,10 +128,10 @@ export async function fetchProductSnapshot(previous: ProductSnapshot | undefined
     changes = changes.concat(page.products);
   }
 
-  const snapshot =
-    previous && changes.length === 0
-      ? previous
-      : { products: mergeProducts(previous?.products ?? [], changes), updatedSince: firstPage.next_updated_since };
+  const snapshot = {
+    products: mergeProducts(previous?.products ?? [], changes),
+    updatedSince: firstPage.next_updated_since,
+  };
   // A deleted product is absent from the changes, and shows only in the count.
   return previous && snapshot.products.length !== page.product_count ? fetchProductSnapshot(undefined) : snapshot;
 }
@@ -137,12 +141,22 @@ export function useProductSnapshotQuery() {
     queryKey: ["products", "register-snapshot"],
     getFileName: () => "products",
     fetchSnapshot: fetchProductSnapshot,
+    hasChanged: (previous, snapshot) => previous.products !== snapshot.products,
   });
+}
+
+function getStockQueryKey(profile: RegisterProfile | undefined) {
+  return ["stock", "register-snapshot", profile?.stock_warehouse_id];
+}
+
+/** The latest stock, also when it arrived after the caller's last render. */
+export function getStockSnapshot(client: QueryClient, profile: RegisterProfile): StockSnapshot | undefined {
+  return client.getQueryData(getStockQueryKey(profile));
 }
 
 export function useStockSnapshotQuery(profile: RegisterProfile | undefined) {
   return useSnapshotQuery<StockSnapshot>({
-    queryKey: ["stock", "register-snapshot", profile?.stock_warehouse_id],
+    queryKey: getStockQueryKey(profile),
     enabled: profile !== undefined,
     getFileName: () => `stock-${profile?.stock_warehouse_id}`,
     async fetchSnapshot(previous) {

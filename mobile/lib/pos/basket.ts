@@ -15,6 +15,7 @@ import {
 import type { CatalogProduct } from "./catalog";
 
 export const MAX_BASKET_LINES = 1_000;
+export const KILOGRAM_UNIT = 2;
 
 export type Discount = { percent: string } | { cents: number };
 

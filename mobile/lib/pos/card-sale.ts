@@ -27,7 +27,7 @@ export function restoreFrozenSale(till: Till, saleId: string): Partial<Till> {
   return { ...removeFrozenSale(till, saleId), lines: [...frozenLines, ...till.lines] };
 }
 
-export function getOperationOutcome({ status }: Schemas["PaymentOperation"]): CheckoutOutcome {
+function getOperationOutcome({ status }: Schemas["PaymentOperation"]): CheckoutOutcome {
   if (status === "succeeded") return { status: "completed" };
   if (status === "pending") return { status: "unknown" };
   return { status: "refused", message: t(status === "declined" ? "pos.payment.declined" : "pos.payment.notProcessed") };

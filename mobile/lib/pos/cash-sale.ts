@@ -28,6 +28,8 @@ export interface CashCheckout extends CheckoutContext {
   tenderedCents: number | null;
   /** The last known stock of a product, or null if its stock cannot refuse a sale. */
   getStockLimit: (productId: string) => string | null;
+  /** Downloads the stock that `getStockLimit` reads. It does not reject. */
+  refreshStock: () => Promise<unknown>;
 }
 
 function getQueuedSales(companyId: string): OutboxItem<CashSale>[] {
@@ -87,6 +89,23 @@ function findStockError({ companyId, getStockLimit }: CashCheckout, sale: CashSa
   return null;
 }
 
+/**
+ * Stock is checked before the request, also online: a request with no answer may have arrived, so its sale can no longer
+ * be refused. Online, a shortage is checked again against fresh stock, because goods may just have come in.
+ */
+async function checkStock(checkout: CashCheckout, sale: CashSale): Promise<string | null> {
+  const stockError = findStockError(checkout, sale);
+  if (stockError === null || !onlineManager.isOnline()) return stockError;
+  await new Promise((resolve) => {
+    const timeoutId = setTimeout(resolve, ONLINE_TIMEOUT_MS);
+    void checkout
+      .refreshStock()
+      .then(resolve)
+      .finally(() => clearTimeout(timeoutId));
+  });
+  return findStockError(checkout, sale);
+}
+
 /** Returns the server's refusal, or null if the sale stands: confirmed, or still queued as an offline sale. */
 async function sendOnline(companyId: string, sale: CashSale): Promise<string | null> {
   try {
@@ -114,10 +133,10 @@ export function checkOutWithCash(checkout: CashCheckout): Promise<CheckoutOutcom
     try {
       await loadOutbox();
       sale = buildSale(checkout);
-      isOnline = onlineManager.isOnline() && getQueuedSales(companyId).every((item) => item.errorMessage !== null);
-      const stockError = isOnline ? null : findStockError(checkout, sale);
+      const stockError = await checkStock(checkout, sale);
       if (stockError !== null) return { status: "refused", message: stockError };
 
+      isOnline = onlineManager.isOnline() && getQueuedSales(companyId).every((item) => item.errorMessage !== null);
       await updateTill(companyId, () => ({ checkoutId: saleId }));
       await addOutboxItem({ id: saleId, kind: CASH_SALE_KIND, companyId, userId, payload: sale });
     } catch {

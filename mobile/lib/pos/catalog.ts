@@ -1,3 +1,5 @@
+import { shallow } from "zustand/shallow";
+
 import type { Schemas } from "@/lib/api/types";
 import { normalizeSearchText } from "@/lib/format";
 
@@ -22,12 +24,19 @@ function compareText(first: string, second: string): number {
   return first < second ? -1 : Number(first > second);
 }
 
-/** Returns `products` with `changes` applied, sorted by name. */
+/**
+ * Returns `products` with `changes` applied, sorted by name, or `products` itself if it already holds them. The server
+ * repeats recent changes after every sale, and a new array makes the register rebuild and store its whole catalogue.
+ */
 export function mergeProducts(products: CatalogProduct[], changes: Schemas["PosProduct"][]): CatalogProduct[] {
+  if (changes.length === 0) return products;
   const productsById = new Map(products.map((product) => [product.id, product]));
-  for (const product of changes) {
-    productsById.set(product.id, { ...product, sortKey: normalizeSearchText(product.name) });
-  }
+  const changedProducts = changes
+    .map((product) => ({ ...product, sortKey: normalizeSearchText(product.name) }))
+    .filter((product) => !shallow(product, productsById.get(product.id)));
+  if (changedProducts.length === 0) return products;
+
+  changedProducts.forEach((product) => productsById.set(product.id, product));
   return [...productsById.values()].sort((first, second) => compareText(first.sortKey, second.sortKey));
 }
 
@@ -53,29 +62,47 @@ export function buildCatalog(allProducts: CatalogProduct[]): Catalog {
   };
 }
 
-function findProductsWithWord({ products, searchLines, lineEndOffsets }: Catalog, word: string): CatalogProduct[] {
-  let matchOffset = searchLines.indexOf(word);
-  return products.filter((_product, index) => {
-    const lineEndOffset = lineEndOffsets[index] ?? 0;
-    if (matchOffset === -1 || matchOffset >= lineEndOffset) return false;
-    matchOffset = searchLines.indexOf(word, lineEndOffset);
-    return true;
-  });
+/** Binary search for the first element that passes `isPastTarget`, or the length if none does. */
+function findPartitionIndex<Element>(elements: Element[], isPastTarget: (element: Element) => boolean): number {
+  let [low, high] = [0, elements.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (isPastTarget(elements[middle] as Element)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+function findProductsByNamePrefix({ products }: Catalog, prefix: string): CatalogProduct[] {
+  const startIndex = findPartitionIndex(products, ({ sortKey }) => sortKey >= prefix);
+  return products
+    .slice(startIndex, startIndex + MAX_SEARCH_RESULTS)
+    .filter(({ sortKey }) => sortKey.startsWith(prefix));
+}
+
+function findProductsByWords({ products, searchLines, lineEndOffsets }: Catalog, words: string[]): CatalogProduct[] {
+  const longestWord = words.reduce((longest, word) => (word.length > longest.length ? word : longest));
+  const matches: CatalogProduct[] = [];
+  let index = 0;
+  let matchOffset = searchLines.indexOf(longestWord);
+  while (matchOffset !== -1 && matches.length < MAX_SEARCH_RESULTS) {
+    while ((lineEndOffsets[index] ?? Infinity) <= matchOffset) index += 1;
+    const product = products[index];
+    if (product && words.every((word) => product.search_text.includes(word))) matches.push(product);
+    matchOffset = searchLines.indexOf(longestWord, lineEndOffsets[index]);
+  }
+  return matches;
 }
 
 /** Returns the products that contain every word: an exact code first, then names that start with the text. */
 export function searchProducts(catalog: Catalog, searchText: string): CatalogProduct[] {
   const text = normalizeSearchText(searchText.trim());
-  const words = text.split(/\s+/);
+  if (text === "") return [];
   const exactMatch = catalog.productsByCode.get(searchText.trim().toUpperCase());
-  const prefixMatches: CatalogProduct[] = exactMatch ? [exactMatch] : [];
-  const otherMatches: CatalogProduct[] = [];
-
-  for (const product of findProductsWithWord(catalog, words[0] ?? "")) {
-    if (product !== exactMatch && words.every((word) => product.search_text.includes(word))) {
-      (product.sortKey.startsWith(text) ? prefixMatches : otherMatches).push(product);
-      if (prefixMatches.length >= MAX_SEARCH_RESULTS) break;
-    }
-  }
-  return prefixMatches.concat(otherMatches).slice(0, MAX_SEARCH_RESULTS);
+  const matches = new Set([
+    ...(exactMatch ? [exactMatch] : []),
+    ...findProductsByNamePrefix(catalog, text),
+    ...findProductsByWords(catalog, text.split(/\s+/)),
+  ]);
+  return [...matches].slice(0, MAX_SEARCH_RESULTS);
 }

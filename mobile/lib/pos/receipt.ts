@@ -5,7 +5,7 @@ import type { RegisterProfile } from "@/lib/offline/register-snapshot";
 import type { CashSale } from "@/lib/store/till";
 import { calculateLineAmounts, calculateTotals, DEFAULT_UNIT, getVatCategory, MEASUREMENT_UNITS } from "@/lib/tax";
 
-import { isMeasuredUnit } from "./basket";
+import { isMeasuredUnit, KILOGRAM_UNIT } from "./basket";
 
 export type Receipt = Schemas["Receipt"];
 export type ReceiptLine = Receipt["lines"][number];
@@ -37,8 +37,8 @@ export function buildLocalReceipt(sale: CashSale, { register, issuer }: Register
       id: String(index),
       unit,
       exemption_code,
-      returnable_quantity: "0",
-      returnable_cents: 0,
+      returnable_quantity: line.quantity,
+      returnable_cents: netCents + vatCents,
     };
   });
   const { grossCents } = calculateTotals(sumByVatCategory(lines));
@@ -58,6 +58,7 @@ export function buildLocalReceipt(sale: CashSale, { register, issuer }: Register
       qr_url: "",
       download_url: "",
       transmission_failure: sale.is_offline ? OFFLINE_TRANSMISSION_FAILURE : null,
+      error_code: "",
       error_message: "",
       original_label: null,
       issuer,
@@ -102,7 +103,14 @@ export function formatUnitPrice(priceCents: number, unit: number): string {
     : formatMoney(priceCents);
 }
 
+/** A weight has three decimals, as on a scale: "0,450". */
+export function formatLineQuantity(quantity: string, unit: number): string {
+  if (unit !== KILOGRAM_UNIT) return formatQuantity(quantity);
+  const [integerPart, fractionPart = ""] = formatQuantity(quantity).split(",");
+  return `${integerPart},${fractionPart.padEnd(3, "0")}`;
+}
+
 /** "2 × 1,40 €" */
 export function formatLinePricing(line: ReceiptLine): string {
-  return `${formatQuantity(line.quantity)} × ${formatUnitPrice(line.unit_price_cents, line.unit)}`;
+  return `${formatLineQuantity(line.quantity, line.unit)} × ${formatUnitPrice(line.unit_price_cents, line.unit)}`;
 }

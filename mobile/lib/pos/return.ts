@@ -6,6 +6,10 @@ import type { ReceiptLine } from "./receipt";
 /** The text in each line's quantity field, by line ID. */
 export type ReturnQuantities = Record<string, string>;
 
+export function getFullReturnQuantity(line: ReceiptLine): string {
+  return String(Number(line.returnable_quantity));
+}
+
 export function isReturnQuantityValid(line: ReceiptLine, quantity = ""): boolean {
   if (quantity === "") return true;
   return (

@@ -52,13 +52,14 @@ export function getLineFormValues({ discount, ...line }: BasketLine): z.input<ty
   };
 }
 
-export function getDiscount({
-  discountKind,
-  discountPercent,
-  discountCents,
-}: z.output<typeof lineSchema>): Discount | null {
+function getDiscount({ discountKind, discountPercent, discountCents }: z.output<typeof lineSchema>): Discount | null {
   if (discountKind === "cents") return discountCents ? { cents: discountCents } : null;
   return Number(discountPercent) > 0 ? { percent: discountPercent } : null;
+}
+
+export function applyLineFormValues(line: BasketLine, values: z.output<typeof lineSchema>): BasketLine {
+  const { description, kind, quantity, unitPriceCents, vatCategory } = values;
+  return { ...line, description, kind, quantity, unitPriceCents, vatCategory, discount: getDiscount(values) };
 }
 
 export const basketDiscountSchema = z.object({ percent: percentSchema });

@@ -1,5 +1,5 @@
 import type { Schemas } from "@/lib/api/types";
-import { formatDateTime, formatMoney, formatSignedMoney, joinDetails } from "@/lib/format";
+import { formatDateTime, formatMoney, formatSignedMoney, formatTime, joinDetails, toAthensDate } from "@/lib/format";
 import { t } from "@/lib/i18n";
 
 import { createCenteredText, createPrintout, createRow, DIVIDER, type Printout } from "./printout";
@@ -8,6 +8,22 @@ import { formatVatRate } from "./receipt";
 export interface ReportSection {
   title: string;
   rows: { label: string; value: string; isTotal?: boolean }[];
+}
+
+/** Counted less expected cash, or null while the shift is open. */
+export function getCashDifference({ counted_cash_cents, expected_cash_cents }: Schemas["ShiftRow"]): number | null {
+  return counted_cash_cents === null ? null : counted_cash_cents - (expected_cash_cents ?? 0);
+}
+
+export function describeCashDifference(differenceCents: number): string {
+  if (differenceCents === 0) return t("pos.shift.balanced");
+  return t(differenceCents < 0 ? "pos.shift.shortage" : "pos.shift.surplus", { cents: Math.abs(differenceCents) });
+}
+
+/** The closing time, with its date if that is not the day of the opening. */
+export function formatClosingTime({ opened_at, closed_at }: Schemas["ShiftRow"]): string | null {
+  if (closed_at === null) return null;
+  return toAthensDate(closed_at) === toAthensDate(opened_at) ? formatTime(closed_at) : formatDateTime(closed_at);
 }
 
 function getDrawerRows({ shift, summary, cash_movements }: Schemas["ShiftReport"]): ReportSection["rows"] {

@@ -2,12 +2,21 @@ import { useMemo } from "react";
 
 import { useCompanyId } from "@/lib/store/session";
 import { type Till, updateTill, useTill } from "@/lib/store/till";
+import { addQuantities } from "@/lib/tax";
 
 import { type BasketLine, type Discount, putLine } from "./basket";
 import { removeFrozenSale, restoreFrozenSale } from "./card-sale";
 
 export function useBasketLines(): BasketLine[] {
   return useTill((till) => till.lines);
+}
+
+/** The product's total quantity, or undefined if it is not in the basket. */
+export function useBasketQuantity(productId: string): string | undefined {
+  return useTill(({ lines }) => {
+    const quantities = lines.filter((line) => line.productId === productId).map((line) => line.quantity);
+    return quantities.length > 0 ? quantities.reduce(addQuantities) : undefined;
+  });
 }
 
 export function useTillActions() {

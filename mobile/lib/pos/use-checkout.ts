@@ -6,7 +6,12 @@ import { create } from "zustand";
 import { showToast } from "@/components/ui";
 import { invalidateResources } from "@/lib/api/invalidation";
 import { useDevices } from "@/lib/devices";
-import { type RegisterProfile, useProductSnapshotQuery, useStockSnapshotQuery } from "@/lib/offline/register-snapshot";
+import {
+  getStockSnapshot,
+  type RegisterProfile,
+  useProductSnapshotQuery,
+  useStockSnapshotQuery,
+} from "@/lib/offline/register-snapshot";
 import { useFlushOutbox } from "@/lib/offline/use-outbox-sync";
 import { useCompanyId, useSessionStore } from "@/lib/store/session";
 
@@ -31,9 +36,10 @@ export function useCheckout(profile: RegisterProfile) {
   const companyId = useCompanyId() ?? "";
   const userId = useSessionStore((state) => state.user?.id ?? "");
   const products = useProductSnapshotQuery().data?.products;
-  const stock = useStockSnapshotQuery(profile).data;
+  const { refetch: refreshStock } = useStockSnapshotQuery(profile);
 
   function getStockLimit(productId: string): string | null {
+    const stock = getStockSnapshot(queryClient, profile);
     const isLimited = !profile.allow_negative_stock && products?.find(({ id }) => id === productId)?.track_stock;
     return isLimited && stock ? (stock.quantities[productId] ?? "0") : null;
   }
@@ -64,7 +70,7 @@ export function useCheckout(profile: RegisterProfile) {
 
   return {
     payWithCash: (tenderedCents: number | null) =>
-      runCheckout((context) => checkOutWithCash({ ...context, userId, tenderedCents, getStockLimit })),
+      runCheckout((context) => checkOutWithCash({ ...context, userId, tenderedCents, getStockLimit, refreshStock })),
     payWithCard: (payment: CardPayment) => runCheckout((context) => checkOutWithCard(context, payment)),
   };
 }

@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import { HStack, Icon, Text, Touchable } from "@/components/ui";
-import { type BasketLine, countItems, getBasketTotals } from "@/lib/pos/basket";
+import { countItems, getBasketTotals } from "@/lib/pos/basket";
+import { useBasketLines } from "@/lib/pos/use-basket";
 import { createStyles, sizes, spacing } from "@/lib/theme";
 
-export function BasketBar({ lines, onPress }: { lines: BasketLine[]; onPress: () => void }) {
+export function BasketBar({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const lines = useBasketLines();
   const countText = t("pos.itemCount", { count: countItems(lines) });
   const totalText = t("pos.basket.open", { cents: getBasketTotals(lines).grossCents });
 

@@ -1,14 +1,14 @@
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import { Divider, EmptyState, HStack, Stepper, Text, Touchable, VStack } from "@/components/ui";
-import { formatMoney, formatQuantity } from "@/lib/format";
+import { formatMoney } from "@/lib/format";
 import { type BasketLine, getDiscountCents, getLineAmounts, isMeasuredUnit } from "@/lib/pos/basket";
-import { formatUnitPrice } from "@/lib/pos/receipt";
+import { formatLineQuantity, formatUnitPrice } from "@/lib/pos/receipt";
 import { useBasketLines, useTillActions } from "@/lib/pos/use-basket";
 import { addQuantities } from "@/lib/tax";
-import { createStyles, sizes, spacing } from "@/lib/theme";
+import { createStyles, spacing } from "@/lib/theme";
 
 import { LineSheet } from "./LineSheet";
 
@@ -31,37 +31,41 @@ const BasketRow = memo(function BasketRow({ line, onEdit }: BasketRowProps) {
   }
 
   return (
-    <HStack align="stretch" style={styles.row}>
+    <VStack gap="xs" style={styles.row}>
       <Touchable
         aria-label={t("pos.basket.editLine", { name: line.description })}
         onPress={() => onEdit(line)}
-        style={styles.details}
-      >
-        <Text variant="bodyStrong" numberOfLines={2}>
+        style={StyleSheet.absoluteFill}
+        pressedStyle={styles.pressed}
+      />
+      <HStack align="flex-start" style={styles.text}>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.fill}>
           {line.description}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {formatUnitPrice(line.unitPriceCents, line.unit)}
-        </Text>
-        {discountCents > 0 && (
-          <Text variant="captionStrong" color="success">
-            {t("pos.basket.discountAmount", { cents: discountCents })}
-          </Text>
-        )}
-      </Touchable>
-      <VStack gap="xs" align="flex-end">
         <Text variant="bodyStrong" isTabular>
           {formatMoney(getLineAmounts(line).grossCents)}
         </Text>
+      </HStack>
+      <HStack style={styles.controls}>
+        <VStack gap="xxs" flex={1} style={styles.text}>
+          <Text variant="caption" color="textSecondary">
+            {formatUnitPrice(line.unitPriceCents, line.unit)}
+          </Text>
+          {discountCents > 0 && (
+            <Text variant="captionStrong" color="success">
+              {t("pos.basket.discountAmount", { cents: discountCents })}
+            </Text>
+          )}
+        </VStack>
         <Stepper
           label={line.description}
-          valueText={formatQuantity(line.quantity)}
+          valueText={formatLineQuantity(line.quantity, line.unit)}
           onDecrease={() => changeQuantity(`-${step}`)}
           onIncrease={() => changeQuantity(step)}
           onValuePress={() => onEdit(line)}
         />
-      </VStack>
-    </HStack>
+      </HStack>
+    </VStack>
   );
 });
 
@@ -95,5 +99,9 @@ const useStyles = createStyles((colors) => ({
   list: { flex: 1, backgroundColor: colors.surface },
   content: { flexGrow: 1 },
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  details: { flex: 1, minHeight: sizes.touchTarget, gap: spacing.xs },
+  pressed: { backgroundColor: colors.neutralTint },
+  // The row's button lies under the text, so that the stepper is not nested in it.
+  text: { pointerEvents: "none" },
+  controls: { pointerEvents: "box-none" },
+  fill: { flex: 1 },
 }));

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import {
   Button,
   Columns,
+  KeyValueRow,
   MoneyField,
   QuantityField,
   SegmentedField,
@@ -12,8 +13,9 @@ import {
   Sheet,
   TextField,
 } from "@/components/ui";
-import { type BasketLine, isMeasuredUnit } from "@/lib/pos/basket";
-import { getDiscount, getLineFormValues, lineSchema } from "@/lib/pos/schemas";
+import { formatMoney } from "@/lib/format";
+import { type BasketLine, getLineAmounts, isMeasuredUnit } from "@/lib/pos/basket";
+import { applyLineFormValues, getLineFormValues, lineSchema } from "@/lib/pos/schemas";
 import { useTillActions } from "@/lib/pos/use-basket";
 import { MEASUREMENT_UNITS, VAT_CATEGORIES } from "@/lib/tax";
 
@@ -32,16 +34,17 @@ interface LineSheetProps {
 export function LineSheet({ line, isNew = false, onClose }: LineSheetProps) {
   const { t } = useTranslation();
   const { putLine, removeLine } = useTillActions();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(lineSchema),
     defaultValues: getLineFormValues(line),
   });
-  const discountKind = useWatch({ control, name: "discountKind" });
+  const enteredValues = useWatch({ control });
+  const validValues = lineSchema.safeParse(enteredValues).data;
+  const lineCents = validValues ? getLineAmounts(applyLineFormValues(line, validValues)).grossCents : 0;
   const isOpenPrice = line.productId === null;
 
   const saveLine = handleSubmit((values) => {
-    const { description, kind, quantity, unitPriceCents, vatCategory } = values;
-    putLine({ ...line, description, kind, quantity, unitPriceCents, vatCategory, discount: getDiscount(values) });
+    putLine(applyLineFormValues(line, values));
     onClose();
   });
 
@@ -54,13 +57,17 @@ export function LineSheet({ line, isNew = false, onClose }: LineSheetProps) {
     <Sheet
       isOpen
       onClose={onClose}
+      hasUnsavedChanges={formState.dirtyFields.description}
       title={isOpenPrice ? t("pos.grid.openPrice") : line.description}
       subtitle={isOpenPrice ? t("pos.grid.openPriceHint") : undefined}
       footer={
-        <Columns>
-          {!isNew && <Button variant="dangerOutline" label={t("common.remove")} onPress={deleteLine} />}
-          <Button label={t(isNew ? "common.add" : "common.save")} onPress={saveLine} />
-        </Columns>
+        <>
+          <KeyValueRow isTotal label={t("pos.line.value")} value={formatMoney(lineCents)} />
+          <Columns>
+            {!isNew && <Button variant="dangerOutline" label={t("common.remove")} onPress={deleteLine} />}
+            <Button label={t(isNew ? "common.add" : "common.save")} onPress={saveLine} />
+          </Columns>
+        </>
       }
     >
       <Columns>
@@ -107,7 +114,7 @@ export function LineSheet({ line, isNew = false, onClose }: LineSheetProps) {
       )}
       {!isNew && (
         <Columns>
-          {discountKind === "percent" ? (
+          {enteredValues.discountKind === "percent" ? (
             <QuantityField
               key="percent"
               control={control}

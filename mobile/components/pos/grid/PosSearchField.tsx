@@ -6,19 +6,20 @@ import type { TextInputInstance } from "react-native";
 import { SearchField } from "@/components/ui";
 import { useTill } from "@/lib/store/till";
 
+import { setSearchText, useSearchStore } from "./search-store";
+
 interface PosSearchFieldProps {
-  value: string;
-  onChange: (text: string) => void;
-  /** A keyboard scanner types the barcode and then Enter. */
-  onSubmit: (text: string) => void;
+  /** A keyboard scanner types the barcode and then Enter. Returns true to clear the field. */
+  onSubmit: (text: string) => boolean;
   isCovered: boolean;
   trailing?: ReactNode;
 }
 
-export function PosSearchField({ onSubmit, isCovered, ...fieldProps }: PosSearchFieldProps) {
+export function PosSearchField({ onSubmit, isCovered, trailing }: PosSearchFieldProps) {
   const { t } = useTranslation();
   const inputRef = useRef<TextInputInstance>(null);
   const hasKeyboardScanner = useTill((till) => till.hasKeyboardScanner);
+  const searchText = useSearchStore((state) => state.searchText);
 
   useFocusEffect(
     useCallback(() => {
@@ -28,11 +29,13 @@ export function PosSearchField({ onSubmit, isCovered, ...fieldProps }: PosSearch
 
   return (
     <SearchField
-      {...fieldProps}
+      value={searchText}
+      onChange={setSearchText}
+      trailing={trailing}
       ref={inputRef}
       placeholder={t("pos.grid.searchPlaceholder")}
       submitBehavior="submit"
-      onSubmitEditing={({ nativeEvent }) => onSubmit(nativeEvent.text)}
+      onSubmitEditing={({ nativeEvent }) => onSubmit(nativeEvent.text) && setSearchText("")}
     />
   );
 }

@@ -1,11 +1,11 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { HStack, Icon, Text, Touchable } from "@/components/ui";
-import { formatQuantity } from "@/lib/format";
+import { Icon, Text, Touchable } from "@/components/ui";
+import { t } from "@/lib/i18n";
 import type { CatalogProduct } from "@/lib/pos/catalog";
-import { formatUnitPrice } from "@/lib/pos/receipt";
+import { formatLineQuantity, formatUnitPrice } from "@/lib/pos/receipt";
+import { useBasketQuantity } from "@/lib/pos/use-basket";
 import { type ColorName, createStyles, sizes, spacing, useTheme } from "@/lib/theme";
 
 const TILE_HEIGHT = 96;
@@ -13,15 +13,13 @@ const TILE_HEIGHT = 96;
 interface ProductTileProps {
   product: CatalogProduct;
   stripeColor: ColorName;
-  /** The quantity in the basket. */
-  quantity: string | undefined;
   onPress: (product: CatalogProduct) => void;
 }
 
-export const ProductTile = memo(function ProductTile({ product, stripeColor, quantity, onPress }: ProductTileProps) {
-  const { t } = useTranslation();
+export const ProductTile = memo(function ProductTile({ product, stripeColor, onPress }: ProductTileProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const quantity = useBasketQuantity(product.id);
   const priceCents = product.retail_price_cents;
   const priceText = priceCents === 0 ? t("pos.grid.askPrice") : formatUnitPrice(priceCents, product.unit);
   const label = [product.name, priceText, quantity && t("pos.grid.inBasket", { quantity })].filter(Boolean).join(", ");
@@ -35,24 +33,23 @@ export const ProductTile = memo(function ProductTile({ product, stripeColor, qua
       <Text variant="bodyStrong" numberOfLines={2}>
         {product.name}
       </Text>
-      <HStack gap="xs" justify="space-between" style={styles.priceLine}>
+      <View style={styles.priceLine}>
         <Text color="textSecondary" isTabular>
           {priceText}
         </Text>
         {quantity !== undefined && (
           <View style={styles.quantity}>
             <Text variant="badge" color="textOnSelected" isTabular>
-              {formatQuantity(quantity)}
+              {formatLineQuantity(quantity, product.unit)}
             </Text>
           </View>
         )}
-      </HStack>
+      </View>
     </Touchable>
   );
 });
 
 export function OpenPriceTile({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Touchable aria-label={t("pos.grid.openPrice")} onPress={onPress} style={[styles.tile, styles.openPrice]}>
@@ -78,7 +75,13 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
   },
   selected: { backgroundColor: colors.accentTint },
-  priceLine: { flexWrap: "wrap" },
+  priceLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.xs,
+  },
   quantity: {
     paddingHorizontal: spacing.xs + spacing.xxs,
     paddingVertical: spacing.xxs,

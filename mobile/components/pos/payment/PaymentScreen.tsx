@@ -50,7 +50,7 @@ export function PaymentScreen({ profile, initialMode }: { profile: RegisterProfi
   const isAmountValid = mode === "cash" ? (tenderedCents ?? totalCents) >= totalCents : electronicCents > 0;
   const isCodeMissing = !isCharged && approvalCode.trim() === "";
 
-  function pay() {
+  function submitPayment() {
     if (mode === "cash") return payWithCash(tenderedCents);
     if (isOnline && isCodeMissing) {
       setIsCodeRequested(true);
@@ -76,7 +76,7 @@ export function PaymentScreen({ profile, initialMode }: { profile: RegisterProfi
           label={isCharged ? t("pos.payment.charge", { cents: electronicCents }) : t("pos.payment.issue")}
           disabled={!isAmountValid}
           isLoading={isPaying}
-          onPress={pay}
+          onPress={submitPayment}
         />
       }
     >

@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { ProviderMessage } from "@/components/documents/RejectionNotice";
@@ -15,28 +16,61 @@ import {
   VStack,
 } from "@/components/ui";
 import { formatMoney, joinDetails } from "@/lib/format";
-import { formatLinePricing, formatVatRate, getQrValue, type Receipt, sumByVatCategory } from "@/lib/pos/receipt";
+import { useCanWrite } from "@/lib/navigation/access";
+import {
+  formatLinePricing,
+  formatLineQuantity,
+  formatVatRate,
+  getQrValue,
+  type Receipt,
+  type ReceiptLine,
+  sumByVatCategory,
+} from "@/lib/pos/receipt";
+import { explainProviderError, subtractQuantities } from "@/lib/tax";
 
 import { ReceiptStatusBadge } from "./ReceiptStatusBadge";
 
 const QR_SIZE = 112;
 
-export function TransmissionCard({ receipt, isWaiting }: { receipt: Receipt; isWaiting: boolean }) {
+function RejectedReceiptNotice({ document }: Pick<Receipt, "document">) {
   const { t } = useTranslation();
-  const { status, mark, error_message } = receipt.document;
+  const router = useRouter();
+  const canWrite = useCanWrite();
+  const correctAction = { label: t("pos.receipt.correct"), onPress: () => router.push(`/documents/${document.id}`) };
+  return (
+    <Notice
+      tone="danger"
+      title={t("pos.receipt.failedTitle")}
+      message={explainProviderError(document.error_code) ?? undefined}
+      action={canWrite ? correctAction : undefined}
+    >
+      <Text>{t(canWrite ? "pos.receipt.failedOfficeHint" : "pos.receipt.failedCashierHint")}</Text>
+      <ProviderMessage message={document.error_message} />
+    </Notice>
+  );
+}
+
+interface TransmissionCardProps {
+  receipt: Receipt;
+  /** True while the sale is in the outbox. */
+  isWaiting: boolean;
+  isNew: boolean;
+}
+
+export function TransmissionCard({ receipt, isWaiting, isNew }: TransmissionCardProps) {
+  const { t } = useTranslation();
+  const { status, mark, sign } = receipt.document;
   const qrValue = getQrValue(receipt);
 
   if (status === "queued") {
     const message = t(isWaiting ? "pos.receipt.waitingMessage" : "pos.receipt.queuedMessage");
-    return <Notice tone="warning" icon="time-outline" title={t("pos.status.queued")} message={message} />;
-  }
-  if (status === "failed") {
     return (
-      <Notice tone="danger" title={t("pos.status.failed")} message={t("pos.receipt.failedMessage")}>
-        <ProviderMessage message={error_message} />
+      <Notice tone="warning" icon="time-outline" title={t("pos.status.queued")} message={message}>
+        {!isNew && sign > 0 && <Text variant="caption">{t("pos.receipt.returnAfterMark")}</Text>}
       </Notice>
     );
   }
+  if (status === "failed") return <RejectedReceiptNotice document={receipt.document} />;
   return (
     <Card>
       <HStack gap="md">
@@ -58,6 +92,15 @@ export function ReceiptContent({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation();
   const { document, lines, change_cents } = receipt;
 
+  function describeReturnedQuantity({ quantity, returnable_quantity, unit }: ReceiptLine): string | false {
+    const returnedQuantity = subtractQuantities(quantity, returnable_quantity);
+    return (
+      document.sign > 0 &&
+      returnedQuantity !== "0" &&
+      t("pos.receipt.returnedQuantity", { quantity: formatLineQuantity(returnedQuantity, unit) })
+    );
+  }
+
   return (
     <Section
       title={
@@ -72,6 +115,7 @@ export function ReceiptContent({ receipt }: { receipt: Receipt }) {
             subtitle={joinDetails(
               formatLinePricing(line),
               line.discount_cents > 0 && t("pos.basket.discountAmount", { cents: line.discount_cents }),
+              describeReturnedQuantity(line),
             )}
             value={formatMoney(line.net_cents + line.vat_cents)}
           />

@@ -14,6 +14,7 @@ import {
   Section,
 } from "@/components/ui";
 import { useReceiptsQuery } from "@/lib/api/pos";
+import type { Schemas } from "@/lib/api/types";
 import { formatDayHeading, toAthensDate } from "@/lib/format";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
 import type { RegisterProfile } from "@/lib/offline/register-snapshot";
@@ -25,6 +26,10 @@ import { PosBanner } from "../PosBanner";
 import { ReceiptRow } from "./ReceiptRow";
 
 const MAX_WAITING_ROW_COUNT = 30;
+
+function renderReceiptRow(receipt: Schemas["ReceiptRow"]) {
+  return <ReceiptRow receipt={receipt} />;
+}
 
 function WaitingSales({ profile, searchText }: { profile: RegisterProfile; searchText: string }) {
   const { t } = useTranslation();
@@ -96,7 +101,7 @@ export function ReceiptListScreen({ profile }: { profile: RegisterProfile }) {
         <QueryList
           query={receiptsQuery}
           header={waitingSales}
-          renderItem={(receipt) => <ReceiptRow receipt={receipt} />}
+          renderItem={renderReceiptRow}
           getSectionTitle={(receipt) => formatDayHeading(toAthensDate(receipt.sold_at))}
           isFiltered={search !== ""}
           onClearFilters={() => setSearchText("")}

@@ -5,7 +5,6 @@ import { ActionTiles, Button, HeroFigure, HeroSkeleton, Notice, QueryFallback, S
 import { useReceiptQuery } from "@/lib/api/pos";
 import { useDevices } from "@/lib/devices";
 import { formatDateTime, formatMoney, joinDetails } from "@/lib/format";
-import { useCanWrite } from "@/lib/navigation/access";
 import { useOutboxItems } from "@/lib/offline/outbox";
 import type { RegisterProfile } from "@/lib/offline/register-snapshot";
 import { useFlushOutbox } from "@/lib/offline/use-outbox-sync";
@@ -29,6 +28,13 @@ function ReceiptFigure({ receipt, isNew }: { receipt: Receipt; isNew: boolean })
   const { t } = useTranslation();
   const totalText = formatMoney(receipt.document.gross_cents);
   const soldAtText = formatDateTime(receipt.sold_at);
+  if (receipt.document.sign < 0) {
+    const refunds = receipt.document.payments.map(
+      ({ method, amount_cents }) => `${t(`common.paymentMethods.${method}`)} ${formatMoney(amount_cents)}`,
+    );
+    const caption = joinDetails(...refunds, !isNew && soldAtText);
+    return <HeroFigure isCentered label={t("pos.return.method")} value={totalText} caption={caption} />;
+  }
   return isNew && receipt.change_cents > 0 ? (
     <HeroFigure
       isCentered
@@ -41,10 +47,9 @@ function ReceiptFigure({ receipt, isNew }: { receipt: Receipt; isNew: boolean })
   );
 }
 
-function ReceiptActions({ receipt, isWaiting }: { receipt: Receipt; isWaiting: boolean }) {
+function ReceiptActions({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const canWrite = useCanWrite();
   const { printing, sharing } = useDevices();
   const { id } = receipt.document;
   const hasUnsettledReturn = useUnsettledReturnId(id) !== undefined;
@@ -71,13 +76,6 @@ function ReceiptActions({ receipt, isWaiting }: { receipt: Receipt; isWaiting: b
           label: t("pos.return.title"),
           onPress: () => router.push(`/pos/receipts/${id}/return`),
         },
-        canWrite &&
-          !isWaiting &&
-          receipt.document.status === "failed" && {
-            icon: "document-text-outline",
-            label: t("pos.receipt.openDocument"),
-            onPress: () => router.push(`/documents/${id}`),
-          },
       ]}
     />
   );
@@ -112,8 +110,8 @@ export function ReceiptScreen({ profile, id, isNew }: ReceiptScreenProps) {
       )}
       {receipt ? (
         <>
-          <TransmissionCard receipt={receipt} isWaiting={!!waitingItem} />
-          <ReceiptActions receipt={receipt} isWaiting={!!waitingItem} />
+          <TransmissionCard receipt={receipt} isWaiting={!!waitingItem} isNew={isNew} />
+          <ReceiptActions receipt={receipt} />
           <ReceiptContent receipt={receipt} />
         </>
       ) : (

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { QuantityInput, Row, RowBlock, Stepper } from "@/components/ui";
+import { Button, HStack, QuantityInput, Row, RowBlock, Stepper, VStack } from "@/components/ui";
 import { formatMoney, formatQuantity, joinDetails } from "@/lib/format";
 import { isMeasuredUnit } from "@/lib/pos/basket";
-import type { ReceiptLine } from "@/lib/pos/receipt";
-import { isReturnQuantityValid } from "@/lib/pos/return";
+import { formatLineQuantity, type ReceiptLine } from "@/lib/pos/receipt";
+import { getFullReturnQuantity, isReturnQuantityValid } from "@/lib/pos/return";
 import { addQuantities, MEASUREMENT_UNITS } from "@/lib/tax";
 
 interface ReturnLineRowProps {
@@ -15,20 +15,30 @@ interface ReturnLineRowProps {
 
 export function ReturnLineRow({ line, quantity, onChange }: ReturnLineRowProps) {
   const { t } = useTranslation();
-  const limit = { quantity: line.returnable_quantity };
-  const details = joinDetails(t("pos.return.returnable", limit), formatMoney(line.returnable_cents));
+  const limit = formatLineQuantity(line.returnable_quantity, line.unit);
+  const details = joinDetails(t("pos.return.returnable", { limit }), formatMoney(line.returnable_cents));
 
   if (isMeasuredUnit(line.unit) || !Number.isInteger(Number(line.returnable_quantity))) {
     return (
       <RowBlock>
-        <QuantityInput
-          label={line.description}
-          hint={details}
-          suffix={MEASUREMENT_UNITS[line.unit]?.symbol}
-          value={quantity}
-          error={isReturnQuantityValid(line, quantity) ? undefined : t("pos.return.quantityTooLarge", limit)}
-          onChange={onChange}
-        />
+        <HStack>
+          <VStack flex={1}>
+            <QuantityInput
+              label={line.description}
+              hint={details}
+              suffix={MEASUREMENT_UNITS[line.unit]?.symbol}
+              value={quantity}
+              error={isReturnQuantityValid(line, quantity) ? undefined : t("pos.return.quantityTooLarge", { limit })}
+              onChange={onChange}
+            />
+          </VStack>
+          <Button
+            variant="secondary"
+            size="small"
+            label={t("pos.return.wholeLine")}
+            onPress={() => onChange(getFullReturnQuantity(line))}
+          />
+        </HStack>
       </RowBlock>
     );
   }
@@ -38,6 +48,7 @@ export function ReturnLineRow({ line, quantity, onChange }: ReturnLineRowProps) 
     <Row
       title={line.description}
       subtitle={details}
+      isTrailingWide
       trailing={
         <Stepper
           label={line.description}

@@ -16,7 +16,12 @@ import {
 import type { Schemas } from "@/lib/api/types";
 import { formatMoney } from "@/lib/format";
 import { getReceiptLabel, type Receipt } from "@/lib/pos/receipt";
-import { getReturnedLines, isReturnQuantityValid, type ReturnQuantities } from "@/lib/pos/return";
+import {
+  getFullReturnQuantity,
+  getReturnedLines,
+  isReturnQuantityValid,
+  type ReturnQuantities,
+} from "@/lib/pos/return";
 
 import { ReturnLineRow } from "./ReturnLineRow";
 import { useReturnSubmission } from "./use-return-submission";
@@ -88,8 +93,7 @@ export function ReturnScreen({ receipt, registerId }: { receipt: Receipt; regist
         title={t("pos.return.items")}
         action={{
           label: t("pos.return.selectAll"),
-          onPress: () =>
-            setQuantities(Object.fromEntries(lines.map((line) => [line.id, String(Number(line.returnable_quantity))]))),
+          onPress: () => setQuantities(Object.fromEntries(lines.map((line) => [line.id, getFullReturnQuantity(line)]))),
         }}
       >
         <RowGroup>

@@ -39,6 +39,7 @@ export function CashFormSheet({
     <Sheet
       isOpen
       onClose={onClose}
+      hasUnsavedChanges={form.formState.isDirty}
       title={title}
       subtitle={subtitle}
       footer={<Button label={t("common.confirm")} onPress={submitForm} />}

@@ -14,8 +14,14 @@ import {
 } from "@/components/ui";
 import type { Schemas } from "@/lib/api/types";
 import { useDevices } from "@/lib/devices";
-import { formatDateTime, formatMoney, formatTime, joinDetails } from "@/lib/format";
-import { createShiftPrintout, getReportSections } from "@/lib/pos/shift-report";
+import { formatDateTime, formatMoney, joinDetails } from "@/lib/format";
+import {
+  createShiftPrintout,
+  describeCashDifference,
+  formatClosingTime,
+  getCashDifference,
+  getReportSections,
+} from "@/lib/pos/shift-report";
 import { useWaitingSales } from "@/lib/pos/use-waiting-sales";
 import { useSessionStore } from "@/lib/store/session";
 
@@ -28,6 +34,22 @@ interface ShiftReportScreenProps {
   actions?: ReactNode;
 }
 
+function CountNotice({ shift }: { shift: Schemas["ShiftRow"] }) {
+  const { t } = useTranslation();
+  const differenceCents = getCashDifference(shift);
+  if (differenceCents === null) return null;
+  return (
+    <Notice
+      tone={differenceCents === 0 ? "success" : "warning"}
+      title={describeCashDifference(differenceCents)}
+      message={t("pos.shift.countSummary", {
+        countedCents: shift.counted_cash_cents ?? 0,
+        expectedCents: shift.expected_cash_cents ?? 0,
+      })}
+    />
+  );
+}
+
 export function ShiftReportScreen({ report, onRefresh, actions }: ShiftReportScreenProps) {
   const { t } = useTranslation();
   const { printing } = useDevices();
@@ -38,9 +60,7 @@ export function ShiftReportScreen({ report, onRefresh, actions }: ShiftReportScr
   const hasWaitingSales = useWaitingSales().some(
     ({ payload, errorMessage }) => payload.register_id === shift.register_id && errorMessage === null,
   );
-  const periodText = [formatDateTime(shift.opened_at), shift.closed_at && formatTime(shift.closed_at)]
-    .filter(Boolean)
-    .join(" – ");
+  const periodText = [formatDateTime(shift.opened_at), formatClosingTime(shift)].filter(Boolean).join(" – ");
   const closeSheet = () => setOpenSheet(null);
 
   function printReport() {
@@ -72,6 +92,7 @@ export function ShiftReportScreen({ report, onRefresh, actions }: ShiftReportScr
         )
       }
     >
+      <CountNotice shift={shift} />
       {isOpen && hasWaitingSales && <Notice tone="warning" message={t("pos.shift.waitingSales")} />}
       {isOpen && (
         <ActionTiles

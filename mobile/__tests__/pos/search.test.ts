@@ -1,0 +1,28 @@
+import { type CatalogProduct, searchProducts } from "@/lib/pos/catalog";
+
+import { COFFEE, createCatalog, createProduct, FETA } from "./fixtures";
+
+function searchNames(products: CatalogProduct[], searchText: string): string[] {
+  return searchProducts(createCatalog(...products), searchText).map(({ name }) => name);
+}
+
+test("search ignores accents and lists names that start with the text first", () => {
+  expect(searchNames([createProduct("Ελληνικός καφές"), COFFEE, FETA], "ΚΑΦΕΣ")).toEqual([
+    "Καφές φίλτρου",
+    "Ελληνικός καφές",
+  ]);
+});
+
+test("search needs every word, in any order", () => {
+  expect(searchNames([createProduct("Χαρτί φίλτρου"), COFFEE], "φιλτρου καφ")).toEqual(["Καφές φίλτρου"]);
+});
+
+test("an exact code comes before a name that starts with it", () => {
+  expect(searchNames([createProduct("3050 βίδες"), COFFEE], "3050")).toEqual(["Καφές φίλτρου", "3050 βίδες"]);
+});
+
+test("a name that starts with the text is found behind more matches than the result limit", () => {
+  const earlierProducts = Array.from({ length: 200 }, (_, index) => createProduct(`Αλμυρή φέτα ${index}`));
+
+  expect(searchNames([...earlierProducts, FETA], "φετα")[0]).toBe("Φέτα ΠΟΠ");
+});
