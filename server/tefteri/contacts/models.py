@@ -1,4 +1,5 @@
 from django.db import models
+from django.db.models.functions import Replace
 
 from tefteri.companies.models import Company, CompanyModel
 from tefteri.core.models import AddressFields, CentsField
@@ -34,7 +35,7 @@ class Contact(CompanyModel, AddressFields):
     # The sum of the contact's ledger entries, written only by `ledger`. Positive when the contact owes the company.
     balance_cents = CentsField(default=0)
     is_archived = models.BooleanField(default=False)
-    search_text = build_search_field("name", "tax_id", "phone", "email")
+    search_text = build_search_field("name", "tax_id", Replace("phone", models.Value(" ")), "email")
 
     class Meta:
         indexes = [

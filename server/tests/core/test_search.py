@@ -27,6 +27,13 @@ def test_search_omits_a_contact(company, text):
     assert not filter_by_search_text(Contact.objects.all(), text).exists()
 
 
+@pytest.mark.parametrize("text", ["6900000002", "690 000 0002"])
+def test_search_finds_a_phone_number_with_or_without_its_spaces(company, text):
+    contact = ContactFactory(company=company, phone="690 0000 002")
+
+    assert list(filter_by_search_text(Contact.objects.all(), text)) == [contact]
+
+
 @pytest.mark.parametrize(("code", "text"), [("AB-100", "αβ-100"), ("ΑΒ-100", "ab-100"), ("AB-100", "ab100")])
 def test_search_finds_a_code_typed_in_the_other_alphabet(company, code, text):
     product = ProductFactory(company=company, code=code)

@@ -108,6 +108,7 @@ def test_decimal_mark_option_resolves_an_ambiguous_number(decimal_mark, expected
         ("Ποσό", "1,2345", "too_many_decimals"),
         ("Ποσό", "9" * 40, "number_too_large"),
         ("Ποσό", "#N/A", "spreadsheet_error"),
+        ("Ποσό", "1,29E+03", "scientific_notation"),
         ("Κωδικός", "5,20123E+12", "scientific_notation"),
         ("Κωδικός", "A" * 201, "too_long"),
         ("Κωδικός", "A;B", "extra_cells"),
@@ -211,6 +212,12 @@ def test_arbitrary_rows_are_read_or_refused_without_a_crash(text):
 
 def test_last_row_named_total_with_a_code_is_a_record():
     assert read_values(CLEAN_TEXT + "Total;T-1;5,00\n")[-1] == {"name": "Total", "code": "T-1", "amount": 500}
+
+
+def test_total_row_with_a_count_in_the_code_column_is_skipped():
+    rows = read_values("Περιγραφή;Κωδικός;Ποσό\nΦέτα;Α1;12,90\nΜέλι;Α2;7,10\nΣύνολο;2;20,00\n")
+
+    assert [row["name"] for row in rows] == ["Φέτα", "Μέλι"]
 
 
 def test_row_named_total_before_another_record_is_a_record():

@@ -5,7 +5,7 @@ from typing import Any
 
 from tefteri.core.errors import DomainError
 from tefteri.core.limits import MAX_IMPORT_ROWS
-from tefteri.core.tables.columns import Column, TableRow, match_columns, normalize_label
+from tefteri.core.tables.columns import Column, TableRow, ValueType, match_columns, normalize_label
 from tefteri.core.tables.files import HEADER_SEARCH_ROW_COUNT, build_too_many_rows_error, read_rows
 from tefteri.core.tables.values import (
     NUMERIC_VALUE_TYPES,
@@ -123,6 +123,8 @@ def parse_table(file_rows: Sequence[TableRow], columns: Sequence[Column], option
     for column, index in mapped_columns:
         _parse_column(table, column, index)
     _report_extra_cells(table)
+    if table.rows and _has_total_label(table.rows[-1].source) and _sums_previous_rows(table):
+        table.rows.pop()
     return table
 
 
@@ -141,12 +143,30 @@ def _is_decoration(row: TableRow, header: TableRow) -> bool:
     return not any(normalize_label(format_cell(cell)) for cell in row.cells) or row.cells == header.cells
 
 
+def _get_filled_indexes(row: TableRow) -> list[int]:
+    return [index for index, cell in enumerate(row.cells) if normalize_label(format_cell(cell))]
+
+
+def _has_total_label(row: TableRow) -> bool:
+    return normalize_label(format_cell(row.cells[_get_filled_indexes(row)[0]])) in TOTAL_ROW_LABELS
+
+
 def _is_total_row(row: TableRow, mapped_columns: Sequence[tuple[Column, int]]) -> bool:
-    """Recognize a total label followed only by numbers. A row that also has a code, a tax ID or text is a record."""
-    labels = {index: label for index, cell in enumerate(row.cells) if (label := normalize_label(format_cell(cell)))}
-    if labels.pop(min(labels)) not in TOTAL_ROW_LABELS:
-        return False
-    return all(column.value_type in NUMERIC_VALUE_TYPES for column, index in mapped_columns if index in labels)
+    """Recognize a total label followed only by numbers. A row that also has a code or text may be a record."""
+    value_indexes = _get_filled_indexes(row)[1:]
+    value_types = {column.value_type for column, index in mapped_columns if index in value_indexes}
+    return _has_total_label(row) and value_types <= NUMERIC_VALUE_TYPES
+
+
+def _sums_previous_rows(table: Table) -> bool:
+    """Return whether an amount or quantity of the last row is the sum of two or more values above it."""
+    *previous_rows, last_row = table.rows
+    for column in table.columns:
+        if column.value_type in (ValueType.AMOUNT, ValueType.QUANTITY):
+            values = [row.values[column.key] for row in previous_rows if row.values.get(column.key)]
+            if len(values) > 1 and sum(values) == last_row.values.get(column.key):
+                return True
+    return False
 
 
 def _parse_column(table: Table, column: Column, index: int) -> None:

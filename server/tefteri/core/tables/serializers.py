@@ -102,6 +102,7 @@ def _describe_source_columns(table: Table) -> list[dict[str, Any]]:
     for index in range(max(len(row.cells) for row in [table.header, *sample_rows])):
         header = format_cell(table.header.get_cell(index))[:MAX_SAMPLE_LENGTH]
         samples = [text[:MAX_SAMPLE_LENGTH] for row in sample_rows if (text := format_cell(row.get_cell(index)))]
+        distinct_samples = list(dict.fromkeys(samples))[:SAMPLE_VALUE_COUNT]
         if header or samples:
-            source_columns.append({"index": index, "header": header, "samples": samples[:SAMPLE_VALUE_COUNT]})
+            source_columns.append({"index": index, "header": header, "samples": distinct_samples})
     return source_columns

@@ -120,7 +120,8 @@ def _parse_number(cell: Cell, decimal_mark: DecimalMark | None) -> Decimal:
         return cell
     readings = _read_number(cell) if isinstance(cell, str) else {}
     if not readings:
-        raise CellValueError("invalid_number")
+        is_shortened = _scientific_notation.fullmatch(format_cell(cell))
+        raise CellValueError("scientific_notation" if is_shortened else "invalid_number")
     if len(set(readings.values())) == 1:
         return next(iter(readings.values()))
     if decimal_mark is None:
