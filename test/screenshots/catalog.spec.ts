@@ -54,6 +54,11 @@ test("price lists", async ({ page }) => {
   await expectText(page, "Φέτα ΠΟΠ");
   await captureScreen(page, "price-lists-detail");
 
+  await pressButton(page, /^Ισχύει για/);
+  await expectText(page, "Ταβέρνα Το Λιμάνι");
+  await captureScreen(page, "price-lists-contacts");
+
+  await pressButton(page, "Κλείσιμο");
   await pressButton(page, "Προσθήκη τιμής");
   await expectText(page, "Γάλα φρέσκο 1L");
   await captureScreen(page, "products-picker");

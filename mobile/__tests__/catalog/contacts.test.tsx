@@ -6,6 +6,7 @@ import ContactScreen from "@/app/(app)/contacts/[id]/index";
 import ContactListScreen from "@/app/(app)/contacts/index";
 import NewContactScreen from "@/app/(app)/contacts/new";
 import { ContactPicker } from "@/components/contacts/ContactPicker";
+import * as contactRow from "@/components/contacts/ContactRow";
 
 import { CONTACT, fillField, pressButton } from "./fixtures";
 
@@ -35,6 +36,38 @@ describe("contact list", () => {
     expect(screen.queryByRole("button", { name: "Νέα επαφή" })).toBeNull();
   });
 
+  test("starts a new contact from a search that found nothing", async () => {
+    const listContacts = ({ query }: FakeRequest) => createPage(query.search ? [] : [CONTACT]);
+    const { getSearchParams } = await renderScreen(ContactListScreen, { api: { "GET /contacts": listContacts } });
+    await screen.findByText(CONTACT.name);
+    await fillField("Αναζήτηση", "Νικολάου");
+    await waitFor(() => expect(screen.queryByText(CONTACT.name)).toBeNull());
+
+    await pressButton("Νέα επαφή");
+
+    expect(getSearchParams()).toMatchObject({ search: "Νικολάου" });
+  });
+
+  test("keeps the archive filter when every contact is archived", async () => {
+    const listContacts = ({ query }: FakeRequest) => createPage(query.is_archived ? [CONTACT] : []);
+    await renderScreen(ContactListScreen, { api: { "GET /contacts": listContacts } });
+    await screen.findByText("Καμία επαφή ακόμη");
+
+    await pressButton("Στο αρχείο");
+
+    expect(await screen.findByText(CONTACT.name)).toBeOnTheScreen();
+  });
+
+  test("does not render its rows again on a keystroke", async () => {
+    await renderScreen(ContactListScreen, { api: API });
+    await screen.findByText(CONTACT.name);
+    const renderRow = jest.spyOn(contactRow, "ContactRow");
+
+    await fillField("Αναζήτηση", "π");
+
+    expect(renderRow).not.toHaveBeenCalled();
+  });
+
   test("opens a contact beside the list on a tablet", async () => {
     const { getPathname } = await renderScreen(ContactListScreen, { api: API, isTablet: true });
 
@@ -54,6 +87,16 @@ describe("contact form", () => {
     await pressButton("Αποθήκευση");
 
     expect(await screen.findByText(/Ο ΑΦΜ δεν είναι έγκυρος/)).toBeOnTheScreen();
+  });
+
+  test("points out the tax ID of an archived contact", async () => {
+    const archivedContact = { ...CONTACT, is_archived: true };
+    const listContacts = ({ query }: FakeRequest) => createPage(query.is_archived ? [archivedContact] : []);
+    await renderScreen(NewContactScreen, { api: { ...API, "GET /contacts": listContacts } });
+
+    await fillField("ΑΦΜ", CONTACT.tax_id);
+
+    expect(await screen.findByText(/που είναι στο αρχείο/)).toBeOnTheScreen();
   });
 
   test("points out a duplicate tax ID", async () => {

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { createErrorReply, createFakeDevices, renderScreen, type FakeRoutes } from "@/__tests__/support";
 import ImportScreen from "@/app/(app)/imports/[kind]";
@@ -7,6 +7,7 @@ import { assignColumn, getColumnLetters } from "@/lib/imports/table-options";
 import { chooseOption, IMPORT_PREVIEW, pressButton } from "./fixtures";
 
 const JOB = { ...IMPORT_PREVIEW, status: "queued", progress_percent: 40, error_code: "", error_params: {} };
+const PRICE_MAPPING = { name: 0, retail_price_cents: 1 };
 const API = {
   "POST /imports": IMPORT_PREVIEW,
   "POST /imports/{id}/preview": IMPORT_PREVIEW,
@@ -25,6 +26,10 @@ async function pickFile(api: FakeRoutes = {}, sizeBytes = 100) {
   });
   await pressButton("Επιλογή αρχείου");
   return rendered;
+}
+
+function getPreviewOptions(api: Awaited<ReturnType<typeof pickFile>>["api"]) {
+  return api.getRequests("POST /imports/{id}/preview").map((request) => request.body);
 }
 
 test("a file past the size limit is refused without an upload", async () => {
@@ -50,8 +55,7 @@ test("an error names its row and column, and blocks the import", async () => {
 });
 
 test("the confirmation carries the corrected mapping", async () => {
-  const mapping = { name: 0, retail_price_cents: 1 };
-  const preview = { ...IMPORT_PREVIEW, created_count: 77, table: { ...IMPORT_PREVIEW.table, mapping } };
+  const preview = { ...IMPORT_PREVIEW, created_count: 77, table: { ...IMPORT_PREVIEW.table, mapping: PRICE_MAPPING } };
   const { api } = await pickFile({ "POST /imports/{id}/preview": preview });
 
   await chooseOption("Τιμή: Δεν εισάγεται", "Τιμή με ΦΠΑ");
@@ -59,7 +63,39 @@ test("the confirmation carries the corrected mapping", async () => {
   await pressButton("Εισαγωγή");
 
   await screen.findByText("Η εισαγωγή είναι σε εξέλιξη");
-  expect(api.getRequests("POST /imports/{id}/confirm")[0]?.body).toEqual({ mapping });
+  expect(api.getRequests("POST /imports/{id}/confirm")[0]?.body).toEqual({ mapping: PRICE_MAPPING });
+});
+
+test("a price column is mapped by saying whether it includes VAT", async () => {
+  const { api } = await pickFile();
+
+  await pressButton("Με ΦΠΑ");
+
+  await waitFor(() => expect(getPreviewOptions(api)).toEqual([{ mapping: PRICE_MAPPING }]));
+});
+
+test("the next file with the same header keeps the corrected mapping", async () => {
+  const { api } = await pickFile();
+  await pressButton("Με ΦΠΑ");
+  await waitFor(() => expect(getPreviewOptions(api)).toHaveLength(1));
+
+  api.routes["POST /imports"] = { ...IMPORT_PREVIEW, id: "import-2" };
+  await pressButton("Επιλογή άλλου αρχείου");
+
+  await waitFor(() => expect(getPreviewOptions(api)[1]).toEqual({ mapping: PRICE_MAPPING }));
+});
+
+test("the next file with another header is read with its own mapping", async () => {
+  const { api } = await pickFile();
+  await pressButton("Με ΦΠΑ");
+  await waitFor(() => expect(getPreviewOptions(api)).toHaveLength(1));
+  const table = { ...IMPORT_PREVIEW.table, header_row_number: 3 };
+
+  api.routes["POST /imports"] = { ...IMPORT_PREVIEW, id: "import-2", created_count: 77, table };
+  await pressButton("Επιλογή άλλου αρχείου");
+
+  await screen.findByText("77");
+  expect(getPreviewOptions(api)).toHaveLength(1);
 });
 
 test("progress ends in the result", async () => {

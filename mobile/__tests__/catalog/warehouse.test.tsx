@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createErrorReply, createPage, renderScreen, type FakeRoutes } from "@/__tests__/support";
 import StockListScreen from "@/app/(app)/warehouse/index";
@@ -26,6 +26,27 @@ test("the dashboard's link opens the low-stock filter", async () => {
 
   await screen.findByText(PRODUCT.name);
   expect(api.getRequests("GET /products")[0]?.query.is_low_stock).toBe(true);
+});
+
+async function scanBarcode(barcode: string) {
+  await pressButton("Σάρωση barcode");
+  await fireEvent(await screen.findByTestId("barcode-camera"), "scan", barcode);
+}
+
+test("a scanned product becomes a line", async () => {
+  await renderOperation("kind=adjustment");
+
+  await scanBarcode("5201234567890");
+
+  expect(await screen.findByLabelText(PRODUCT.name)).toBeOnTheScreen();
+});
+
+test("a scanned barcode that no product has is named", async () => {
+  await renderOperation("kind=adjustment", { "GET /products": createPage([]) });
+
+  await scanBarcode("5201234567890");
+
+  expect(await screen.findByText("Κανένα είδος δεν έχει το barcode 5201234567890.")).toBeOnTheScreen();
 });
 
 test("a count shows its difference from the stock", async () => {

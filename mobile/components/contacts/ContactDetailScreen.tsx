@@ -55,22 +55,29 @@ function HeaderActions({ contact, onDeleted }: { contact: Contact; onDeleted: ()
   );
 }
 
-function ContactActionTiles({ contact: { id, kind, is_archived } }: { contact: Contact }) {
+function ContactActionTiles({ contact: { id, kind, balance_cents, is_archived } }: { contact: Contact }) {
   const { t } = useTranslation();
   const router = useRouter();
   const canWrite = useCanWrite();
-  const isSupplier = kind === "supplier";
+  const canIssue = canWrite && !is_archived;
+  const isPayable = kind === "supplier" || (kind === "both" && balance_cents < 0);
   return (
     <ActionTiles
       actions={[
-        canWrite &&
-          !is_archived && {
-            label: t(isSupplier ? "contacts.actions.newPurchase" : "contacts.actions.newDocument"),
+        canIssue &&
+          kind !== "supplier" && {
+            label: t("contacts.actions.newDocument"),
             icon: "document-text-outline",
-            onPress: () => router.push(`/documents/new?contactId=${id}${isSupplier ? "&type=purchase" : ""}`),
+            onPress: () => router.push(`/documents/new?contactId=${id}`),
+          },
+        canIssue &&
+          kind !== "customer" && {
+            label: t("contacts.actions.newPurchase"),
+            icon: "cart-outline",
+            onPress: () => router.push(`/documents/new?contactId=${id}&type=purchase`),
           },
         canWrite && {
-          label: t(isSupplier ? "contacts.actions.pay" : "contacts.actions.collect"),
+          label: t(isPayable ? "contacts.actions.pay" : "contacts.actions.collect"),
           icon: "cash-outline",
           onPress: () => router.push(`/payments/new?contactId=${id}`),
         },

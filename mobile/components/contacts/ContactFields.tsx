@@ -21,10 +21,15 @@ function DuplicateTaxIdNotice({ form: { control, formState }, contactId }: Conta
   const { t } = useTranslation();
   const [typedTaxId, country] = useWatch({ control, name: ["tax_id", "country"] });
   const taxId = normalizeTaxId(typedTaxId, country);
-  const isValid = isValidTaxId(taxId, country);
-  const contacts = useContactsQuery({ tax_id: taxId }, { enabled: isValid && !formState.isSubmitSuccessful }).data;
-  const duplicate = contacts?.find((contact) => contact.tax_id === taxId && contact.id !== contactId);
-  return duplicate ? <Notice tone="warning" message={t("contacts.duplicateTaxId", { name: duplicate.name })} /> : null;
+  const options = { enabled: isValidTaxId(taxId, country) && !formState.isSubmitSuccessful };
+  const activeContacts = useContactsQuery({ tax_id: taxId }, options).data ?? [];
+  const archivedContacts = useContactsQuery({ tax_id: taxId, is_archived: true }, options).data ?? [];
+  const duplicate = [...activeContacts, ...archivedContacts].find(
+    (contact) => contact.tax_id === taxId && contact.id !== contactId,
+  );
+  if (!duplicate) return null;
+  const messageKey = duplicate.is_archived ? "contacts.archivedDuplicateTaxId" : "contacts.duplicateTaxId";
+  return <Notice tone="warning" message={t(messageKey, { name: duplicate.name })} />;
 }
 
 function IdentityFields({ form, contactId }: ContactFieldsProps) {

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AddRow } from "@/components/records/AddRow";
@@ -50,10 +50,17 @@ function OpenContactPicker({ onClose, onSelect, kind, title }: ContactPickerProp
   const search = useDebouncedValue(searchText.trim());
   const contactsQuery = useContactsQuery(search ? { search } : { kind });
 
-  function selectContact(contact: Contact) {
-    onClose();
-    onSelect(contact);
-  }
+  const selectContact = useCallback(
+    (contact: Contact) => {
+      onClose();
+      onSelect(contact);
+    },
+    [onClose, onSelect],
+  );
+  const renderContact = useCallback(
+    (contact: Contact) => <ContactRow contact={contact} onPress={() => selectContact(contact)} />,
+    [selectContact],
+  );
 
   const addRow = (
     <RowGroup>
@@ -75,7 +82,7 @@ function OpenContactPicker({ onClose, onSelect, kind, title }: ContactPickerProp
       <QueryList
         query={contactsQuery}
         header={canWrite ? addRow : null}
-        renderItem={(contact) => <ContactRow contact={contact} onPress={() => selectContact(contact)} />}
+        renderItem={renderContact}
         isFiltered={search !== ""}
         emptyState={<EmptyState icon="people-outline" title={t("contacts.emptyTitle")} />}
       />

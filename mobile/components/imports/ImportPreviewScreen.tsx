@@ -1,7 +1,15 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, FieldFrame, HeroFigure, Notice, QueryView, Screen, SegmentedControl } from "@/components/ui";
+import {
+  Button,
+  FieldFrame,
+  HeroFigure,
+  IconButton,
+  Notice,
+  QueryView,
+  Screen,
+  SegmentedControl,
+} from "@/components/ui";
 import { WarehouseInput } from "@/components/warehouse/WarehouseField";
 import {
   useConfirmImport,
@@ -11,19 +19,23 @@ import {
   type ImportPreview,
 } from "@/lib/api/imports";
 import { formatInteger } from "@/lib/format";
-import { findColumnKey, isTableValid } from "@/lib/imports/table-options";
+import { isTableValid } from "@/lib/imports/table-options";
 
 import { ImportCounts } from "./ImportCounts";
 import { ImportResultScreen } from "./ImportResultScreen";
 import { ImportSamples } from "./ImportSamples";
 import { TableErrors } from "./TableErrors";
-import { getSourceColumnName, TableMapping } from "./TableMapping";
+import { TableMapping } from "./TableMapping";
+import { UnmappedColumnNotices } from "./UnmappedColumnNotices";
 
 interface ImportPreviewScreenProps {
   kind: ImportKind;
   fileName: string;
   uploadPreview: ImportPreview;
+  options: ImportOptions;
+  onOptionsChange: (options: ImportOptions) => void;
   onPickFile: () => Promise<unknown>;
+  onRestart: () => void;
 }
 
 interface PreviewContentProps {
@@ -51,16 +63,20 @@ function ContactKindChoice({ options, onChange }: Pick<PreviewContentProps, "opt
 function PreviewContent({ kind, preview, options, onChange }: PreviewContentProps) {
   const { t } = useTranslation();
   const { table, ignored_opening_value_count: ignoredCount } = preview;
-  const skippedColumns = table.source_columns.filter(({ index }) => findColumnKey(table.mapping, index) === null);
-  const skippedTitles = skippedColumns.map(getSourceColumnName).join(", ");
   const isValid = isTableValid(table);
 
   return (
     <>
       <TableErrors preview={table} />
-      {isValid && <ImportCounts counts={preview} />}
-      {isValid && skippedTitles !== "" && (
-        <Notice tone="warning" message={t("imports.mapping.skippedNotice", { titles: skippedTitles })} />
+      {isValid && (
+        <>
+          <UnmappedColumnNotices
+            kind={kind}
+            preview={table}
+            onMappingChange={(mapping) => onChange({ ...options, mapping })}
+          />
+          <ImportCounts counts={preview} />
+        </>
       )}
       {ignoredCount > 0 && <Notice message={t(`imports.${kind}.ignoredOpeningValues`, { count: ignoredCount })} />}
       {kind === "contacts" && !("kind" in table.mapping) && <ContactKindChoice options={options} onChange={onChange} />}
@@ -77,13 +93,20 @@ function PreviewContent({ kind, preview, options, onChange }: PreviewContentProp
   );
 }
 
-export function ImportPreviewScreen({ kind, fileName, uploadPreview, onPickFile }: ImportPreviewScreenProps) {
+export function ImportPreviewScreen(props: ImportPreviewScreenProps) {
+  const { kind, fileName, uploadPreview, options, onOptionsChange, onPickFile, onRestart } = props;
   const { t } = useTranslation();
-  const [options, setOptions] = useState<ImportOptions>({});
   const previewQuery = useImportPreviewQuery(uploadPreview, options);
   const confirmImport = useConfirmImport(uploadPreview.id);
   if (confirmImport.isSuccess) {
-    return <ImportResultScreen kind={kind} jobId={uploadPreview.id} onBackToPreview={confirmImport.reset} />;
+    return (
+      <ImportResultScreen
+        kind={kind}
+        jobId={uploadPreview.id}
+        onBackToPreview={confirmImport.reset}
+        onRestart={onRestart}
+      />
+    );
   }
 
   const table = previewQuery.data?.table;
@@ -92,6 +115,11 @@ export function ImportPreviewScreen({ kind, fileName, uploadPreview, onPickFile 
   return (
     <Screen
       title={t(`imports.${kind}.title`)}
+      actions={
+        canConfirm && (
+          <IconButton icon="folder-open-outline" label={t("imports.pickAnotherFile")} onPress={onPickFile} />
+        )
+      }
       header={
         <HeroFigure
           label={fileName}
@@ -111,7 +139,7 @@ export function ImportPreviewScreen({ kind, fileName, uploadPreview, onPickFile 
       }
     >
       <QueryView query={previewQuery}>
-        {(preview) => <PreviewContent kind={kind} preview={preview} options={options} onChange={setOptions} />}
+        {(preview) => <PreviewContent kind={kind} preview={preview} options={options} onChange={onOptionsChange} />}
       </QueryView>
     </Screen>
   );

@@ -12,9 +12,10 @@ interface ImportResultScreenProps {
   kind: ImportKind;
   jobId: string;
   onBackToPreview: () => void;
+  onRestart: () => void;
 }
 
-function JobState({ job }: { job: ImportJob }) {
+function JobState({ job, onRestart }: { job: ImportJob; onRestart: () => void }) {
   const { t } = useTranslation();
   if (job.status === "failed") {
     const message = translateErrorCode(job.error_code, job.error_params);
@@ -25,6 +26,7 @@ function JobState({ job }: { job: ImportJob }) {
       <VStack>
         <EmptyState icon="checkmark-circle-outline" tone="success" title={t("imports.succeeded")} />
         <ImportCounts counts={job} />
+        <Button variant="secondary" icon="folder-open-outline" label={t("imports.restart")} onPress={onRestart} />
       </VStack>
     );
   }
@@ -39,7 +41,7 @@ function JobState({ job }: { job: ImportJob }) {
   );
 }
 
-export function ImportResultScreen({ kind, jobId, onBackToPreview }: ImportResultScreenProps) {
+export function ImportResultScreen({ kind, jobId, onBackToPreview, onRestart }: ImportResultScreenProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const jobQuery = useImportJobQuery(jobId);
@@ -57,7 +59,7 @@ export function ImportResultScreen({ kind, jobId, onBackToPreview }: ImportResul
 
   return (
     <Screen title={t(`imports.${kind}.title`)} footer={renderFooter()}>
-      <QueryView query={jobQuery}>{(job) => <JobState job={job} />}</QueryView>
+      <QueryView query={jobQuery}>{(job) => <JobState job={job} onRestart={onRestart} />}</QueryView>
     </Screen>
   );
 }

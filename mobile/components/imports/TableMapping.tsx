@@ -7,6 +7,7 @@ import {
   assignColumn,
   findColumnKey,
   getColumnLetters,
+  type SourceColumn,
   type TableOptions,
   type TablePreview,
 } from "@/lib/imports/table-options";
@@ -17,8 +18,6 @@ interface TableMappingProps {
   /** Receives `options` with the user's correction. */
   onChange: (options: TableOptions) => void;
 }
-
-type SourceColumn = TablePreview["source_columns"][number];
 
 const MIN_HEADER_ROW_CHOICES = 9;
 
@@ -91,15 +90,18 @@ export function TableMapping({ preview, options, onChange }: TableMappingProps) 
     );
   }
 
+  const readingOptions = <ReadingOptions preview={preview} options={options} onChange={onChange} />;
+  const needsDecimalMark = preview.cell_errors.some(({ code }) => code === "ambiguous_number");
   return (
     <>
+      {needsDecimalMark && readingOptions}
       <Section title={t("imports.mapping.title")} footnote={t("imports.mapping.footnote")}>
         {missingTitles !== "" && (
           <Notice tone="danger" message={t("imports.mapping.missing", { titles: missingTitles })} />
         )}
         <RowGroup>{preview.source_columns.map(renderColumn)}</RowGroup>
       </Section>
-      <ReadingOptions preview={preview} options={options} onChange={onChange} />
+      {!needsDecimalMark && readingOptions}
       {editedColumn && (
         <SelectSheet<string | null>
           isOpen

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ProductPicker } from "@/components/products/ProductPicker";
@@ -14,7 +14,13 @@ import {
   showToast,
   Text,
 } from "@/components/ui";
-import { useDeletePriceList, usePriceListItemsQuery, usePriceListQuery, type PriceList } from "@/lib/api/price-lists";
+import {
+  useDeletePriceList,
+  usePriceListItemsQuery,
+  usePriceListQuery,
+  type PriceList,
+  type PriceListItem,
+} from "@/lib/api/price-lists";
 import type { Product } from "@/lib/api/products";
 import { formatMoney } from "@/lib/format";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
@@ -22,6 +28,7 @@ import { useDisclosure } from "@/lib/hooks/use-disclosure";
 import { useCanWrite } from "@/lib/navigation/access";
 
 import { ListPriceSheet, type EditedListPrice } from "./ListPriceSheet";
+import { PriceListContacts } from "./PriceListContacts";
 import { PriceListSheet } from "./PriceListSheet";
 
 interface PriceListDetailScreenProps {
@@ -63,7 +70,7 @@ function HeaderActions({ priceList, onDeleted }: { priceList: PriceList; onDelet
   );
 }
 
-function toEditedPrice(product: Product): EditedListPrice {
+function createEditedPrice(product: Product): EditedListPrice {
   return {
     product_id: product.id,
     product_code: product.code,
@@ -83,6 +90,19 @@ export function PriceListDetailScreen({ priceListId, onDeleted }: PriceListDetai
   const priceList = usePriceListQuery(priceListId).data;
   const itemsQuery = usePriceListItemsQuery(priceListId, search);
 
+  const renderItem = useCallback(
+    (item: PriceListItem) => (
+      <Row
+        title={item.product_name}
+        subtitle={item.product_code}
+        value={formatMoney(item.price_cents)}
+        detail={t("priceLists.basePrice", { price: formatMoney(item.wholesale_price_cents) })}
+        onPress={canWrite ? () => setEditedItem(item) : undefined}
+      />
+    ),
+    [canWrite, t],
+  );
+
   return (
     <Screen
       title={priceList?.name ?? t("priceLists.detailTitle")}
@@ -94,18 +114,11 @@ export function PriceListDetailScreen({ priceListId, onDeleted }: PriceListDetai
       <QueryList
         query={itemsQuery}
         getKey={(item) => item.product_id}
-        renderItem={(item) => (
-          <Row
-            title={item.product_name}
-            subtitle={item.product_code}
-            value={formatMoney(item.price_cents)}
-            detail={t("priceLists.basePrice", { price: formatMoney(item.wholesale_price_cents) })}
-            onPress={canWrite ? () => setEditedItem(item) : undefined}
-          />
-        )}
+        header={priceList && search === "" ? <PriceListContacts priceList={priceList} /> : null}
+        renderItem={renderItem}
         footer={
           <Text variant="caption" color="textSecondary">
-            {t("priceLists.assignHint")}
+            {t("priceLists.pricesFootnote")}
           </Text>
         }
         isFiltered={search !== ""}
@@ -122,7 +135,7 @@ export function PriceListDetailScreen({ priceListId, onDeleted }: PriceListDetai
         isOpen={productPicker.isOpen}
         onClose={productPicker.close}
         priceListId={priceListId}
-        onSelect={(product) => setEditedItem(toEditedPrice(product))}
+        onSelect={(product) => setEditedItem(createEditedPrice(product))}
       />
       {editedItem && <ListPriceSheet priceListId={priceListId} item={editedItem} onClose={() => setEditedItem(null)} />}
     </Screen>

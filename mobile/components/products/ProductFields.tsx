@@ -15,6 +15,7 @@ import {
 import { WarehouseField } from "@/components/warehouse/WarehouseField";
 import { useProductCategoriesQuery } from "@/lib/api/products";
 import { matchesSearchText } from "@/lib/format";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 import { getE3Codes, INCOME_CATEGORIES } from "@/lib/products/product-classifications";
 import { getUnitSymbol } from "@/lib/products/product-labels";
 import { CATEGORY_LABELS, E3_LABELS, MEASUREMENT_UNITS, OTHER_UNIT } from "@/lib/tax";
@@ -35,12 +36,13 @@ const MAX_CATEGORY_SUGGESTIONS = 12;
 function StockFields({ form: { control }, productId }: ProductFieldsProps) {
   const { t } = useTranslation();
   const [tracksStock, unit, unitName] = useWatch({ control, name: ["track_stock", "unit", "unit_name"] });
+  const isNarrow = useIsNarrow();
   const suffix = getUnitSymbol({ unit, unit_name: unit === OTHER_UNIT ? unitName : "" });
   return (
     <Section title={t("products.sections.stock")}>
       <SwitchField control={control} name="track_stock" label={t("products.fields.trackStock")} />
       {tracksStock && (
-        <Columns>
+        <Columns isStacked={isNarrow}>
           {!productId && (
             <QuantityField
               control={control}

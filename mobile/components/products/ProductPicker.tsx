@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AddRow } from "@/components/records/AddRow";
@@ -67,10 +67,22 @@ function OpenProductPicker(props: ProductPickerProps) {
     is_stock_tracked: isStockTracked,
   });
 
-  function selectProduct(product: Product) {
-    onClose();
-    onSelect(product);
-  }
+  const selectProduct = useCallback(
+    (product: Product) => {
+      onClose();
+      onSelect(product);
+    },
+    [onClose, onSelect],
+  );
+  const renderProduct = useCallback(
+    (product: Product) =>
+      isStockTracked ? (
+        <StockRow product={product} onPress={() => selectProduct(product)} />
+      ) : (
+        <ProductRow product={product} isVatIncluded={isVatIncluded} onPress={() => selectProduct(product)} />
+      ),
+    [isStockTracked, isVatIncluded, selectProduct],
+  );
 
   function selectFreeText() {
     onClose();
@@ -106,13 +118,7 @@ function OpenProductPicker(props: ProductPickerProps) {
       <QueryList
         query={productsQuery}
         header={canWrite ? actionRows : null}
-        renderItem={(product) =>
-          isStockTracked ? (
-            <StockRow product={product} onPress={() => selectProduct(product)} />
-          ) : (
-            <ProductRow product={product} isVatIncluded={isVatIncluded} onPress={() => selectProduct(product)} />
-          )
-        }
+        renderItem={renderProduct}
         isFiltered={search !== ""}
         emptyState={<EmptyState icon="pricetag-outline" title={t("products.emptyTitle")} />}
       />

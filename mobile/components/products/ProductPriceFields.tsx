@@ -3,6 +3,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Columns, MoneyField, Section, SelectField } from "@/components/ui";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 import {
   arePricesLinked,
   convertPrice,
@@ -48,11 +49,12 @@ export function ProductPriceFields({ form }: { form: ProductForm }) {
   const { t } = useTranslation();
   const { control } = form;
   const vatCategory = useWatch({ control, name: "vat_category" });
+  const isNarrow = useIsNarrow();
   const { handlePriceChange, handleVatChange } = usePriceProposal(form);
 
   return (
     <Section title={t("products.sections.prices")} footnote={t("products.fields.pricesFootnote")}>
-      <Columns>
+      <Columns isStacked={isNarrow}>
         <MoneyField
           control={control}
           name="wholesale_price_cents"
@@ -66,7 +68,7 @@ export function ProductPriceFields({ form }: { form: ProductForm }) {
           onValueChange={() => handlePriceChange("retail_price_cents")}
         />
       </Columns>
-      <Columns>
+      <Columns isStacked={isNarrow}>
         <SelectField
           control={control}
           name="vat_category"

@@ -1,10 +1,5 @@
-import { Row } from "@/components/ui";
+import { Row, type RowProps } from "@/components/ui";
 
-interface AddRowProps {
-  title: string;
-  onPress: () => void;
-}
-
-export function AddRow({ title, onPress }: AddRowProps) {
-  return <Row icon="add-circle-outline" title={title} titleColor="accentText" hasChevron={false} onPress={onPress} />;
+export function AddRow(props: Pick<RowProps, "title" | "onPress" | "trailing">) {
+  return <Row icon="add-circle-outline" titleColor="accentText" hasChevron={false} {...props} />;
 }

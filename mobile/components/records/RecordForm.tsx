@@ -2,15 +2,7 @@ import type { ReactNode } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import {
-  Button,
-  confirmDiscardChanges,
-  FormError,
-  Screen,
-  Sheet,
-  showToast,
-  useUnsavedChangesGuard,
-} from "@/components/ui";
+import { Button, FormError, Screen, Sheet, showToast, useUnsavedChangesGuard } from "@/components/ui";
 import { applyErrorToForm } from "@/lib/api/errors";
 
 export interface RecordFormProps<Values extends FieldValues, Output, Saved> {
@@ -64,18 +56,13 @@ export function RecordFormSheet<Values extends FieldValues, Output, Saved>(
   props: RecordFormProps<Values, Output, Saved> & { subtitle?: string; onClose: () => void },
 ) {
   const { title, subtitle, form, save, onSaved, onClose, children } = props;
-  const { isDirty } = form.formState;
-
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscardChanges())) onClose();
-  }
-
   return (
     <Sheet
       isOpen
       title={title}
       subtitle={subtitle}
-      onClose={requestClose}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
       footer={<SaveButton form={form} save={save} onSaved={onSaved} />}
     >
       <FormError control={form.control} />

@@ -6,14 +6,22 @@ import { useShareDownload } from "@/lib/api/files";
 import { useCanWrite } from "@/lib/navigation/access";
 import { useRole } from "@/lib/store/session";
 
+interface RecordListActionsProps {
+  kind: "contacts" | "products";
+  /** An empty list has its own button for adding a record. */
+  isListEmpty: boolean;
+  /** The route parameters of the form for a new record, such as a search that found nothing. */
+  newRecordParams: Record<string, string | undefined>;
+}
+
 /** The header actions of the contact and product lists: add, import and export. */
-export function RecordListActions({ kind }: { kind: "contacts" | "products" }) {
+export function RecordListActions({ kind, isListEmpty, newRecordParams }: RecordListActionsProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const canWrite = useCanWrite();
   const role = useRole();
   const shareDownload = useShareDownload();
-  if (role === "cashier") return null;
+  if (role === "cashier" || isListEmpty) return null;
 
   return (
     <>
@@ -23,7 +31,7 @@ export function RecordListActions({ kind }: { kind: "contacts" | "products" }) {
           icon="add"
           label={t(`${kind}.newShort`)}
           accessibilityLabel={t(`${kind}.new`)}
-          onPress={() => router.push(`/${kind}/new`)}
+          onPress={() => router.push({ pathname: `/${kind}/new`, params: newRecordParams })}
         />
       )}
       <ActionMenu

@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { useHasTwoPanes } from "@/components/ui";
 
@@ -8,9 +8,13 @@ export function useRecordSelection(basePath: string) {
   const router = useRouter();
   const hasTwoPanes = useHasTwoPanes();
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const openRecord = useCallback(
+    (id: string) => (hasTwoPanes ? setSelectedId(id) : router.push(`${basePath}/${id}`)),
+    [basePath, hasTwoPanes, router],
+  );
   return {
     selectedId: hasTwoPanes ? selectedId : null,
-    openRecord: (id: string) => (hasTwoPanes ? setSelectedId(id) : router.push(`${basePath}/${id}`)),
+    openRecord,
     clearSelection: () => setSelectedId(null),
   };
 }

@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ContactRow } from "@/components/contacts/ContactRow";
@@ -30,7 +30,8 @@ interface Result {
 const PAGE_SIZE = 20;
 const MAX_RESULTS_PER_KIND = 4;
 
-export function SearchResults({ search, scope, onScopeChange }: SearchResultsProps) {
+/** Memoized, so that its rows render when `search` changes and not on each keystroke. */
+export const SearchResults = memo(function SearchResults({ search, scope, onScopeChange }: SearchResultsProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const filters = { search, page_size: PAGE_SIZE };
@@ -81,4 +82,4 @@ export function SearchResults({ search, scope, onScopeChange }: SearchResultsPro
       emptyState={<NoResultsState />}
     />
   );
-}
+});

@@ -2,10 +2,20 @@ import { useFieldArray, useFormState, useWatch, type Control } from "react-hook-
 import { useTranslation } from "react-i18next";
 
 import { ProductPicker } from "@/components/products/ProductPicker";
+import { ScanButton } from "@/components/products/ScanButton";
 import { AddRow } from "@/components/records/AddRow";
-import { IconButton, Notice, QuantityField, RowBlock, RowGroup, Section, showToast } from "@/components/ui";
+import {
+  IconButton,
+  Notice,
+  QuantityField,
+  RowBlock,
+  RowGroup,
+  Section,
+  showErrorToast,
+  showToast,
+} from "@/components/ui";
 import { translateErrorCode } from "@/lib/api/errors";
-import type { Product } from "@/lib/api/products";
+import { fetchProductByBarcode, type Product } from "@/lib/api/products";
 import { useWarehouseQuantitiesQuery } from "@/lib/api/stock";
 import { formatQuantity, joinDetails, parseQuantity } from "@/lib/format";
 import { useDisclosure } from "@/lib/hooks/use-disclosure";
@@ -48,6 +58,7 @@ function LineField({ control, isCount, line, index, availableQuantity, onRemove 
         hint={getHint()}
         placeholder={t(isCount ? "warehouse.operation.countedQuantity" : "warehouse.operation.quantity")}
         suffix={unitSymbol}
+        autoFocus
         trailing={
           <IconButton
             icon="trash-outline"
@@ -71,11 +82,19 @@ export function OperationLines({ control, isCount }: OperationLinesProps) {
   const errorMessage = errors.lines?.message ?? errors.lines?.root?.message;
 
   function addLine(product: Product) {
-    if (productIds.includes(product.id)) {
+    if (!product.track_stock) {
+      showToast(translateErrorCode("product_not_tracked", { product_name: product.name }), "warning");
+    } else if (productIds.includes(product.id)) {
       showToast(translateErrorCode("product_repeated", { product_name: product.name }), "warning");
     } else {
-      append(createOperationLine(product), { focusName: `lines.${lines.length}.quantity` });
+      append(createOperationLine(product), { shouldFocus: false });
     }
+  }
+
+  async function addScannedLine(barcode: string) {
+    const product = await fetchProductByBarcode(barcode);
+    if (product) addLine(product);
+    else showToast(t("products.unknownBarcode", { barcode }), "warning");
   }
 
   return (
@@ -93,7 +112,11 @@ export function OperationLines({ control, isCount }: OperationLinesProps) {
             onRemove={() => remove(index)}
           />
         ))}
-        <AddRow title={t("warehouse.operation.addLine")} onPress={productPicker.open} />
+        <AddRow
+          title={t("warehouse.operation.addLine")}
+          onPress={productPicker.open}
+          trailing={<ScanButton onScan={(barcode) => addScannedLine(barcode).catch(showErrorToast)} />}
+        />
       </RowGroup>
       <ProductPicker
         isOpen={productPicker.isOpen}

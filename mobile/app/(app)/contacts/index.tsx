@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ContactDetailScreen } from "@/components/contacts/ContactDetailScreen";
@@ -7,7 +7,7 @@ import { RecordListActions } from "@/components/records/RecordListActions";
 import { RecordListEmptyState } from "@/components/records/RecordListEmptyState";
 import { useRecordSelection } from "@/components/records/use-record-selection";
 import { Chip, ChipRow, QueryList, Screen, SearchField, SplitView } from "@/components/ui";
-import { useContactsQuery, type ContactFilters } from "@/lib/api/contacts";
+import { useContactsQuery, type Contact, type ContactFilters } from "@/lib/api/contacts";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
 
 const FILTERS = {
@@ -28,6 +28,19 @@ export default function ContactListScreen() {
   const contactsQuery = useContactsQuery({ search, ...FILTERS[filterName] });
   const { selectedId, openRecord, clearSelection } = useRecordSelection("/contacts");
   const isFiltered = search !== "" || filterName !== "all";
+  const isEmpty = !isFiltered && !contactsQuery.isPlaceholderData && contactsQuery.data?.length === 0;
+  const hasArchivedContacts = Boolean(useContactsQuery({ is_archived: true }, { enabled: isEmpty }).data?.length);
+  const newContactParams = {
+    kind: filterName === "supplier" ? "supplier" : undefined,
+    search: contactsQuery.data?.length === 0 ? search : undefined,
+  };
+
+  const renderContact = useCallback(
+    (contact: Contact) => (
+      <ContactRow contact={contact} isHighlighted={contact.id === selectedId} onPress={() => openRecord(contact.id)} />
+    ),
+    [openRecord, selectedId],
+  );
 
   function clearFilters() {
     setSearchText("");
@@ -36,39 +49,37 @@ export default function ContactListScreen() {
 
   return (
     <SplitView
-      isListEmpty={!isFiltered && !contactsQuery.isPlaceholderData && contactsQuery.data?.length === 0}
+      isListEmpty={isEmpty}
       detail={selectedId && <ContactDetailScreen key={selectedId} contactId={selectedId} onDeleted={clearSelection} />}
       placeholder={{ icon: "people-outline", title: t("contacts.selectTitle"), message: t("contacts.selectMessage") }}
     >
       <Screen
         title={t("contacts.title")}
         isScrollable={false}
-        actions={<RecordListActions kind="contacts" />}
+        actions={<RecordListActions kind="contacts" isListEmpty={isEmpty} newRecordParams={newContactParams} />}
         header={
-          <SearchField value={searchText} onChange={setSearchText} placeholder={t("contacts.searchPlaceholder")} />
+          !isEmpty && (
+            <SearchField value={searchText} onChange={setSearchText} placeholder={t("contacts.searchPlaceholder")} />
+          )
         }
         toolbar={
-          <ChipRow>
-            {(Object.keys(FILTERS) as FilterName[]).map((name) => (
-              <Chip
-                key={name}
-                label={t(name === "archived" ? "records.archivedFilter" : `contacts.filters.${name}`)}
-                isSelected={name === filterName}
-                onPress={() => setFilterName(name)}
-              />
-            ))}
-          </ChipRow>
+          (!isEmpty || hasArchivedContacts) && (
+            <ChipRow>
+              {(Object.keys(FILTERS) as FilterName[]).map((name) => (
+                <Chip
+                  key={name}
+                  label={t(name === "archived" ? "records.archivedFilter" : `contacts.filters.${name}`)}
+                  isSelected={name === filterName}
+                  onPress={() => setFilterName(name)}
+                />
+              ))}
+            </ChipRow>
+          )
         }
       >
         <QueryList
           query={contactsQuery}
-          renderItem={(contact) => (
-            <ContactRow
-              contact={contact}
-              isHighlighted={contact.id === selectedId}
-              onPress={() => openRecord(contact.id)}
-            />
-          )}
+          renderItem={renderContact}
           isFiltered={isFiltered}
           onClearFilters={clearFilters}
           emptyState={<RecordListEmptyState kind="contacts" />}

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { ContactFields } from "@/components/contacts/ContactFields";
@@ -9,7 +10,8 @@ import { useGoBack } from "@/lib/hooks/use-go-back";
 export default function NewContactScreen() {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { form, save } = useNewContactForm(getNewContactValues());
+  const { kind, search } = useLocalSearchParams<{ kind?: string; search?: string }>();
+  const { form, save } = useNewContactForm(getNewContactValues(kind === "supplier" ? kind : "customer", search));
   return (
     <RecordFormScreen title={t("contacts.new")} form={form} save={save} onSaved={goBack}>
       <ContactFields form={form} />

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ProductDetailScreen } from "@/components/products/ProductDetailScreen";
@@ -8,7 +8,7 @@ import { RecordListActions } from "@/components/records/RecordListActions";
 import { RecordListEmptyState } from "@/components/records/RecordListEmptyState";
 import { useRecordSelection } from "@/components/records/use-record-selection";
 import { Chip, ChipRow, QueryList, Screen, SelectChip, SplitView } from "@/components/ui";
-import { useProductCategoriesQuery, useProductsQuery, type ProductFilters } from "@/lib/api/products";
+import { useProductCategoriesQuery, useProductsQuery, type Product, type ProductFilters } from "@/lib/api/products";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
 
 interface FilterChipsProps {
@@ -57,6 +57,16 @@ export default function ProductListScreen() {
   const productsQuery = useProductsQuery({ search, ...filters });
   const { selectedId, openRecord, clearSelection } = useRecordSelection("/products");
   const isFiltered = search !== "" || Object.values(filters).some(Boolean);
+  const isEmpty = !isFiltered && !productsQuery.isPlaceholderData && productsQuery.data?.length === 0;
+  const hasArchivedProducts = Boolean(useProductsQuery({ is_archived: true }, { enabled: isEmpty }).data?.length);
+  const newProductParams = { search: productsQuery.data?.length === 0 ? search : undefined };
+
+  const renderProduct = useCallback(
+    (product: Product) => (
+      <ProductRow product={product} isHighlighted={product.id === selectedId} onPress={() => openRecord(product.id)} />
+    ),
+    [openRecord, selectedId],
+  );
 
   function clearFilters() {
     setSearchText("");
@@ -65,26 +75,20 @@ export default function ProductListScreen() {
 
   return (
     <SplitView
-      isListEmpty={!isFiltered && !productsQuery.isPlaceholderData && productsQuery.data?.length === 0}
+      isListEmpty={isEmpty}
       detail={selectedId && <ProductDetailScreen key={selectedId} productId={selectedId} onDeleted={clearSelection} />}
       placeholder={{ icon: "pricetag-outline", title: t("products.selectTitle"), message: t("products.selectMessage") }}
     >
       <Screen
         title={t("products.title")}
         isScrollable={false}
-        actions={<RecordListActions kind="products" />}
-        header={<ProductSearchField value={searchText} onChange={setSearchText} />}
-        toolbar={<FilterChips filters={filters} onChange={setFilters} />}
+        actions={<RecordListActions kind="products" isListEmpty={isEmpty} newRecordParams={newProductParams} />}
+        header={!isEmpty && <ProductSearchField value={searchText} onChange={setSearchText} />}
+        toolbar={(!isEmpty || hasArchivedProducts) && <FilterChips filters={filters} onChange={setFilters} />}
       >
         <QueryList
           query={productsQuery}
-          renderItem={(product) => (
-            <ProductRow
-              product={product}
-              isHighlighted={product.id === selectedId}
-              onPress={() => openRecord(product.id)}
-            />
-          )}
+          renderItem={renderProduct}
           isFiltered={isFiltered}
           onClearFilters={clearFilters}
           emptyState={<RecordListEmptyState kind="products" />}

@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ProductDetailScreen } from "@/components/products/ProductDetailScreen";
@@ -9,7 +9,7 @@ import { Chip, ChipRow, EmptyState, QueryList, Screen, SplitView } from "@/compo
 import { StockListActions } from "@/components/warehouse/StockListActions";
 import { StockRow } from "@/components/warehouse/StockRow";
 import { WarehouseChip } from "@/components/warehouse/WarehouseChip";
-import { useProductsQuery, type ProductFilters } from "@/lib/api/products";
+import { useProductsQuery, type Product, type ProductFilters } from "@/lib/api/products";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
 
 export default function StockListScreen() {
@@ -22,6 +22,14 @@ export default function StockListScreen() {
   const productsQuery = useProductsQuery({ search, is_stock_tracked: true, ...filters });
   const { selectedId, openRecord, clearSelection } = useRecordSelection("/products");
   const isFiltered = search !== "" || Object.values(filters).some(Boolean);
+  const isEmpty = !isFiltered && !productsQuery.isPlaceholderData && productsQuery.data?.length === 0;
+
+  const renderProduct = useCallback(
+    (product: Product) => (
+      <StockRow product={product} isHighlighted={product.id === selectedId} onPress={() => openRecord(product.id)} />
+    ),
+    [openRecord, selectedId],
+  );
 
   function clearFilters() {
     setSearchText("");
@@ -46,7 +54,7 @@ export default function StockListScreen() {
 
   return (
     <SplitView
-      isListEmpty={!isFiltered && !productsQuery.isPlaceholderData && productsQuery.data?.length === 0}
+      isListEmpty={isEmpty}
       detail={selectedId && <ProductDetailScreen key={selectedId} productId={selectedId} onDeleted={clearSelection} />}
       placeholder={{ icon: "cube-outline", title: t("products.selectTitle"), message: t("products.selectMessage") }}
     >
@@ -54,18 +62,12 @@ export default function StockListScreen() {
         title={t("warehouse.title")}
         isScrollable={false}
         actions={<StockListActions warehouseId={filters.warehouse_id} />}
-        header={<ProductSearchField value={searchText} onChange={setSearchText} />}
-        toolbar={filterChips}
+        header={!isEmpty && <ProductSearchField value={searchText} onChange={setSearchText} />}
+        toolbar={!isEmpty && filterChips}
       >
         <QueryList
           query={productsQuery}
-          renderItem={(product) => (
-            <StockRow
-              product={product}
-              isHighlighted={product.id === selectedId}
-              onPress={() => openRecord(product.id)}
-            />
-          )}
+          renderItem={renderProduct}
           isFiltered={isFiltered}
           onClearFilters={clearFilters}
           emptyState={

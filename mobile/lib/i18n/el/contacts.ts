@@ -7,7 +7,7 @@ export const contacts = {
   newNamed: "Νέα επαφή «{{name}}»",
   edit: "Επεξεργασία επαφής",
   exportFileName: "Επαφές.csv",
-  searchPlaceholder: "Επωνυμία, ΑΦΜ ή τηλέφωνο",
+  searchPlaceholder: "Επωνυμία ή ΑΦΜ",
   emptyTitle: "Καμία επαφή ακόμη",
   emptyMessage: "Προσθέστε τους πελάτες και τους προμηθευτές σας ή φέρτε τους από το προηγούμενο πρόγραμμά σας.",
   selectTitle: "Επιλέξτε επαφή",
@@ -61,6 +61,8 @@ export const contacts = {
     notes: "Σημειώσεις",
   },
   duplicateTaxId: "Ο ΑΦΜ υπάρχει ήδη στην επαφή «{{name}}». Συνεχίστε μόνο αν πρόκειται για άλλη εγκατάσταση.",
+  archivedDuplicateTaxId:
+    "Ο ΑΦΜ ανήκει στην επαφή «{{name}}», που είναι στο αρχείο. Μπορείτε να την επαναφέρετε από εκεί.",
   invalidForeignTaxId: "Ο αριθμός δεν είναι έγκυρος για αυτή τη χώρα.",
   invalidWholeNumber: "Γράψτε ακέραιο αριθμό από 0 έως {{maximum}}.",
 } as const;

@@ -1,9 +1,14 @@
+import type { Schemas } from "@/lib/api/types";
 import { matchesSearchText } from "@/lib/format";
 import { t } from "@/lib/i18n";
 
 import { addContact, updateContact } from "../contacts";
 import type { TrialHandlers } from "../handler";
 import { createCsvFile, getRecord, paginate, removeUnusedRecord, sortByName } from "../records";
+
+function getSearchText({ name, tax_id, phone, email }: Schemas["Contact"]): string {
+  return [name, tax_id, phone.replaceAll(" ", ""), email].join(" ");
+}
 
 export const contactHandlers: TrialHandlers = {
   "GET /contacts": ({ state, query }) => {
@@ -12,8 +17,9 @@ export const contactHandlers: TrialHandlers = {
         contact.is_archived === Boolean(query.is_archived) &&
         (!query.kind || contact.kind === query.kind || contact.kind === "both") &&
         (!query.tax_id || contact.tax_id === query.tax_id) &&
+        (!query.price_list_id || contact.price_list_id === query.price_list_id) &&
         (!query.has_balance || contact.balance_cents !== 0) &&
-        matchesSearchText(`${contact.name} ${contact.tax_id} ${contact.phone} ${contact.email}`, query.search ?? ""),
+        matchesSearchText(getSearchText(contact), query.search ?? ""),
     );
     return paginate(sortByName(contacts), query);
   },

@@ -6,9 +6,13 @@ import { ChipRow, EmptyState, QueryList, Screen } from "@/components/ui";
 import { StockMovementRow } from "@/components/warehouse/StockMovementRow";
 import { WarehouseChip } from "@/components/warehouse/WarehouseChip";
 import { useProductQuery } from "@/lib/api/products";
-import { useStockMovementsQuery } from "@/lib/api/stock";
+import { useStockMovementsQuery, type StockMovement } from "@/lib/api/stock";
 import { useActiveWarehouses } from "@/lib/api/warehouses";
 import { formatDayHeading, toAthensDate } from "@/lib/format";
+
+function renderMovement(movement: StockMovement) {
+  return <StockMovementRow movement={movement} />;
+}
 
 export default function StockMovementsScreen() {
   const { t } = useTranslation();
@@ -20,7 +24,8 @@ export default function StockMovementsScreen() {
 
   return (
     <Screen
-      title={product?.name ?? t("warehouse.movementHistory")}
+      title={t("warehouse.movementHistory")}
+      subtitle={product?.name}
       isScrollable={false}
       toolbar={
         hasSeveralWarehouses && (
@@ -33,7 +38,7 @@ export default function StockMovementsScreen() {
       <QueryList
         query={movementsQuery}
         getSectionTitle={(movement) => formatDayHeading(toAthensDate(movement.created_at))}
-        renderItem={(movement) => <StockMovementRow movement={movement} />}
+        renderItem={renderMovement}
         isFiltered={warehouseId !== undefined}
         onClearFilters={() => setWarehouseId(undefined)}
         emptyState={
