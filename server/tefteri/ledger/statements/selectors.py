@@ -2,7 +2,7 @@ import datetime
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 
-from django.db.models import Q, QuerySet, Sum
+from django.db.models import Max, Q, QuerySet, Sum
 
 from tefteri.contacts.models import Contact
 from tefteri.ledger.models import EntryKind, LedgerEntry
@@ -37,7 +37,9 @@ def get_statement_entries(
 ) -> QuerySet[LedgerEntry]:
     """Return the entries oldest first, without those of voided documents, which sum to zero on each date."""
     entries = contact.ledger_entries.filter(date__range=_get_bounds(date_from, date_to))
-    entries = entries.exclude(kind=EntryKind.VOID).exclude(reversal__kind=EntryKind.VOID)
+    # A join to `reversal` would scan the whole table. With `is_reversed` first, the subquery rarely runs.
+    voided_ids = contact.ledger_entries.filter(kind=EntryKind.VOID).values("reversed_entry_id")
+    entries = entries.exclude(kind=EntryKind.VOID).exclude(Q(is_reversed=True) & Q(id__in=voided_ids))
     return entries.select_related("payment").order_by(*STATEMENT_ORDERING)
 
 
@@ -63,12 +65,15 @@ def get_page_rows(*, contact: Contact, newest_entries: Sequence[LedgerEntry]) ->
     if not newest_entries:
         return []
     oldest = newest_entries[-1]
-    earlier_entries = get_statement_entries(contact=contact).filter(
-        Q(date__lt=oldest.date)
-        | Q(date=oldest.date, created_at__lt=oldest.created_at)
-        | Q(date=oldest.date, created_at=oldest.created_at, id__lt=oldest.id)
+    entries_since_oldest = get_statement_entries(contact=contact, date_from=oldest.date).filter(
+        Q(date__gt=oldest.date)
+        | Q(created_at__gt=oldest.created_at)
+        | Q(created_at=oldest.created_at, id__gte=oldest.id)
     )
-    opening_cents = earlier_entries.aggregate(total=Sum("amount_cents", default=0))["total"]
+    # Counting back from the balance keeps recent pages cheap. One query reads both, so no posting comes between.
+    opening_cents = entries_since_oldest.aggregate(
+        cents=Max("contact__balance_cents", default=0) - Sum("amount_cents", default=0)
+    )["cents"]
     return list(_add_running_balance(reversed(newest_entries), opening_cents=opening_cents))[::-1]
 
 
