@@ -42,10 +42,13 @@ class NoteBaseViewSet(CompanyViewSet):
 
 class NoteViewSet(NoteBaseViewSet):
     allowed_roles = {
-        **dict.fromkeys(["list", "retrieve", "pdf"], VIEWER_ROLES),
-        **dict.fromkeys(["assigned", "start", "proof", "refusal", "group_qr"], selectors.CARRIER_ROLES),
-        **dict.fromkeys(["assign", "review"], OFFICE_ROLES),
-        "carriers": READER_ROLES,
+        **dict.fromkeys(["list", "retrieve", "download_pdf"], VIEWER_ROLES),
+        **dict.fromkeys(
+            ["list_assigned", "start_transfer", "submit_proof", "submit_refusal", "request_group_qr"],
+            selectors.CARRIER_ROLES,
+        ),
+        **dict.fromkeys(["assign_driver", "acknowledge_review"], OFFICE_ROLES),
+        "list_carriers": READER_ROLES,
     }
 
     @extend_schema(
@@ -73,45 +76,45 @@ class NoteViewSet(NoteBaseViewSet):
         return Response(serializers.NoteSerializer(note, context={"review_note_ids": review_items.values()}).data)
 
     @extend_schema(responses=serializers.NoteSerializer(many=True))
-    @action(detail=False, pagination_class=None)
-    def assigned(self, request: Request) -> Response:
+    @action(detail=False, pagination_class=None, url_path="assigned")
+    def list_assigned(self, request: Request) -> Response:
         """The caller's open notes and those finished today, in full, so that a device can show them offline."""
         return Response(serializers.NoteSerializer(selectors.get_assigned_notes(self.membership), many=True).data)
 
     @extend_schema(responses=serializers.CarrierSerializer(many=True))
-    @action(detail=False, pagination_class=None)
-    def carriers(self, request: Request) -> Response:
+    @action(detail=False, pagination_class=None, url_path="carriers")
+    def list_carriers(self, request: Request) -> Response:
         return Response(serializers.CarrierSerializer(selectors.get_carriers(self.company), many=True).data)
 
     @extend_schema(request=serializers.NoteAssignmentSerializer, responses={204: None})
-    @action(detail=False, methods=["post"])
-    def assign(self, request: Request) -> Response:
+    @action(detail=False, methods=["post"], url_path="assign")
+    def assign_driver(self, request: Request) -> Response:
         assign_notes(membership=self.membership, **self.validate_body(serializers.NoteAssignmentSerializer))
         return Response(status=204)
 
     @extend_schema(request=serializers.NoteSelectionSerializer, responses=serializers.GroupQrSerializer)
     @action(detail=False, methods=["post"], url_path="group-qr")
-    def group_qr(self, request: Request) -> Response:
+    def request_group_qr(self, request: Request) -> Response:
         result = create_group_qr(membership=self.membership, **self.validate_body(serializers.NoteSelectionSerializer))
         return Response(serializers.GroupQrSerializer(result).data)
 
     @extend_schema(request=serializers.NoteStartSerializer, responses=serializers.NoteSerializer)
-    @action(detail=True, methods=["post"])
-    def start(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="start")
+    def start_transfer(self, request: Request, pk: UUID) -> Response:
         start_notes(membership=self.membership, note_ids=[pk], **self.validate_body(serializers.NoteStartSerializer))
         return self.retrieve(request, pk)
 
     @extend_schema(request=serializers.NoteProofSerializer, responses=serializers.NoteSerializer)
-    @action(detail=True, methods=["post"], parser_classes=[LimitedMultiPartParser])
-    def proof(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], parser_classes=[LimitedMultiPartParser], url_path="proof")
+    def submit_proof(self, request: Request, pk: UUID) -> Response:
         notes = selectors.get_visible_notes(self.membership, includes_reassigned=True)
         get_company_record(notes, company=self.company, record_id=pk)
         record_proof(membership=self.membership, note_id=pk, **self.validate_body(serializers.NoteProofSerializer))
         return self.build_outcome_response(request, pk)
 
     @extend_schema(request=serializers.NoteRefusalSerializer, responses=serializers.NoteSerializer)
-    @action(detail=True, methods=["post"])
-    def refusal(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="refusal")
+    def submit_refusal(self, request: Request, pk: UUID) -> Response:
         record_refusal(membership=self.membership, note_id=pk, **self.validate_body(serializers.NoteRefusalSerializer))
         return self.build_outcome_response(request, pk)
 
@@ -124,14 +127,14 @@ class NoteViewSet(NoteBaseViewSet):
             raise ConflictError(code="note_reassigned", message=message) from None
 
     @extend_schema(request=None, responses={204: None})
-    @action(detail=True, methods=["post"])
-    def review(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="review")
+    def acknowledge_review(self, request: Request, pk: UUID) -> Response:
         acknowledge_review_items(membership=self.membership, note_id=pk)
         return Response(status=204)
 
     @extend_schema(responses=PDF_RESPONSES)
-    @action(detail=True)
-    def pdf(self, request: Request, pk: UUID) -> HttpResponse:
+    @action(detail=True, url_path="pdf")
+    def download_pdf(self, request: Request, pk: UUID) -> HttpResponse:
         """The note without prices, also when it is an invoice."""
         note = self.get_note(pk)
         note.notes = selectors.get_instructions(note)
@@ -139,7 +142,7 @@ class NoteViewSet(NoteBaseViewSet):
 
 
 class ProofViewSet(NoteBaseViewSet):
-    allowed_roles = dict.fromkeys(["photo", "signature", "pdf"], VIEWER_ROLES)
+    allowed_roles = dict.fromkeys(["download_photo", "download_signature", "download_pdf"], VIEWER_ROLES)
 
     def get_proof(self, proof_id: UUID) -> Outcome:
         proofs = Outcome.objects.filter(kind=OutcomeKind.PROOF).select_related("recorded_by")
@@ -148,18 +151,18 @@ class ProofViewSet(NoteBaseViewSet):
         return proof
 
     @extend_schema(responses=JPEG_RESPONSES)
-    @action(detail=True)
-    def photo(self, request: Request, pk: UUID) -> FileResponse:
+    @action(detail=True, url_path="photo")
+    def download_photo(self, request: Request, pk: UUID) -> FileResponse:
         return build_image_response(self.get_proof(pk).photo)
 
     @extend_schema(responses=JPEG_RESPONSES)
-    @action(detail=True)
-    def signature(self, request: Request, pk: UUID) -> FileResponse:
+    @action(detail=True, url_path="signature")
+    def download_signature(self, request: Request, pk: UUID) -> FileResponse:
         return build_image_response(self.get_proof(pk).signature)
 
     @extend_schema(responses=PDF_RESPONSES)
-    @action(detail=True)
-    def pdf(self, request: Request, pk: UUID) -> HttpResponse:
+    @action(detail=True, url_path="pdf")
+    def download_pdf(self, request: Request, pk: UUID) -> HttpResponse:
         proof = self.get_proof(pk)
         return build_pdf_response(render_proof_pdf(proof, note=proof.document, company=self.company))
 

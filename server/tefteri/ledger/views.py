@@ -31,7 +31,12 @@ def filter_rows(queryset: QuerySet[Any], query: dict[str, Any], *, text_field: s
 class PaymentViewSet(CompanyViewSet):
     queryset = Payment.objects.select_related("contact")
     filter_backends = []
-    allowed_roles = {"list": READER_ROLES, "retrieve": READER_ROLES, "create": OFFICE_ROLES, "reverse": OFFICE_ROLES}
+    allowed_roles = {
+        "list": READER_ROLES,
+        "retrieve": READER_ROLES,
+        "create": OFFICE_ROLES,
+        "reverse_payment": OFFICE_ROLES,
+    }
 
     @extend_schema(
         parameters=[serializers.PaymentQuerySerializer], responses=serializers.PaymentRowSerializer(many=True)
@@ -70,8 +75,8 @@ class PaymentViewSet(CompanyViewSet):
         return Response(serializers.PaymentDetailSerializer(payment).data, status=201)
 
     @extend_schema(request=None, responses=serializers.PaymentDetailSerializer)
-    @action(detail=True, methods=["post"])
-    def reverse(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="reverse")
+    def reverse_payment(self, request: Request, pk: UUID) -> Response:
         services.reverse_payment(membership=self.membership, payment=self.get_object())
         return self.retrieve(request, pk)
 
@@ -79,7 +84,7 @@ class PaymentViewSet(CompanyViewSet):
 class OpenEntryViewSet(CompanyViewSet):
     queryset = LedgerEntry.objects.all()
     filter_backends = []
-    allowed_roles = {"list": READER_ROLES, "totals": READER_ROLES}
+    allowed_roles = {"list": READER_ROLES, "get_totals": READER_ROLES}
 
     @extend_schema(
         parameters=[serializers.OpenEntryQuerySerializer], responses=serializers.LedgerEntrySerializer(many=True)
@@ -96,8 +101,8 @@ class OpenEntryViewSet(CompanyViewSet):
         return self.get_paginated_response(serializers.LedgerEntrySerializer(page, many=True).data)
 
     @extend_schema(responses=serializers.LedgerTotalsSerializer)
-    @action(detail=False)
-    def totals(self, request: Request) -> Response:
+    @action(detail=False, url_path="totals")
+    def get_totals(self, request: Request) -> Response:
         totals = {side: selectors.get_open_totals(company_id=self.company.id, side=side) for side in Side.values}
         return Response(serializers.LedgerTotalsSerializer(totals).data)
 
@@ -105,15 +110,15 @@ class OpenEntryViewSet(CompanyViewSet):
 class LedgerEntryViewSet(CompanyViewSet):
     queryset = LedgerEntry.objects.select_related("contact", "payment")
     filter_backends = []
-    allowed_roles = {"retrieve": READER_ROLES, "allocate": OFFICE_ROLES}
+    allowed_roles = {"retrieve": READER_ROLES, "allocate_entry": OFFICE_ROLES}
 
     @extend_schema(responses=serializers.LedgerEntryDetailSerializer)
     def retrieve(self, request: Request, pk: UUID) -> Response:
         return Response(serializers.LedgerEntryDetailSerializer(self.get_object()).data)
 
     @extend_schema(request=serializers.AllocateSerializer, responses=serializers.LedgerEntryDetailSerializer)
-    @action(detail=True, methods=["post"])
-    def allocate(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="allocate")
+    def allocate_entry(self, request: Request, pk: UUID) -> Response:
         entry = self.get_object()
         data = self.validate_body(serializers.AllocateSerializer)
         services.allocate_entry(membership=self.membership, entry=entry, allocations=data["allocations"])

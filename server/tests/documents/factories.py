@@ -30,23 +30,23 @@ class FakeProvider:
         self.calls = []
 
     def submit_document(self, document):
-        mark = self._answer("submit_document", document)
+        mark = self._record_call("submit_document", document)
         uid = calculate_uid(document)
         return Acceptance(mark=mark, uid=uid, qr_url=f"https://example.test/qr/{uid}", authentication_code="AUTH")
 
     def cancel_document(self, **arguments):
-        return self._answer("cancel_document", arguments)
+        return self._record_call("cancel_document", arguments)
 
     def register_transfer(self, transfer):
-        return self._answer("register_transfer", transfer)
+        return self._record_call("register_transfer", transfer)
 
     def confirm_delivery_outcome(self, **arguments):
-        return self._answer("confirm_delivery_outcome", arguments)
+        return self._record_call("confirm_delivery_outcome", arguments)
 
     def confirm_delivery_return(self, **arguments):
-        return self._answer("confirm_delivery_return", arguments)
+        return self._record_call("confirm_delivery_return", arguments)
 
-    def _answer(self, method_name, arguments):
+    def _record_call(self, method_name, arguments):
         self.calls.append((method_name, arguments))
         if self.errors:
             raise self.errors.pop(0)

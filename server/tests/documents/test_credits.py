@@ -37,7 +37,7 @@ def create_original(membership, document_type="1.1", *, other_taxes=(), **line_f
     return create_transmitted_document(membership, document_type, lines=lines, other_taxes=other_taxes)
 
 
-def give_rebate(membership, original, amount_cents):
+def issue_rebate(membership, original, amount_cents):
     return credit_document(membership, original, rebates_cents={original.lines.get().id: amount_cents})
 
 
@@ -96,7 +96,7 @@ def test_partial_credits_sum_to_the_original(membership, document_type, parts, *
         original = create_original(membership, document_type, quantity=sum(parts), other_taxes=taxes, **line_fields)
 
         credits = [
-            give_rebate(membership, original, 7),
+            issue_rebate(membership, original, 7),
             *(credit_document(membership, original, part) for part in parts),
         ]
 
@@ -117,12 +117,12 @@ def test_goods_come_back_unless_the_credit_is_for_price_only(membership, company
 def test_rebate_leaves_the_quantity_and_lowers_its_later_credit(membership):
     invoice = create_original(membership, quantity=2)
 
-    assert give_rebate(membership, invoice, 500).gross_cents == 620
+    assert issue_rebate(membership, invoice, 500).gross_cents == 620
     assert credit_document(membership, invoice, 2).net_cents == 1500
 
 
 def test_rebate_cannot_exceed_the_line(membership):
-    errors = catch_errors(give_rebate, membership, create_original(membership), 1001)
+    errors = catch_errors(issue_rebate, membership, create_original(membership), 1001)
 
     assert errors == [("credit_amount_exceeded", "lines.0.unit_price_cents")]
 

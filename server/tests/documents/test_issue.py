@@ -112,12 +112,12 @@ def test_order_posts_nothing_and_is_not_transmitted(membership, company):
 
 
 @pytest.mark.parametrize(
-    ("moment", "expected_date"), [("2026-12-31T22:30Z", date(2027, 1, 1)), ("2026-07-01T19:30Z", date(2026, 7, 1))]
+    ("timestamp", "expected_date"), [("2026-12-31T22:30Z", date(2027, 1, 1)), ("2026-07-01T19:30Z", date(2026, 7, 1))]
 )
-def test_issue_date_is_the_day_in_athens(membership, moment, expected_date):
+def test_issue_date_is_the_day_in_athens(membership, timestamp, expected_date):
     draft = create_document_draft(membership)
 
-    with time_machine.travel(moment):
+    with time_machine.travel(timestamp):
         assert issue_draft(membership, draft).issue_date == expected_date
 
 

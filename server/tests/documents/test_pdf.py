@@ -21,6 +21,8 @@ from tests.documents.factories import (
     create_issued_document,
     create_transmitted_document,
 )
+from tests.documents.helpers import create_converted_document, credit_document
+from tests.inventory.factories import WarehouseFactory, create_stocked_product
 from tests.pdf_text import read_pdf_pages, read_pdf_text
 
 
@@ -227,3 +229,28 @@ def test_cashier_cannot_read_an_office_document(membership, create_role_client):
     invoice = create_issued_document(membership)
 
     assert create_role_client("cashier").get(f"/api/v1/documents/{invoice.id}/pdf").status_code == 404
+
+
+def test_invoice_of_a_delivery_note_names_it_with_its_mark(membership, company, read_text):
+    note = create_transmitted_document(membership, "9.3", lines=[build_line(create_stocked_product(company, 1))])
+
+    text = read_text(create_converted_document(membership, note, "1.1"))
+
+    assert f"ΔΕΛΤΙΑ ΑΠΟΣΤΟΛΗΣ ΔΑ 1 · {note.issue_date:%d/%m/%Y} · ΜΑΡΚ {note.mark}" in text
+
+
+def test_internal_transfer_names_its_destination(membership, company, read_text):
+    warehouse = WarehouseFactory(company=company, name="Βαν", street="Θηβών", postal_code="12131", city="Περιστέρι")
+    shipment = build_shipment(movement_purpose=8, destination_warehouse_id=warehouse.id)
+
+    text = read_text(create_issued_document(membership, "9.3", contact=None, shipment=shipment))
+
+    assert "ΠΑΡΑΛΗΠΤΗΣ Αιγαίο Τρόφιμα Ι.Κ.Ε. Βαν" in text
+
+
+def test_rebate_is_printed_as_a_discount(membership, read_text):
+    invoice = create_transmitted_document(membership)
+
+    credit = credit_document(membership, invoice, rebates_cents={invoice.lines.get().id: 200})
+
+    assert "Έκπτωση: Υπηρεσία" in read_text(credit)

@@ -64,7 +64,7 @@ def render_pdf(
         initialFontName=styles.REGULAR_FONT,
     )
     template.build(list(flowables), canvasmaker=FooterCanvas)
-    return PdfFile(name=get_valid_filename(f"{title}.pdf"), content=buffer.getvalue())
+    return PdfFile(name=get_valid_filename(f"{title.rstrip('.')}.pdf"), content=buffer.getvalue())
 
 
 def build_pdf_response(pdf: PdfFile) -> HttpResponse:

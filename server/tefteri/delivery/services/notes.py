@@ -40,11 +40,11 @@ def build_status_error(note: Document) -> ConflictError:
     )
 
 
-def clamp_event_time(note: Document, moment: datetime | None) -> datetime:
-    """Return `moment`, which comes from a device's clock, limited to the time between the last event and now."""
+def clamp_event_time(note: Document, timestamp: datetime | None) -> datetime:
+    """Return `timestamp`, which comes from a device's clock, limited to the time between the last event and now."""
     now = timezone.now()
     earliest = note.shipment.started_at or note.issued_at or now
-    return min(max(moment or now, earliest), now)
+    return min(max(timestamp or now, earliest), now)
 
 
 def publish_note_change(note: Document) -> None:

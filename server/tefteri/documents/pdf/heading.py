@@ -9,10 +9,11 @@ from tefteri.core.formatting import format_address, format_date, join_details
 from tefteri.core.pdf import blocks, styles
 from tefteri.core.pdf.blocks import Field, Party
 from tefteri.core.pdf.qr_code import QrCode
-from tefteri.documents.models import DocumentOrigin, DocumentStatus, Shipment
+from tefteri.documents.models import Document, DocumentOrigin, DocumentStatus, Shipment
 from tefteri.documents.models.snapshots import AddressSnapshot, PartySnapshot
 from tefteri.documents.pdf.source import PdfSource
 from tefteri.documents.pdf.wording import Wording
+from tefteri.inventory.models import Warehouse
 from tefteri.tax.codes import MOVEMENT_PURPOSES, RECEIVING_PURPOSES, TRANSPORT_TYPES
 from tefteri.tax.countries import COUNTRY_NAMES, GREECE
 from tefteri.tax.document_type import DocumentGroup, Side
@@ -45,7 +46,7 @@ def build_heading(source: PdfSource, *, company: Company) -> list[Flowable]:
     )
     if notice := _get_notice(source):
         flowables += [blocks.build_notice(notice), blocks.build_gap()]
-    if document.counterparty or document.mark:
+    if document.counterparty or document.mark or _get_destination(source):
         flowables += [_build_counterparty_and_mark(source), blocks.build_gap()]
     flowables.append(blocks.build_field_panel(_translate_labels(_get_document_fields(source), wording)))
     if source.shipment:
@@ -59,6 +60,8 @@ def _build_counterparty_and_mark(source: PdfSource) -> Flowable:
     if document.counterparty:
         label = wording.translate(_get_counterparty_label(source))
         party_cell = blocks.build_party(label=label, party=_get_party(document.counterparty, wording))
+    elif destination := _get_destination(source):
+        party_cell = blocks.build_party(label="Παραλήπτης", party=Party(source.issuer["name"], [destination.name]))
     if document.mark:
         mark_label = blocks.build_text("myDATA · ΜΑΡΚ (MARK)", styles.MARK_LABEL)
         mark_cell = [mark_label, blocks.build_text(document.mark, styles.MARK)]
@@ -67,6 +70,10 @@ def _build_counterparty_and_mark(source: PdfSource) -> Flowable:
         qr_cell.append(QrCode(url, size=QR_CODE_SIZE))
     widths = [styles.CONTENT_WIDTH - MARK_WIDTH - QR_CODE_SIZE, MARK_WIDTH, QR_CODE_SIZE]
     return blocks.build_columns([party_cell, mark_cell, qr_cell], widths=widths, gap=12)
+
+
+def _get_destination(source: PdfSource) -> Warehouse | None:
+    return source.shipment.destination_warehouse if source.shipment else None
 
 
 def _get_party(party: PartySnapshot, wording: Wording) -> Party:
@@ -119,15 +126,18 @@ def _get_document_fields(source: PdfSource) -> list[Field]:
     if source.shows_prices and document.due_date and document.due_date != document.issue_date:
         fields.append(Field("Λήξη" if rules.has_payment else "Ισχύει έως", format_date(document.due_date)))
     if document.external_number and document.origin != DocumentOrigin.PREVIOUS_PROGRAM:
-        fields.append(Field("Αρ. προμηθευτή" if rules.is_recorded else "Αρ. εκτύπωσης", document.external_number))
+        fields.append(Field("Αρ. παραστατικού" if rules.is_recorded else "Αρ. εκτύπωσης", document.external_number))
     if original := document.related_document:
-        reference = f"{original.label} · {format_date(original.issue_date)}"
-        fields.append(
-            Field("Σχετικό", join_details(reference, original.mark and f"ΜΑΡΚ {original.mark}", separator="\n"))
-        )
+        fields.append(Field("Σχετικό", describe_reference(original, separator="\n")))
     if document.table_number:
         fields.append(Field("Τραπέζι", document.table_number))
     return fields
+
+
+def describe_reference(document: Document, *, separator: str) -> str:
+    """Return the number and date of an earlier document, then `separator` and its MARK."""
+    reference = f"{document.label} · {format_date(document.issue_date)}"
+    return join_details(reference, document.mark and f"ΜΑΡΚ {document.mark}", separator=separator)
 
 
 def _build_shipment(shipment: Shipment, wording: Wording) -> list[Flowable]:

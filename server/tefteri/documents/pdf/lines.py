@@ -10,7 +10,7 @@ from tefteri.core.formatting import format_amount, format_decimal, format_money,
 from tefteri.core.pdf import blocks, styles
 from tefteri.core.pdf.blocks import Field
 from tefteri.core.pdf.tables import Column, build_data_table, build_totals
-from tefteri.documents.models import DocumentLine, DocumentTax
+from tefteri.documents.models import DocumentLine, DocumentTax, LineLink
 from tefteri.documents.pdf.source import PdfSource
 from tefteri.documents.pdf.wording import Wording
 from tefteri.tax.codes import MEASUREMENT_UNITS
@@ -44,7 +44,7 @@ def build_line_table(source: PdfSource) -> Flowable:
     add_column("#", lambda line: str(line.index + 1), is_numeric=True)
     if any(line.product_code for line in source.lines):
         add_column("Κωδικός", lambda line: line.product_code)
-    add_column("Περιγραφή", lambda line: line.description, is_flexible=True)
+    add_column("Περιγραφή", lambda line: _describe_line(line, source.wording), is_flexible=True)
     add_column("Ποσότητα", lambda line: format_decimal(line.quantity), is_numeric=True)
     add_column("Μονάδα", lambda line: _get_unit_symbol(line, source.wording))
     if source.shows_prices:
@@ -61,6 +61,11 @@ def build_line_table(source: PdfSource) -> Flowable:
         )
     rows = [[get_text(line) for _, get_text in columns] for line in source.lines]
     return build_data_table([column for column, _ in columns], rows)
+
+
+def _describe_line(line: DocumentLine, wording: Wording) -> str:
+    """A rebate has the description of the line that it reduces."""
+    return f"{wording.translate('Έκπτωση')}: {line.description}" if line.link == LineLink.REBATE else line.description
 
 
 def build_amount_summary(source: PdfSource) -> list[Flowable]:

@@ -7,7 +7,7 @@ from tefteri.core.formatting import format_money, join_details
 from tefteri.core.pdf import blocks, styles
 from tefteri.core.pdf.rendering import PdfFile, render_pdf
 from tefteri.documents.models import Document, DocumentStatus
-from tefteri.documents.pdf.heading import build_heading
+from tefteri.documents.pdf.heading import build_heading, describe_reference
 from tefteri.documents.pdf.lines import (
     build_amount_summary,
     build_line_table,
@@ -56,6 +56,7 @@ def _build_remarks(source: PdfSource, bank_accounts: Sequence[str]) -> list[Flow
     shows_accounts = is_payable_to_company and rules.group != DocumentGroup.RETAIL
     sections = {
         "Απαλλαγή ΦΠΑ": describe_exemptions(source) if source.shows_prices else [],
+        "Δελτία αποστολής": [describe_reference(note, separator=" · ") for note in source.invoiced_notes],
         "Παρατηρήσεις": [source.document.notes] if source.document.notes else [],
         "Πληρωμές": _describe_payments(source),
         "Τραπεζικοί λογαριασμοί": list(bank_accounts) if shows_accounts else [],

@@ -59,7 +59,7 @@ def retry_document(*, company: Company, user: User, document_id: UUID) -> Docume
         return aggregate
 
     needs_new_number = document.error_code in DUPLICATE_ERROR_CODES
-    aggregate = _repost(aggregate, extract_content(aggregate), user=user, needs_new_number=needs_new_number)
+    aggregate = _replace_postings(aggregate, extract_content(aggregate), user=user, needs_new_number=needs_new_number)
     document.status, document.error_code, document.error_message = DocumentStatus.QUEUED, "", ""
     document.save(update_fields=["status", "error_code", "error_message"])
     enqueue_transmission(document, TransmissionOperation.SUBMISSION)
@@ -73,18 +73,18 @@ def correct_document(stored: DocumentAggregate, content: DocumentContent, *, use
     if content.document_type != document.document_type:
         message = f"document_type cannot change from {document.document_type} once the document has a number."
         raise DomainError(code="document_type_is_final", message=message, field="document_type")
-    aggregate = _repost(stored, content, user=user, needs_new_number=False)
+    aggregate = _replace_postings(stored, content, user=user, needs_new_number=False)
     record_document_event(document, DocumentEventKind.CORRECTED, user=user)
     return aggregate
 
 
-def _repost(
+def _replace_postings(
     stored: DocumentAggregate, content: DocumentContent, *, user: User, needs_new_number: bool
 ) -> DocumentAggregate:
     document = stored.document
     company = document.company
     payment_terms, account = (document.payment_method, document.gross_cents), (document.contact_id, document.side)
-    content = _move_to_today(document, content)
+    content = _redate_to_today(document, content)
     lock_sources(company=company, content=content)
     aggregate, link_errors = build_aggregate(document, content)
     validate_document(aggregate, link_errors=link_errors)
@@ -103,7 +103,7 @@ def _repost(
         reverse_document_movements(company=company, document_id=document.id, created_by_id=user.id, allow_negative=True)
         post_stock(aggregate, user=user, cover_shortfall=document.origin == DocumentOrigin.POS)
         if needs_new_number:
-            _renumber(document, user=user)
+            _assign_new_number(document, user=user)
         replace_aggregate(aggregate)
         post_transit_end(aggregate, user=user)
 
@@ -119,7 +119,7 @@ def _repost(
     return aggregate
 
 
-def _move_to_today(document: Document, content: DocumentContent) -> DocumentContent:
+def _redate_to_today(document: Document, content: DocumentContent) -> DocumentContent:
     """Date the document today, as the provider requires, and return `content` with no date before that."""
     now = timezone.now()
     today = get_local_date(now)
@@ -135,7 +135,7 @@ def _move_to_today(document: Document, content: DocumentContent) -> DocumentCont
     return content
 
 
-def _renumber(document: Document, *, user: User) -> None:
+def _assign_new_number(document: Document, *, user: User) -> None:
     previous_label = document.label
     if document.series and document.series.kind == SeriesKind.DEVICE:
         # Only the device may take numbers from its series.

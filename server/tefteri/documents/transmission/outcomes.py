@@ -28,7 +28,7 @@ MAX_ERROR_MESSAGE_LENGTH = 4000
 
 
 def accept_submission(document: Document, transmission: Transmission, acceptance: Acceptance) -> None:
-    _close(transmission, TransmissionStatus.SUCCEEDED, mark=acceptance.mark)
+    _close_transmission(transmission, TransmissionStatus.SUCCEEDED, mark=acceptance.mark)
     _update_document(
         document,
         status=DocumentStatus.TRANSMITTED,
@@ -54,7 +54,7 @@ def _complete_cancellation(original: Document) -> None:
 
 def accept_operation(document: Document, transmission: Transmission, *, mark: str) -> None:
     """Record an accepted cancellation or delivery event."""
-    _close(transmission, TransmissionStatus.SUCCEEDED, mark=mark)
+    _close_transmission(transmission, TransmissionStatus.SUCCEEDED, mark=mark)
     if transmission.operation == TransmissionOperation.CANCELLATION:
         void_document(document, user=None, cancellation_mark=mark)
     else:
@@ -63,7 +63,7 @@ def accept_operation(document: Document, transmission: Transmission, *, mark: st
 
 def reject_submission(document: Document, transmission: Transmission) -> None:
     """Fail the document with the error that `transmission` holds."""
-    _close(transmission, TransmissionStatus.FAILED)
+    _close_transmission(transmission, TransmissionStatus.FAILED)
     _update_document(
         document,
         status=DocumentStatus.FAILED,
@@ -90,13 +90,13 @@ def record_rejection(
     if is_submission and not may_have_arrived_before:
         reject_submission(document, transmission)
     elif is_submission:
-        _close(transmission, TransmissionStatus.NEEDS_REVIEW)
+        _close_transmission(transmission, TransmissionStatus.NEEDS_REVIEW)
         _show_error(document, transmission, DocumentEventKind.REVIEW_REQUIRED)
     elif is_cancellation:
-        _close(transmission, TransmissionStatus.FAILED)
+        _close_transmission(transmission, TransmissionStatus.FAILED)
         _show_error(document, transmission, DocumentEventKind.CANCELLATION_REFUSED)
     else:
-        _close(transmission, TransmissionStatus.FAILED)
+        _close_transmission(transmission, TransmissionStatus.FAILED)
         publish_document_change(document)
 
 
@@ -116,7 +116,7 @@ def _set_error(transmission: Transmission, code: str, message: str) -> None:
     transmission.error_message = message[:MAX_ERROR_MESSAGE_LENGTH]
 
 
-def _close(transmission: Transmission, status: TransmissionStatus, *, mark: str = "") -> None:
+def _close_transmission(transmission: Transmission, status: TransmissionStatus, *, mark: str = "") -> None:
     if status == TransmissionStatus.SUCCEEDED:
         _set_error(transmission, "", "")
     transmission.status, transmission.mark, transmission.claimed_until = status, mark, None

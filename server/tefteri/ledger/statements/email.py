@@ -20,6 +20,7 @@ def send_statement(
     statement: Statement, *, membership: Membership, recipient: str, message: str, bank_accounts: Sequence[str]
 ) -> None:
     balance = format_money(abs(statement.closing_cents))
+    period = describe_period(statement).lower()
     direction = " υπέρ σας" if statement.closing_cents < 0 else ""
     send_company_email(
         membership=membership,
@@ -27,7 +28,7 @@ def send_statement(
         subject="Καρτέλα κινήσεων",
         paragraphs=[
             message or GREETING,
-            f"Σας στέλνουμε την καρτέλα σας ({describe_period(statement)}). Το υπόλοιπο είναι {balance}{direction}.",
+            f"Σας στέλνουμε την καρτέλα σας ({period}). Το υπόλοιπο είναι {balance}{direction}.",
         ],
         attachment=render_statement_pdf(statement, company=membership.company, bank_accounts=bank_accounts),
         action="statement.emailed",
