@@ -105,6 +105,7 @@ test("acceptance 4: a rejected invoice shows the message, and is transmitted onc
   await pressButton(page, "Έκδοση");
 
   await expectStatus(page, "Απορρίφθηκε");
+  await pressButton(page, "Το μήνυμα του παρόχου");
   await expect(page.getByRole("alert").getByText("is not allowed for this <invoiceType>")).toBeVisible();
 
   await pressButton(page, "Διόρθωση και επανυποβολή");
@@ -158,7 +159,7 @@ test("a supplier's invoice is recorded, and its number is refused a second time"
     await openApp(page, account, "/documents/new?type=purchase");
     await pressButton(page, "Επιλογή προμηθευτή");
     await pressButton(page, "Δέλτα Τρόφιμα");
-    await fillFields(page, { "Αριθμός προμηθευτή": "Α-512" });
+    await fillFields(page, { "Αρ. παραστατικού": "Α-512" });
     await addFreeTextLine(page, "Αναλώσιμα", "100");
     await pressButton(page, "Καταχώριση");
   }

@@ -1,6 +1,6 @@
 import { captureScreen, expect, openApp, signInToDemo, test } from "../support";
 import { fillPreviousInvoice } from "../support/credits";
-import { createCustomerAndProduct, pressButton } from "../support/document-editor";
+import { createCustomerAndProduct, issueInvoice, pressButton } from "../support/document-editor";
 
 test("credit", async ({ page }) => {
   const demo = await signInToDemo();
@@ -58,4 +58,11 @@ test("series", async ({ page, account }) => {
 
   await pressButton(page, "Νέα σειρά");
   await captureScreen(page, "series-new", { phoneOnly: true });
+});
+
+test("supplier's credit", async ({ page, account }) => {
+  const { document } = await issueInvoice(account, { document_type: "expense", external_number: "ΤΔΑ 4471" });
+  await openApp(page, account, `/documents/${document.id}/credit`);
+  await page.getByRole("textbox", { name: "Αρ. πιστωτικού" }).fill("ΠΤ 12");
+  await captureScreen(page, "credit-supplier", { phoneOnly: true });
 });

@@ -1,5 +1,7 @@
 import { captureScreen, expect, openApp, signInToDemo, test } from "../support";
+import { createTransmittedInvoice } from "../support/credits";
 import { drawSignature } from "../support/delivery";
+import { chooseOption } from "../support/document-editor";
 
 test("driver", async ({ page }) => {
   await openApp(page, await signInToDemo("driver"));
@@ -12,7 +14,7 @@ test("driver", async ({ page }) => {
   await page.getByRole("button", { name: "Κλείσιμο" }).click();
 
   await page.getByRole("button", { name: "Καφέ Ακρόπολη" }).click();
-  await expect(page.getByRole("button", { name: "Οδηγίες" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Χάρτης" })).toBeVisible();
   await captureScreen(page, "delivery-driver-note");
 
   await page.getByRole("button", { name: "Παράδοση", exact: true }).click();
@@ -73,4 +75,33 @@ test("empty", async ({ page, account }) => {
   await openApp(page, account, "/deliveries");
   await expect(page.getByText("Κανένα δελτίο ακόμη")).toBeVisible();
   await captureScreen(page, "delivery-empty");
+});
+
+test("internal transfer", async ({ page }) => {
+  await openApp(page, await signInToDemo(), "/notes/new?type=9.3");
+  await chooseOption(page, "Σκοπός διακίνησης", "Ενδοδιακίνηση");
+  await chooseOption(page, "Προς αποθήκη", "Κεντρική αποθήκη");
+  await captureScreen(page, "delivery-transfer", { phoneOnly: true });
+});
+
+test("loading", async ({ page, account }) => {
+  await page.route("**/api/v1/notes*", () => undefined);
+  await openApp(page, account, "/deliveries");
+  await expect(page.getByRole("progressbar", { name: "Φόρτωση" }).first()).toBeVisible();
+  await captureScreen(page, "delivery-loading");
+});
+
+test("error", async ({ page, account }) => {
+  await page.route("**/api/v1/notes*", (route) => route.abort());
+  await openApp(page, account, "/deliveries");
+  await expect(page.getByRole("button", { name: "Δοκιμάστε ξανά" })).toBeVisible();
+  await captureScreen(page, "delivery-error");
+});
+
+test("invoice whose goods were refused", async ({ page, account }) => {
+  const { document } = await createTransmittedInvoice(account, { shipment: { vehicle_number: "ΙΚΧ1234" } });
+  await account.api.post(`/notes/${document.id}/refusal`, { reason: "Άρνηση παραλαβής" });
+  await openApp(page, account, `/documents/${document.id}`);
+  await expect(page.getByText("Τα είδη δεν παραδόθηκαν")).toBeVisible();
+  await captureScreen(page, "delivery-refused-invoice", { phoneOnly: true });
 });

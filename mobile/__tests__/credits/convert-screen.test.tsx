@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { pressButton } from "@/__tests__/documents/fixtures";
 import { createPage, renderScreen, type FakeRequest } from "@/__tests__/support";
 import ConvertScreen from "@/app/(app)/documents/[id]/convert";
 import { getInitialTypeCode } from "@/lib/credits/conversion";
@@ -30,10 +31,6 @@ function renderConvertScreen(remainder = NOTE_REMAINDER, query = "") {
       [CONVERT_ROUTE]: ({ body }: FakeRequest) => createSummary({ id: "draft", document_type: body.document_type }),
     },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("converts what the source has left and opens the draft", async () => {
@@ -73,4 +70,8 @@ test("says so when nothing is left", async () => {
 
 test("proposes the company's usual invoice", () => {
   expect(getInitialTypeCode(["order", "1.1", "2.1"], ["quote", "2.1"])).toBe("2.1");
+});
+
+test("proposes the intra-EU kind of the usual invoice for an EU contact", () => {
+  expect(getInitialTypeCode(["order", "1.2", "2.2"], ["quote", "2.1"])).toBe("2.2");
 });

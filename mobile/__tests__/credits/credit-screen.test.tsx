@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { pressButton } from "@/__tests__/documents/fixtures";
 import { createErrorReply, NETWORK_FAILURE, renderScreen } from "@/__tests__/support";
 import CreditScreen from "@/app/(app)/documents/[id]/credit";
+import { getToday } from "@/lib/format";
 
 import { createRemainder, createRemainingLine, createSummary } from "./remainders";
 
@@ -14,10 +16,6 @@ function renderCreditScreen(remainder = createRemainder(), reply: object = CREDI
     url: "/documents/source/credit",
     api: { "GET /documents/{id}/remainder": remainder, [CREDIT_ROUTE]: reply },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function typeRebate(text: string) {
@@ -133,4 +131,15 @@ test("says so when the document is fully credited", async () => {
   await renderCreditScreen(createRemainder({ lines: [creditedLine] }));
 
   expect(await screen.findByText("Έχει πιστωθεί ολόκληρο")).toBeOnTheScreen();
+});
+
+test("a supplier's credit is sent with its number and date", async () => {
+  const purchase = createSummary({ document_type: "purchase", status: "issued" });
+  const { api } = await renderCreditScreen(createRemainder({ document: purchase, credit_type: "purchase_credit" }));
+
+  await fireEvent.changeText(await screen.findByLabelText("Αρ. πιστωτικού"), "Π-3");
+  await pressButton("Καταχώριση");
+
+  await waitFor(() => expect(api.getRequests(CREDIT_ROUTE)).toHaveLength(1));
+  expect(api.getRequests(CREDIT_ROUTE)[0]?.body).toMatchObject({ external_number: "Π-3", issue_date: getToday() });
 });

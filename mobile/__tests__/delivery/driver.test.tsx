@@ -91,7 +91,7 @@ test("a note that was never opened gives directions without a connection", async
   const { devices } = await renderList();
 
   await pressButton(/ΔΑ 2 ·/);
-  await pressButton("Οδηγίες");
+  await pressButton("Χάρτης");
 
   expect(devices.links.openMaps).toHaveBeenCalledWith("Αδριανού 12, 10555 Αθήνα");
 });

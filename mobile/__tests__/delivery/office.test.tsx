@@ -4,6 +4,7 @@ import {
   buildContact,
   buildDocument,
   buildDraftDocument,
+  buildLine,
   buildProduct,
   chooseOption,
   pressButton,
@@ -11,8 +12,10 @@ import {
 import { createErrorReply, createPage, type FakeRoutes, NETWORK_FAILURE, renderScreen } from "@/__tests__/support";
 import DeliveriesScreen from "@/app/(app)/(tabs)/deliveries";
 import NoteRoute from "@/app/(app)/notes/[id]";
+import EditNoteScreen from "@/app/(app)/notes/[id]/edit";
 import NewNoteScreen from "@/app/(app)/notes/new";
 import type { Devices } from "@/lib/devices";
+import * as productLabels from "@/lib/products/product-labels";
 
 import { buildNote, DRIVER } from "./fixtures";
 
@@ -156,4 +159,20 @@ test("a note that could not be saved is restored after a restart", async () => {
   await pressButton("Επαναφορά");
 
   expect(await screen.findByText("Καφές φίλτρου")).toBeOnTheScreen();
+});
+
+test("typing a quantity in a 100-line note renders only that line", async () => {
+  const lines = Array.from({ length: 100 }, (_, index) =>
+    buildLine({ id: `line-${index}`, description: `Είδος ${index}` }),
+  );
+  const api = { ...API, "GET /documents/{id}": buildDraftDocument({ document_type: "9.3", lines }) };
+  await renderScreen(EditNoteScreen, { route: "notes/[id]/edit", url: "/notes/note-1/edit", api });
+  const input = await screen.findByLabelText("Ποσότητα: Είδος 50");
+  await fireEvent.changeText(input, "7");
+  // Each render of a line calls this once.
+  const getUnitSymbol = jest.spyOn(productLabels, "getUnitSymbol").mockClear();
+
+  await fireEvent.changeText(input, "72");
+
+  expect(getUnitSymbol.mock.calls).toMatchObject([[{ description: "Είδος 50" }]]);
 });

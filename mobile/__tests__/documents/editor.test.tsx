@@ -1,20 +1,10 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import {
-  createErrorReply,
-  createFakeDevices,
-  createPage,
-  NETWORK_FAILURE,
-  renderScreen,
-  type FakeRoutes,
-} from "@/__tests__/support";
-import EditDocumentScreen from "@/app/(app)/documents/[id]/edit";
-import NewDocumentScreen from "@/app/(app)/documents/new";
-import type { Document } from "@/lib/api/documents";
-import type { Devices } from "@/lib/devices";
+import { createErrorReply, createPage } from "@/__tests__/support";
 import * as labels from "@/lib/documents/labels";
 import { DOCUMENT_TYPES } from "@/lib/tax";
 
+import { addProduct, findPayable, renderNewDocument, renderStoredDocument, waitForAutosave } from "./editor-support";
 import {
   buildContact,
   buildDocument,
@@ -24,47 +14,6 @@ import {
   chooseOption,
   pressButton,
 } from "./fixtures";
-
-const AUTOSAVE_WAIT_MS = 1000;
-
-const API: FakeRoutes = {
-  "GET /company": { vat_regime: "normal" },
-  "GET /series": createPage([]),
-  "GET /warehouses": createPage([]),
-  "GET /contacts": createPage([buildContact()]),
-  "GET /contacts/{id}": buildContact(),
-  "GET /products": createPage([buildProduct()]),
-  "GET /documents": createPage([buildDocument()]),
-  "POST /documents": buildDraftDocument(),
-  "PUT /documents/{id}": buildDraftDocument(),
-  "POST /documents/{id}/issue": buildDocument({ status: "queued" }),
-  "POST /documents/{id}/retry": buildDocument({ status: "queued" }),
-};
-
-function renderNewDocument(query = "", api: FakeRoutes = {}, devices = createFakeDevices()) {
-  return renderScreen(NewDocumentScreen, {
-    devices,
-    route: "documents/new",
-    url: `/documents/new${query}`,
-    api: { ...API, ...api },
-  });
-}
-
-function renderStoredDocument(document: Document, api: FakeRoutes = {}) {
-  return renderScreen(EditDocumentScreen, {
-    route: "documents/[id]/edit",
-    url: `/documents/${document.id}/edit`,
-    api: { ...API, "GET /documents/{id}": document, ...api },
-  });
-}
-
-async function addProduct() {
-  await pressButton("Προσθήκη γραμμής");
-  await pressButton(/Καφές φίλτρου.*3050/);
-}
-
-const waitForAutosave = () => act(() => jest.advanceTimersByTimeAsync(AUTOSAVE_WAIT_MS));
-const findPayable = (amount: string) => screen.findByLabelText(`Πληρωτέο: ${amount} €`);
 
 test("issuing saves the draft, issues it and opens the document", async () => {
   const { api, getPathname } = await renderNewDocument("?contactId=contact-1");
@@ -137,6 +86,43 @@ test("choosing an EU customer switches the invoice to its intra-EU type", async 
   expect(await screen.findByText("Τιμολόγιο πώλησης ΕΕ")).toBeOnTheScreen();
 });
 
+test("a withholding on a service invoice starts from the freelancer's 20%", async () => {
+  await renderStoredDocument(buildDraftDocument({ document_type: "2.1" }));
+
+  await pressButton(/Λοιποί φόροι/);
+  await pressButton("Έτοιμο");
+
+  expect(await findPayable("31,20")).toBeOnTheScreen();
+});
+
+test.each([
+  { type: "quote", contactFields: { country: "DE" }, expectedLine: { vat_category: 7, exemption_code: 14 } },
+  { type: "quote", contactFields: { country: "DE", tax_id: "" }, expectedLine: { vat_category: 1 } },
+  { type: "purchase", contactFields: { country: "DE" }, expectedLine: { vat_category: 7, exemption_code: 14 } },
+  { type: "expense", contactFields: { country: "US" }, expectedLine: { vat_category: 7, exemption_code: 4 } },
+  { type: "expense", contactFields: { country: "GR" }, expectedLine: { vat_category: 1 } },
+])("a line of a $type for $contactFields proposes $expectedLine", async ({ type, contactFields, expectedLine }) => {
+  const { api } = await renderNewDocument(`?type=${type}&contactId=contact-1`, {
+    "GET /contacts/{id}": buildContact(contactFields),
+    "GET /products": createPage([buildProduct({ cost_cents: 600 })]),
+  });
+
+  await addProduct();
+  await waitForAutosave();
+
+  expect(api.getRequests("POST /documents")[0]?.body.lines).toMatchObject([expectedLine]);
+});
+
+test("a resilience fee gets its line when the fee is chosen", async () => {
+  await renderNewDocument("?type=8.2");
+
+  await pressButton(/Λοιποί φόροι/);
+  await chooseOption(/^Κατηγορία/, /Ξενοδοχεία 5 αστέρων/);
+  await pressButton("Έτοιμο");
+
+  expect(await screen.findByRole("button", { name: /^Τέλος ανθεκτικότητας/ })).toBeOnTheScreen();
+});
+
 test("a refusal appears at its line and the editor stays open", async () => {
   const refusal = createErrorReply(400, { code: "required", attr: "lines.0.description" });
   await renderStoredDocument(buildDraftDocument(), { "POST /documents/{id}/issue": () => refusal });
@@ -144,46 +130,6 @@ test("a refusal appears at its line and the editor stays open", async () => {
   await pressButton("Έκδοση");
 
   expect(await screen.findByRole("button", { name: /Καφές φίλτρου.*Συμπληρώστε το πεδίο/ })).toBeOnTheScreen();
-});
-
-test("an untouched editor creates no draft", async () => {
-  const { api } = await renderNewDocument("?contactId=contact-1");
-  await findPayable("0,00");
-
-  await waitForAutosave();
-
-  expect(api.getRequests("POST /documents")).toEqual([]);
-});
-
-test("a draft saves itself after a change", async () => {
-  await renderNewDocument();
-  await addProduct();
-
-  await waitForAutosave();
-
-  expect(await screen.findByText("Αποθηκεύτηκε")).toBeOnTheScreen();
-});
-
-test("after a create whose reply was lost, the latest content is sent as an update", async () => {
-  const { api } = await renderNewDocument("", { "POST /documents": () => NETWORK_FAILURE });
-  await addProduct();
-  await waitForAutosave();
-  api.routes["POST /documents"] = buildDraftDocument();
-
-  await addProduct();
-  await waitForAutosave();
-
-  expect(api.getRequests("PUT /documents/{id}")[0]?.body.lines).toMatchObject([{ quantity: "2" }]);
-});
-
-test("closing the editor saves the pending change", async () => {
-  const { api, getPathname } = await renderNewDocument();
-  await addProduct();
-
-  await pressButton("Κλείσιμο");
-
-  await waitFor(() => expect(getPathname()).toBe("/"));
-  expect(api.getRequests("POST /documents")).toHaveLength(1);
 });
 
 test("issuing an empty editor names what is missing and creates no draft", async () => {
@@ -195,62 +141,6 @@ test("issuing an empty editor names what is missing and creates no draft", async
   expect(api.getRequests("POST /documents")).toEqual([]);
 });
 
-test("closing a draft that cannot be saved asks first", async () => {
-  await renderNewDocument("", { "POST /documents": () => NETWORK_FAILURE });
-  await addProduct();
-
-  await pressButton("Κλείσιμο");
-
-  expect(await screen.findByText("Απόρριψη αλλαγών;")).toBeOnTheScreen();
-});
-
-describe("a draft that could not be saved", () => {
-  const RECOVERY_TITLE = "Βρέθηκαν αλλαγές που δεν στάλθηκαν";
-
-  async function renderUnsavedDraft() {
-    const { devices } = await renderNewDocument("", { "POST /documents": () => NETWORK_FAILURE });
-    await addProduct();
-    await waitForAutosave();
-    return devices;
-  }
-
-  async function restartEditor(devices: Devices) {
-    await screen.unmount();
-    await renderNewDocument("", {}, devices);
-    await screen.findByText("Προσθήκη γραμμής");
-    await waitForAutosave();
-  }
-
-  test("is restored after a restart", async () => {
-    await restartEditor(await renderUnsavedDraft());
-
-    await pressButton("Επαναφορά");
-
-    expect(await findPayable("12,40")).toBeOnTheScreen();
-  });
-
-  test("is not offered again once it is restored and saved", async () => {
-    const devices = await renderUnsavedDraft();
-    await restartEditor(devices);
-    await pressButton("Επαναφορά");
-    await waitForAutosave();
-
-    await restartEditor(devices);
-
-    expect(screen.queryByText(RECOVERY_TITLE)).toBeNull();
-  });
-
-  test("is not offered after the user discarded it", async () => {
-    const devices = await renderUnsavedDraft();
-    await pressButton("Κλείσιμο");
-    await pressButton("Απόρριψη");
-
-    await restartEditor(devices);
-
-    expect(screen.queryByText(RECOVERY_TITLE)).toBeNull();
-  });
-});
-
 test("a 1,000-line draft mounts only its last 100 lines", async () => {
   const lines = Array.from({ length: 1000 }, (_, index) =>
     buildLine({ id: `line-${index}`, description: `Είδος ${index}` }),
@@ -260,18 +150,6 @@ test("a 1,000-line draft mounts only its last 100 lines", async () => {
 
   expect(await screen.findByText("Προηγούμενες γραμμές (900)")).toBeOnTheScreen();
   expect(screen.getAllByText(/^Είδος \d+$/)).toHaveLength(100);
-});
-
-test("a rejected document is not saved until it is resubmitted", async () => {
-  const { api } = await renderStoredDocument(buildDocument({ status: "failed", actions: ["edit", "retry"] }));
-  await addProduct();
-  await waitForAutosave();
-  expect(api.getRequests("PUT /documents/{id}")).toEqual([]);
-
-  await pressButton("Επανυποβολή");
-
-  await waitFor(() => expect(api.getRequests("POST /documents/{id}/retry")).toHaveLength(1));
-  expect(api.getRequests("PUT /documents/{id}")).toHaveLength(1);
 });
 
 test("a transmitted document cannot be opened in the editor", async () => {

@@ -70,3 +70,9 @@ test("a tablet shows the selected document beside the list", async () => {
   expect(await screen.findByText("400001234567890")).toBeOnTheScreen();
   expect(getPathname()).toBe("/documents");
 });
+
+test("an issued note with no recipient is listed as the company's own movement", async () => {
+  await renderList([buildDocument({ document_type: "9.3", contact_id: null, counterparty_name: "" })]);
+
+  expect(await screen.findByText("Εσωτερική διακίνηση")).toBeOnTheScreen();
+});

@@ -24,7 +24,7 @@ import {
   calculateCredit,
   createCreditSchema,
   createCreditValues,
-  needsSupplierNumber,
+  isSupplierCredit,
 } from "@/lib/credits/credit-form";
 import { getOpenLines, type LineQuantities } from "@/lib/credits/line-selection";
 import { useDevices } from "@/lib/devices";
@@ -84,7 +84,7 @@ export function CreditForm({ remainder }: { remainder: DocumentRemainder }) {
           label={t("credits.amount")}
           amountText={formatMoney(credit.grossCents)}
           action={{
-            label: t(needsSupplierNumber(remainder) ? "credits.record" : "credits.issue"),
+            label: t(isSupplierCredit(remainder) ? "credits.record" : "credits.issue"),
             onPress: submitCredit,
           }}
         />

@@ -1,11 +1,12 @@
 import { useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { RowGroup, SelectField, SwitchField, TextField, VStack } from "@/components/ui";
+import { Columns, DateField, RowGroup, SelectField, SwitchField, TextField, VStack } from "@/components/ui";
 import type { DocumentRemainder } from "@/lib/api/document-links";
-import { needsSupplierNumber, type CreditValues } from "@/lib/credits/credit-form";
+import { isSupplierCredit, type CreditValues } from "@/lib/credits/credit-form";
 import { hasQuantity } from "@/lib/credits/line-selection";
 import { getSettlementOptions } from "@/lib/credits/settlement-options";
+import { getToday } from "@/lib/format";
 
 export function CreditOptions({
   control,
@@ -30,15 +31,24 @@ export function CreditOptions({
           />
         </RowGroup>
       )}
-      {needsSupplierNumber(remainder) && (
-        <TextField
-          control={control}
-          name="external_number"
-          label={t("credits.supplierNumber")}
-          isOptional={remainder.document.contact_id === null}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+      {isSupplierCredit(remainder) && (
+        <Columns>
+          <TextField
+            control={control}
+            name="external_number"
+            label={t("credits.supplierNumber")}
+            isOptional={remainder.document.contact_id === null}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <DateField
+            control={control}
+            name="issue_date"
+            label={t("documents.editor.issueDate")}
+            minimumDate={remainder.document.issue_date}
+            maximumDate={getToday()}
+          />
+        </Columns>
       )}
       <SelectField
         control={control}

@@ -39,6 +39,7 @@ const LineQuantityRow = memo(function LineQuantityRow({
         t("credits.selection.limit", { quantity: formatQuantityWithUnit(limit, line) }),
         line.unit_price_cents > 0 && formatMoney(line.unit_price_cents),
       )}
+      isTrailingWide
       trailing={
         <Stepper
           label={line.description}

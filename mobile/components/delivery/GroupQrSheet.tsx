@@ -22,7 +22,7 @@ function useOfficialQr(notes: readonly NoteSummary[]) {
     url: singleNoteUrl || (hasExpired ? null : data?.url),
     expiresAt: data?.expires_at,
     isLoading: isOnline && isFetching,
-    obstacle: isOnline ? (data?.obstacle ?? "provider_unavailable") : "offline",
+    unavailableReason: isOnline ? (data?.obstacle ?? "provider_unavailable") : "offline",
     refetch,
   } as const;
 }
@@ -31,7 +31,7 @@ function GroupQr({ notes }: { notes: readonly NoteSummary[] }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const size = Math.min(MAX_CODE_SIZE, useWindowDimensions().width * 0.6);
-  const { url, expiresAt, isLoading, obstacle, refetch } = useOfficialQr(notes);
+  const { url, expiresAt, isLoading, unavailableReason, refetch } = useOfficialQr(notes);
 
   if (url) {
     return (
@@ -53,9 +53,11 @@ function GroupQr({ notes }: { notes: readonly NoteSummary[] }) {
       <Notice
         tone="warning"
         title={t("delivery.groupQr.unofficialTitle")}
-        message={`${t(`delivery.groupQr.obstacles.${obstacle}`)} ${t("delivery.groupQr.unofficialContent")}`}
+        message={`${t(`delivery.groupQr.unavailableReasons.${unavailableReason}`)} ${t("delivery.groupQr.unofficialContent")}`}
         action={
-          obstacle === "provider_unavailable" ? { label: t("common.retry"), onPress: () => refetch() } : undefined
+          unavailableReason === "provider_unavailable"
+            ? { label: t("common.retry"), onPress: () => refetch() }
+            : undefined
         }
       />
       {buildUnofficialQrTexts(notes).map((text) => (

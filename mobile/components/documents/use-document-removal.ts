@@ -29,7 +29,7 @@ export function useCancellation() {
   const { t } = useTranslation();
   const cancelDocument = useCancelDocument();
 
-  return async function cancel(id: string, refundMethod?: PaymentMethod): Promise<void> {
+  return async function requestCancellation(id: string, refundMethod?: PaymentMethod): Promise<void> {
     const { status } = await cancelDocument.mutateAsync({ id, refundMethod });
     showToast(t(status === "cancelled" ? "documents.cancellation.done" : "documents.cancellation.requested"));
   };
@@ -46,7 +46,7 @@ function isRefundable({ cancellation_method: method, contact_id: contactId, sett
  */
 export function useConfirmedCancellation(onChooseRefund?: () => void) {
   const { t } = useTranslation();
-  const cancel = useCancellation();
+  const requestCancellation = useCancellation();
 
   return async function confirmAndCancel(document: Document): Promise<void> {
     const method = document.cancellation_method ?? "void";
@@ -59,6 +59,6 @@ export function useConfirmedCancellation(onChooseRefund?: () => void) {
     });
     if (!isConfirmed) return;
     if (onChooseRefund && isRefundable(document)) onChooseRefund();
-    else await cancel(document.id);
+    else await requestCancellation(document.id);
   };
 }

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button, confirmDiscardChanges, FormError, Sheet, showToast, TextField } from "@/components/ui";
+import { Button, FormError, Sheet, showToast, TextField } from "@/components/ui";
 import { applyErrorToForm } from "@/lib/api/errors";
 import type { EmailRequest } from "@/lib/api/payments";
 import { EMAIL_INPUT_PROPS } from "@/lib/forms/account";
@@ -35,14 +35,11 @@ export function EmailSheet({ title, subtitle, defaultEmail, onSend, onClose }: E
     }
   });
 
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscardChanges())) onClose();
-  }
-
   return (
     <Sheet
       isOpen
-      onClose={requestClose}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       title={title}
       subtitle={subtitle}
       footer={<Button label={t("common.send")} icon="send" onPress={sendEmail} />}

@@ -72,9 +72,9 @@ export function PaymentForm({ defaults }: { defaults: PaymentDefaults }) {
   const contactField = useController({ control, name: "contact_id" });
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const submit = form.handleSubmit(async (values) => {
+  const submitPayment = form.handleSubmit(async (values) => {
     try {
-      await payment.save(values);
+      await payment.savePayment(values);
       showToast(t("payments.form.recorded", { cents: values.amount_cents }));
       allowLeaving();
       goBack();
@@ -89,7 +89,9 @@ export function PaymentForm({ defaults }: { defaults: PaymentDefaults }) {
     <Screen
       title={t(`payments.kinds.${payment.kind}`)}
       leading="close"
-      footer={<Button label={t("payments.form.submit")} onPress={submit} isLoading={payment.entriesQuery.isLoading} />}
+      footer={
+        <Button label={t("payments.form.submit")} onPress={submitPayment} isLoading={payment.entriesQuery.isLoading} />
+      }
     >
       <FormError control={control} />
       <SegmentedField

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
 import { QueryList } from "@/components/ui";
-import { type Side, useOpenEntriesQuery, usePaymentsQuery } from "@/lib/api/payments";
+import { type LedgerEntry, type Side, useOpenEntriesQuery, usePaymentsQuery } from "@/lib/api/payments";
+import type { Schemas } from "@/lib/api/types";
 import { formatDayHeading } from "@/lib/format";
 
 import { OpenEntryRow } from "./EntryRows";
@@ -14,16 +15,14 @@ interface ListProps {
   onClearFilters: () => void;
 }
 
+const renderOpenEntry = (entry: LedgerEntry) => <OpenEntryRow entry={entry} />;
+const renderPayment = (payment: Schemas["PaymentRow"]) => (
+  <PaymentRow payment={payment} unallocatedCents={payment.unallocated_cents} />
+);
+
 export function OpenEntryList({ side, search, isOverdue, ...listProps }: ListProps & { isOverdue: boolean }) {
   const entriesQuery = useOpenEntriesQuery({ side, search, is_overdue: isOverdue });
-  return (
-    <QueryList
-      {...listProps}
-      query={entriesQuery}
-      renderItem={(entry) => <OpenEntryRow entry={entry} />}
-      isFiltered={search !== ""}
-    />
-  );
+  return <QueryList {...listProps} query={entriesQuery} renderItem={renderOpenEntry} isFiltered={search !== ""} />;
 }
 
 export function PaymentList({ side, search, ...listProps }: ListProps) {
@@ -32,7 +31,7 @@ export function PaymentList({ side, search, ...listProps }: ListProps) {
     <QueryList
       {...listProps}
       query={paymentsQuery}
-      renderItem={(payment) => <PaymentRow payment={payment} unallocatedCents={payment.unallocated_cents} />}
+      renderItem={renderPayment}
       getSectionTitle={(payment) => formatDayHeading(payment.date)}
       isFiltered={search !== ""}
     />

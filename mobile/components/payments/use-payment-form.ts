@@ -84,7 +84,7 @@ export function usePaymentForm(defaults: PaymentDefaults) {
     selectEntries(null);
   }
 
-  function save({ is_incoming: _isIncoming, ...values }: z.output<typeof paymentSchema>) {
+  function savePayment({ is_incoming: _isIncoming, ...values }: z.output<typeof paymentSchema>) {
     return recordPayment.mutateAsync({ ...values, id: paymentId, kind, allocations });
   }
 
@@ -101,6 +101,6 @@ export function usePaymentForm(defaults: PaymentDefaults) {
     clearSelection: () => selectEntries(null),
     toggleEntry: (entry: LedgerEntry) => selectEntries(toggleItem(selectedEntries, entry)),
     markAmountTyped: (cents: number | null) => setIsAmountTyped(cents !== null),
-    save,
+    savePayment,
   };
 }

@@ -16,7 +16,7 @@ interface WarehouseInputProps {
 export function WarehouseInput({ value, label, ...inputProps }: WarehouseInputProps) {
   const { t } = useTranslation();
   const warehouses = useActiveWarehouses();
-  if (warehouses.length < 2) return null;
+  if (warehouses.length < 2 && !inputProps.error) return null;
   return (
     <SelectInput
       {...inputProps}

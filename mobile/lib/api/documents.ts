@@ -12,7 +12,7 @@ export type DocumentInput = Schemas["DocumentInputRequest"];
 export type DocumentFilters = Omit<ApiQuery<"/documents">, "cursor">;
 
 /** The resources that change when a document is posted or reversed. */
-export const DOCUMENT_RESOURCES = ["documents", "series", "contacts", "products", "stock", "payments", "reports"];
+const DOCUMENT_RESOURCES = ["documents", "series", "contacts", "products", "stock", "payments", "reports"];
 
 /** Server events normally deliver the outcome. Polling covers a dropped socket. */
 const TRANSMISSION_POLL_INTERVAL_MS = 5_000;

@@ -1,6 +1,6 @@
 import type { Option } from "@/components/ui";
 import type { DocumentRemainder } from "@/lib/api/document-links";
-import { getTypeTileText } from "@/lib/documents/type-options";
+import { getDefaultTypeCode, getTypeTileText } from "@/lib/documents/type-options";
 import { getDocumentType } from "@/lib/tax";
 
 import { getOpenLines, hasQuantity, type LimitField } from "./line-selection";
@@ -28,14 +28,16 @@ export function getConversionOptions(typeCodes: readonly string[]): Option<strin
     .map((type) => ({ value: type.code, label: type.name, code: getTypeTileText(type) }));
 }
 
-/** The requested type, else the company's most used invoice among `typeCodes`, else the first. */
+/** The requested type, else the invoice of the company's most used kind among `typeCodes`, else the first. */
 export function getInitialTypeCode(
   typeCodes: readonly string[],
-  usualTypeCodes: readonly string[],
+  usualTypeCodes: string[],
   requestedCode?: string,
 ): string | undefined {
-  const usualInvoiceCodes = usualTypeCodes.filter((code) => getDocumentType(code).creditType === "5.1");
-  return [requestedCode, ...usualInvoiceCodes, ...typeCodes].find((code) => code && typeCodes.includes(code));
+  if (requestedCode && typeCodes.includes(requestedCode)) return requestedCode;
+  // `typeCodes` has only the domestic, EU or export type of each group: the one that fits the contact.
+  const usualGroup = getDocumentType(getDefaultTypeCode(usualTypeCodes)).group;
+  return typeCodes.find((code) => getDocumentType(code).group === usualGroup) ?? typeCodes[0];
 }
 
 /** The source's own open lines, then those of the notes that can share its invoice. */

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { DocumentRemainder, RemainingLine } from "@/lib/api/document-links";
 import type { Schemas } from "@/lib/api/types";
+import { getToday } from "@/lib/format";
 import { optionalMoneySchema } from "@/lib/forms/schemas";
 import { t } from "@/lib/i18n";
 import {
@@ -25,6 +26,8 @@ const creditSchema = z.object({
   goods_returned: z.boolean(),
   payment_method: z.custom<PaymentMethod>(),
   external_number: z.string().trim().max(50),
+  /** Of a supplier's credit. Any other is dated on the day of issue. */
+  issue_date: z.string().nullable(),
   notes: z.string().trim().max(2000),
 });
 
@@ -45,7 +48,7 @@ export function isCreditable(remainder: DocumentRemainder): boolean {
   return remainder.lines.some((item) => getCreditableValue(item, true) > 0);
 }
 
-export function needsSupplierNumber({ document }: DocumentRemainder): boolean {
+export function isSupplierCredit({ document }: DocumentRemainder): boolean {
   return getDocumentType(document.document_type).isRecorded;
 }
 
@@ -53,7 +56,7 @@ export function createCreditSchema(remainder: DocumentRemainder) {
   return creditSchema.superRefine((values, context) => {
     const addIssue = (path: (string | number)[], message: string) =>
       context.addIssue({ code: "custom", path, message });
-    if (needsSupplierNumber(remainder) && remainder.document.contact_id && values.external_number === "") {
+    if (isSupplierCredit(remainder) && remainder.document.contact_id && values.external_number === "") {
       addIssue(["external_number"], t("validation.required"));
     }
     if (values.mode !== "rebate") return;
@@ -82,6 +85,7 @@ export function createCreditValues(remainder: DocumentRemainder): CreditValues {
     goods_returned: hasGoods && canAllReturn,
     payment_method: remainder.document.contact_id ? "credit" : "cash",
     external_number: "",
+    issue_date: isSupplierCredit(remainder) ? getToday() : null,
     notes: "",
   };
 }

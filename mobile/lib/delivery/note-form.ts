@@ -108,7 +108,7 @@ export function applyNoteValues(draft: Draft, { lines, shipment, ...values }: No
 
 /** Maps a server error's field to an input that is always on screen, or to "" for the message above the form. */
 export function getNoteFieldName(requestField: string): string {
-  if (requestField === "series_id" || requestField === "warehouse_id") {
+  if (requestField === "series_id") {
     return "";
   }
   return requestField.replace(/^(lines\.\d+)\..*/, "$1.quantity");

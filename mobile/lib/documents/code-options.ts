@@ -55,6 +55,9 @@ export function getTaxKindOptions(rules: DocumentType, currentKind: TaxKind): Op
   return [...kinds].map((kind) => ({ value: kind, label: t(`documents.taxKinds.${kind}`) }));
 }
 
-export function getTaxCodeOptions(kind: TaxKind): Option<number>[] {
-  return Object.values(OTHER_TAX_CODES[kind]).map(({ code, label }) => ({ value: code, label, code: String(code) }));
+/** A type that consists of its tax has no net for a rate to apply to. */
+export function getTaxCodeOptions(rules: DocumentType, kind: TaxKind): Option<number>[] {
+  return Object.values(OTHER_TAX_CODES[kind])
+    .filter(({ ratePercent }) => !rules.isTaxOnly || ratePercent === null)
+    .map(({ code, label }) => ({ value: code, label, code: String(code) }));
 }

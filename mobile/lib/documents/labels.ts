@@ -16,9 +16,16 @@ export function getTypeName(document: Pick<DocumentSummary, "document_type" | "i
   return document.is_self_billing ? t("documents.selfBilledType", { name }) : name;
 }
 
-export function getCounterpartyName(document: Pick<DocumentSummary, "counterparty_name" | "document_type">): string {
-  const isRetail = getDocumentType(document.document_type).pricesIncludeVat;
-  return document.counterparty_name || t(isRetail ? "documents.retailCustomer" : "documents.noContact");
+export function getCounterpartyName(
+  document: Pick<DocumentSummary, "counterparty_name" | "document_type" | "number">,
+): string {
+  if (document.counterparty_name) return document.counterparty_name;
+  const { group, counterparty, pricesIncludeVat } = getDocumentType(document.document_type);
+  if (pricesIncludeVat) return t("documents.retailCustomer");
+  if (group === "self_supply") return t("documents.ownUse");
+  if (group !== "delivery_note" || document.number === null) return t("documents.noContact");
+  // A type that needs a recipient is issued without one only for the company's own movement.
+  return t(counterparty === "optional" ? "delivery.noRecipient" : "documents.ownMovement");
 }
 
 /** Delivery and receiving notes have no amounts, and screens of their own. */
@@ -45,11 +52,19 @@ export function getTaxLabel({ kind, code }: { kind: TaxKind; code: number | null
 
 type DescribedLine = Pick<
   DraftLine,
-  "quantity" | "unit" | "unit_name" | "unit_price_cents" | "discount_cents" | "discount_percent" | "vat_category"
+  | "quantity"
+  | "unit"
+  | "unit_name"
+  | "unit_price_cents"
+  | "discount_cents"
+  | "discount_percent"
+  | "vat_category"
+  | "link"
 >;
 
 /** "5 ώρες × 40,00 € · έκπτωση 10% · ΦΠΑ 24%". */
 export function describeLine(line: DescribedLine): string {
+  if (line.link === "rebate") return joinDetails(t("documents.line.discount"), getVatLabel(line.vat_category));
   const quantity =
     line.unit === DEFAULT_UNIT ? formatQuantity(line.quantity) : formatQuantityWithUnit(line.quantity, line);
   const discount = line.discount_percent ? formatPercent(line.discount_percent) : formatMoney(line.discount_cents);

@@ -22,6 +22,8 @@ type Product = Schemas["Product"];
 export interface LineContext {
   rules: DocumentType;
   isCompanyExempt: boolean;
+  /** Proposed in place of Greek VAT where the type alone does not imply an exemption. */
+  foreignExemptionCode?: number | null;
 }
 
 export function needsExemptionCode(vatCategory: number): boolean {
@@ -47,8 +49,12 @@ export function recalculateLine(line: DraftLine, rules: DocumentType): DraftLine
   return { ...line, discount_cents: discountCents, net_cents: netCents, vat_cents: vatCents };
 }
 
-function proposeVat({ rules, isCompanyExempt }: LineContext, product?: Product) {
-  const proposal = getDefaultVat(rules, { isCompanyExempt, productVatCategory: product?.vat_category });
+function proposeVat({ rules, isCompanyExempt, foreignExemptionCode = null }: LineContext, product?: Product) {
+  const defaultExemptionCode = rules.defaultExemptionCode ?? foreignExemptionCode;
+  const proposal = getDefaultVat(
+    { ...rules, defaultExemptionCode },
+    { isCompanyExempt, productVatCategory: product?.vat_category },
+  );
   const exemptionCode = proposal.exemptionCode ?? product?.exemption_code ?? null;
   return {
     vat_category: proposal.vatCategory,
@@ -150,11 +156,11 @@ export function adaptLine(line: DraftLine, previous: LineSetting, next: LineSett
     isClassificationAllowed(rules, { category: line.classification_category, e3Code: line.e3_code });
   const { classification_category, e3_code } = isClassificationKept ? line : proposal;
 
-  const convert = (cents: number) => convertAmount(cents, line.vat_category, previous.context.rules, rules);
+  const convertCents = (cents: number) => convertAmount(cents, line.vat_category, previous.context.rules, rules);
   // A line that continues an order keeps the price that was agreed there.
   const isRepriced = next.product !== undefined && line.source_line_id === null && isUnedited("unit_price_cents");
-  const unit_price_cents = isRepriced ? proposal.unit_price_cents : convert(line.unit_price_cents);
+  const unit_price_cents = isRepriced ? proposal.unit_price_cents : convertCents(line.unit_price_cents);
 
   const changes = { vat_category, exemption_code, classification_category, e3_code, unit_price_cents };
-  return recalculateLine({ ...line, ...changes, discount_cents: convert(line.discount_cents) }, rules);
+  return recalculateLine({ ...line, ...changes, discount_cents: convertCents(line.discount_cents) }, rules);
 }

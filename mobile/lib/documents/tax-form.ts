@@ -2,11 +2,13 @@ import { z } from "zod";
 
 import { optionalMoneySchema } from "@/lib/forms/schemas";
 import { t } from "@/lib/i18n";
-import { OTHER_TAX_CODES, type TaxKind } from "@/lib/tax";
+import { OTHER_TAX_CODES, type DocumentType, type TaxKind } from "@/lib/tax";
 
 import type { DraftTax } from "./draft";
 
 export const MAX_TAX_COUNT = 20;
+// The 20% that a business withholds from a freelancer's fee.
+const PROFESSIONAL_FEE_WITHHOLDING_CODE = 3;
 
 /** How a tax gets its amount: from a rate on a base, from an amount per unit, or as typed. */
 export function getTaxBasis({ kind, code }: Pick<DraftTax, "kind" | "code">): "rate" | "unit" | "typed" {
@@ -45,4 +47,11 @@ export function createTaxFormValues(tax: DraftTax): z.input<typeof taxSchema> {
 
 export function createTax(kind: TaxKind): DraftTax {
   return { kind, code: null, base_cents: null, unit_count: 1, amount_cents: null };
+}
+
+/** The tax that a new row starts from. */
+export function proposeTax(rules: DocumentType, currentTaxes: readonly DraftTax[]): DraftTax {
+  if (rules.isTaxOnly) return createTax("other");
+  const isUsualWithholding = rules.group === "service_invoice" && currentTaxes.length === 0;
+  return { ...createTax("withholding"), code: isUsualWithholding ? PROFESSIONAL_FEE_WITHHOLDING_CODE : null };
 }

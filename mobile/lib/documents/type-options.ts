@@ -1,11 +1,19 @@
 import type { Option } from "@/components/ui";
 import type { Schemas } from "@/lib/api/types";
 import { t } from "@/lib/i18n";
-import { DOCUMENT_TYPES, getDocumentType, isCountryAllowed, type DocumentGroup, type DocumentType } from "@/lib/tax";
+import {
+  DOCUMENT_TYPES,
+  EU_COUNTRIES,
+  getDocumentType,
+  isCountryAllowed,
+  type DocumentGroup,
+  type DocumentType,
+} from "@/lib/tax";
 
 import { getTypeName } from "./labels";
 
 export const DEFAULT_TYPE_CODE = "1.1";
+const SERVICE_TYPE_CODE = "2.1";
 const MAX_USUAL_TYPE_COUNT = 4;
 const SELF_BILLING_SUFFIX = ":self_billing";
 
@@ -98,6 +106,22 @@ export function findTypeForCountry(documentType: DocumentType, country: string):
     (type) => type.group === documentType.group && type.counterparty !== "any" && isCountryAllowed(type, country),
   );
   return sibling ?? documentType;
+}
+
+/**
+ * The exemption of the invoice behind a type that accepts any country: the one that will follow a quote or an order,
+ * or the one that a foreign supplier issued. Null for a Greek contact, and for a consumer, who pays VAT.
+ */
+export function getForeignExemptionCode(
+  rules: DocumentType,
+  contact: Pick<Schemas["Contact"], "country" | "tax_id"> | null | undefined,
+  usualTypeCodes: string[],
+): number | null {
+  if (!contact?.tax_id || !(rules.group === "pre_sale" || rules.isRecorded)) return null;
+  const isEuGoodsPurchase = rules.stockEffect === "increase" && EU_COUNTRIES.includes(contact.country);
+  const supplierTypeCode = isEuGoodsPurchase ? DEFAULT_TYPE_CODE : SERVICE_TYPE_CODE;
+  const invoiceType = getDocumentType(rules.isRecorded ? supplierTypeCode : getDefaultTypeCode(usualTypeCodes));
+  return findTypeForCountry(invoiceType, contact.country).defaultExemptionCode;
 }
 
 /** True for a credit that takes shares of its original's lines, and so starts from that original. */

@@ -4,12 +4,13 @@ import { useState } from "react";
 import { useCompanyQuery } from "@/lib/api/companies";
 import { useContactQuery, type Contact } from "@/lib/api/contacts";
 import { fetchProductsByIds, type Product } from "@/lib/api/products";
+import { useSeriesQuery } from "@/lib/api/series";
 import { getDocumentType } from "@/lib/tax";
 
 import { getDraftRules, type Draft } from "./draft";
 import { omitFieldErrors, type FieldErrors } from "./field-errors";
 import { adaptLine, type LineContext } from "./lines";
-import type { TypeChoice } from "./type-options";
+import { getForeignExemptionCode, getUsualTypeCodes, type TypeChoice } from "./type-options";
 
 /** The changes that alter what is proposed for the lines. */
 export interface HeaderChanges extends Partial<TypeChoice>, Partial<Pick<Draft, "related_document" | "contact_id">> {
@@ -49,7 +50,16 @@ export function useDraftEditor(initialDraft: Draft) {
   const storedContact = useContactQuery(draft.contact_id).data;
   const contact = storedContact ?? (pickedContact?.id === draft.contact_id ? pickedContact : null);
   const isCompanyExempt = useCompanyQuery().data?.vat_regime === "exempt";
-  const getLineContext = (content: Draft): LineContext => ({ rules: getDraftRules(content), isCompanyExempt });
+  const usualTypeCodes = getUsualTypeCodes(useSeriesQuery().data ?? []);
+
+  function getLineContext(content: Draft, counterparty: Contact | null): LineContext {
+    const rules = getDraftRules(content);
+    return {
+      rules,
+      isCompanyExempt,
+      foreignExemptionCode: getForeignExemptionCode(rules, counterparty, usualTypeCodes),
+    };
+  }
 
   /** Applies `changes` and removes the errors of the changed fields. */
   function updateDraft(changes: Partial<Draft>) {
@@ -78,8 +88,8 @@ export function useDraftEditor(initialDraft: Draft) {
         const lines = current.lines.map((line) =>
           adaptLine(
             line,
-            { context: getLineContext(current), product: previousProducts.get(line.product_id) },
-            { context: getLineContext(next), product: nextProducts.get(line.product_id) },
+            { context: getLineContext(current, contact), product: previousProducts.get(line.product_id) },
+            { context: getLineContext(next, nextContact), product: nextProducts.get(line.product_id) },
           ),
         );
         return { ...next, lines };
@@ -87,7 +97,7 @@ export function useDraftEditor(initialDraft: Draft) {
     },
   });
 
-  const lineContext = getLineContext(draft);
+  const lineContext = getLineContext(draft, contact);
   return {
     draft,
     rules: lineContext.rules,

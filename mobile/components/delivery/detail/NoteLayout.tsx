@@ -72,7 +72,8 @@ export function NoteLayout({
   const { beginDelivery, startNotes } = useDeliveryActions();
   const qrSheet = useDisclosure();
   const refusalSheet = useDisclosure();
-  const canDeliver = useRole() !== "accountant" && isOpen(note);
+  const role = useRole();
+  const canDeliver = role !== "accountant" && isOpen(note);
   const label = getNoteLabel(note);
   const isReceiving = getDocumentType(note.document_type).requiresReceivingPurpose;
 
@@ -113,7 +114,7 @@ export function NoteLayout({
     },
     { label: t("delivery.actions.pdf"), icon: "document-outline", onPress: sharePdf },
   ];
-  const roadActions: ActionList = canDeliver
+  const driverActions: ActionList = canDeliver
     ? [
         note.delivery_status === "pending" && primaryAction !== startAction && startAction,
         primaryAction !== deliverAction && deliverAction,
@@ -125,7 +126,7 @@ export function NoteLayout({
     <Screen
       title={label}
       header={<NoteHeading note={note} />}
-      actions={<ActionMenu title={label} actions={[...roadActions, ...menuActions]} />}
+      actions={<ActionMenu title={label} actions={[...driverActions, ...menuActions]} />}
       banner={useOutboxBanner()}
       footer={primaryAction && <Button {...primaryAction} />}
       onRefresh={onRefresh}
@@ -142,7 +143,7 @@ export function NoteLayout({
       ))}
       {!isReceiving && <RouteSection note={note} />}
       <GoodsSection note={note} />
-      <TransportSection note={note} />
+      <TransportSection note={note} showsMark={role === "driver"} />
       <EventsSection note={note} />
       {children}
       <GroupQrSheet isOpen={qrSheet.isOpen} onClose={qrSheet.close} notes={[note]} />

@@ -55,7 +55,8 @@ export function GoodsSection({ note }: { note: Note }) {
   );
 }
 
-export function TransportSection({ note }: { note: Note }) {
+/** The office sees the MARK on its card, so only the driver's screen sets `showsMark`. */
+export function TransportSection({ note, showsMark }: { note: Note; showsMark: boolean }) {
   const { t } = useTranslation();
   const dispatch = joinDetails(note.dispatch_date && formatDate(note.dispatch_date), note.dispatch_time?.slice(0, 5));
   return (
@@ -79,7 +80,7 @@ export function TransportSection({ note }: { note: Note }) {
           label={t("delivery.fields.startedAt")}
           value={note.started_at && formatDateTime(note.started_at)}
         />
-        <KeyValueRow label={t("delivery.fields.mark")} value={note.mark} />
+        {showsMark && <KeyValueRow label={t("delivery.fields.mark")} value={note.mark} />}
       </Card>
     </Section>
   );
@@ -106,7 +107,9 @@ function EventRow({ event }: { event: NoteEvent }) {
       accessory={<Badge label={t(`delivery.events.${status}`)} {...EVENT_STYLES[status]} />}
       error={status === "failed" ? explainEvent(event) : undefined}
     >
-      {showsProviderMessage && <ProviderMessage message={event.error_message} />}
+      {showsProviderMessage && (
+        <ProviderMessage message={event.error_message} isExplained={Boolean(explainEvent(event))} />
+      )}
     </Row>
   );
 }

@@ -1,8 +1,7 @@
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Notice, SelectField, TextField } from "@/components/ui";
-import { useActiveWarehouses } from "@/lib/api/warehouses";
+import { SelectField, TextField } from "@/components/ui";
 import type { ShipmentValues } from "@/lib/delivery/shipment-form";
 import {
   type DocumentType,
@@ -14,26 +13,8 @@ import {
   RECEIVING_PURPOSES,
 } from "@/lib/tax";
 
-function DestinationField({ warehouseId }: { warehouseId: string | null }) {
-  const { t } = useTranslation();
-  const warehouses = useActiveWarehouses();
-  const destinations = warehouses.filter(({ id }) => id !== (warehouseId ?? warehouses[0]?.id));
-  const { control } = useFormContext<{ shipment: ShipmentValues }>();
-  if (destinations.length === 0) {
-    return <Notice tone="warning" message={t("delivery.editor.needsSecondWarehouse")} />;
-  }
-  return (
-    <SelectField
-      control={control}
-      name="shipment.destination_warehouse_id"
-      label={t("delivery.fields.destinationWarehouse")}
-      options={destinations.map(({ id, name }) => ({ value: id, label: name }))}
-    />
-  );
-}
-
 /** Why the goods move. It needs a `FormProvider` whose values have a `shipment`. */
-export function PurposeFields({ rules, warehouseId }: { rules: DocumentType; warehouseId: string | null }) {
+export function PurposeFields({ rules }: { rules: DocumentType }) {
   const { t } = useTranslation();
   const { control } = useFormContext<{ shipment: ShipmentValues }>();
   const [purpose, receivingPurpose] = useWatch({
@@ -78,7 +59,6 @@ export function PurposeFields({ rules, warehouseId }: { rules: DocumentType; war
         options={options}
       />
       {purpose === OTHER_MOVEMENT_PURPOSE && titleField}
-      {purpose === INTERNAL_TRANSFER_PURPOSE && <DestinationField warehouseId={warehouseId} />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { Button, confirmDiscardChanges, Row, RowGroup, Sheet, SwitchRow } from "@/components/ui";
+import { Button, Row, RowGroup, Sheet, SwitchRow } from "@/components/ui";
 import { formatAddress } from "@/lib/delivery/labels";
 import {
   buildShipmentInput,
@@ -47,21 +47,16 @@ function ShipmentSheet({
     onClose();
   });
 
-  async function closeWithoutApplying(): Promise<void> {
-    if (!isDirty || (await confirmDiscardChanges())) {
-      onClose();
-    }
-  }
-
   return (
     <Sheet
       isOpen
-      onClose={closeWithoutApplying}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       title={t("delivery.editor.shipment")}
       footer={<Button label={t("common.done")} onPress={applyShipment} />}
     >
       <FormProvider {...form}>
-        <PurposeFields rules={rules} warehouseId={warehouseId} />
+        <PurposeFields rules={rules} />
         <TransportFields contactId={contactId} warehouseId={warehouseId} />
       </FormProvider>
     </Sheet>

@@ -93,7 +93,8 @@ export function DriverNoteList({ activeNoteId, onOpenNote }: NoteListProps) {
 
   return (
     <Screen
-      title={t("delivery.driverTitle")}
+      title={t("delivery.title")}
+      subtitle={selection.openNotes.length > 1 ? t("delivery.list.groupQrHint") : undefined}
       isScrollable={false}
       banner={useOutboxBanner()}
       footer={selection.selectedNotes.length > 0 && <SelectionActions selection={selection} />}

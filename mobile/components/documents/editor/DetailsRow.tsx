@@ -18,7 +18,8 @@ export function DetailsRow({ editor, isNumbered }: { editor: DraftEditor; isNumb
   const warehouses = useActiveWarehouses();
   const { availableSeries, selectedSeries } = useDraftSeries(draft);
   const hasSeriesChoice = !isNumbered && (availableSeries.length > 1 || errors.series_id !== undefined);
-  const hasWarehouseChoice = rules.stockEffect !== "none" && warehouses.length > 1;
+  const hasWarehouseChoice =
+    (rules.stockEffect !== "none" && warehouses.length > 1) || errors.warehouse_id !== undefined;
   const title = t(hasSeriesChoice || hasWarehouseChoice ? "documents.editor.details" : "documents.editor.notes");
 
   return (
@@ -45,7 +46,11 @@ export function DetailsRow({ editor, isNumbered }: { editor: DraftEditor; isNumb
           />
         )}
         {hasWarehouseChoice && (
-          <WarehouseInput value={draft.warehouse_id} onChange={(id) => updateDraft({ warehouse_id: id })} />
+          <WarehouseInput
+            value={draft.warehouse_id}
+            error={errors.warehouse_id}
+            onChange={(id) => updateDraft({ warehouse_id: id })}
+          />
         )}
         <Input
           label={t("documents.editor.notes")}

@@ -15,7 +15,6 @@ import { HeaderSection } from "./HeaderSection";
 import { LinesSection } from "./LinesSection";
 import { OptionsSection } from "./OptionsSection";
 import { RecoveryNotice } from "./RecoveryNotice";
-import { SaveStatus } from "./SaveStatus";
 import { useDocumentSubmission } from "./use-document-submission";
 
 interface DocumentEditorProps {
@@ -39,15 +38,20 @@ export function DocumentEditor({ initialDraft, storedDocument }: DocumentEditorP
     return t(storedDocument ? "documents.draft" : "documents.editor.newTitle");
   }
 
+  function getTotalLabel(): string {
+    if (rules.isCredit) return t("credits.amount");
+    return t(rules.hasPayment ? "documents.totals.payable" : "common.total");
+  }
+
   return (
     <Screen
       title={getTitle()}
       leading="close"
       isWide={hasTwoPanes}
-      actions={<SaveStatus state={submission.saveState} />}
+      {...submission.saveStatusProps}
       footer={
         <AmountFooter
-          label={t(rules.hasPayment ? "documents.totals.payable" : "common.total")}
+          label={getTotalLabel()}
           amountText={formatMoney(totals.grossCents)}
           action={{ label: submission.label, disabled: editor.isChangingHeader, onPress: submission.submitDocument }}
         />

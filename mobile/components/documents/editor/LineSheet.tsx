@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { FormProvider, useForm, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button, confirmDiscardChanges, Sheet, TextField } from "@/components/ui";
+import { Button, Sheet, TextField } from "@/components/ui";
 import type { DraftLine } from "@/lib/documents/draft";
 import { createLineFormValues, createLineSchema, previewLine, type LineFormValues } from "@/lib/documents/line-form";
 import { getLineValue } from "@/lib/documents/lines";
@@ -50,15 +50,12 @@ export function LineSheet({ line, rules, onSave, onRemove, onClose }: LineSheetP
   // A credit's line keeps the VAT and classification of the line that it credits.
   const isCredited = line.link === "credit" || line.link === "rebate";
 
-  async function closeUnlessEdited() {
-    if (!isDirty || (await confirmDiscardChanges())) onClose();
-  }
-
   return (
     <FormProvider {...form}>
       <Sheet
         isOpen
-        onClose={closeUnlessEdited}
+        hasUnsavedChanges={isDirty}
+        onClose={onClose}
         title={t(onRemove ? "documents.line.title" : "documents.line.newTitle")}
         subtitle={line.product_code && t("documents.line.productCode", { code: line.product_code })}
         footer={<LineFooter line={line} rules={rules} control={form.control} onSubmit={form.handleSubmit(onSave)} />}

@@ -54,6 +54,7 @@ export function LineClassificationFields({ rules }: { rules: DocumentType }) {
         control={control}
         name="classification_category"
         label={t("documents.line.category")}
+        hint={rules.hasSettlementLines ? t("documents.line.settlementHint") : undefined}
         options={getCategoryOptions(rules)}
         onValueChange={(newCategory) => setValue("e3_code", getDefaultClassification(rules, newCategory)?.e3Code ?? "")}
       />

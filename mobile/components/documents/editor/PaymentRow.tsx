@@ -16,6 +16,7 @@ export function PaymentRow({ editor }: { editor: DraftEditor }) {
   const method = getPaymentMethod(draft);
 
   function describePayment(): string {
+    if (rules.isCredit && method === "credit") return t("credits.onAccount");
     const methodLabel = t(`common.paymentMethods.${method}`);
     if (method !== "credit") return methodLabel;
     if (draft.due_date) return t("documents.editor.dueOn", { method: methodLabel, date: draft.due_date });

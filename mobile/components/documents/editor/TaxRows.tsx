@@ -2,10 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Row } from "@/components/ui";
+import { useDevices } from "@/lib/devices";
 import { calculateDraftTotals, type DraftTax } from "@/lib/documents/draft";
 import { getFieldError } from "@/lib/documents/field-errors";
 import { getTaxLabel } from "@/lib/documents/labels";
-import { createTax, MAX_TAX_COUNT } from "@/lib/documents/tax-form";
+import { createLine } from "@/lib/documents/lines";
+import { MAX_TAX_COUNT, proposeTax } from "@/lib/documents/tax-form";
 import type { DraftEditor } from "@/lib/documents/use-draft-editor";
 import { OTHER_TAX_CODES } from "@/lib/tax";
 
@@ -14,8 +16,9 @@ import { TaxSheet } from "./TaxSheet";
 
 /** A row per tax and one that adds a tax, for a `RowGroup`. */
 export function TaxRows({ editor }: { editor: DraftEditor }) {
-  const { draft, rules, errors, updateDraft } = editor;
+  const { draft, rules, errors, lineContext, updateDraft } = editor;
   const { t } = useTranslation();
+  const { createUuid } = useDevices();
   // The index after the last tax opens a new one.
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const { taxes, netCents } = calculateDraftTotals(draft);
@@ -23,6 +26,10 @@ export function TaxRows({ editor }: { editor: DraftEditor }) {
   function replaceTax(index: number, ...replacements: DraftTax[]) {
     const { other_taxes: currentTaxes } = draft;
     updateDraft({ other_taxes: [...currentTaxes.slice(0, index), ...replacements, ...currentTaxes.slice(index + 1)] });
+    // AADE requires a line even where the tax is the whole document.
+    if (rules.isTaxOnly && draft.lines.length === 0) {
+      updateDraft({ lines: [{ ...createLine(createUuid(), lineContext), description: rules.name }] });
+    }
     setOpenIndex(null);
   }
 
@@ -34,7 +41,6 @@ export function TaxRows({ editor }: { editor: DraftEditor }) {
           icon="pricetags-outline"
           title={getTaxLabel(tax)}
           subtitle={tax.code === null ? undefined : OTHER_TAX_CODES[tax.kind][tax.code]?.label}
-          numberOfLines={1}
           value={formatTaxAmount(tax)}
           error={getFieldError(errors, `other_taxes.${index}`)}
           onPress={() => setOpenIndex(index)}
@@ -52,7 +58,7 @@ export function TaxRows({ editor }: { editor: DraftEditor }) {
       />
       {openIndex !== null && (
         <TaxSheet
-          tax={draft.other_taxes[openIndex] ?? createTax(rules.isTaxOnly ? "other" : "withholding")}
+          tax={draft.other_taxes[openIndex] ?? proposeTax(rules, draft.other_taxes)}
           rules={rules}
           netCents={netCents}
           onSave={(tax) => replaceTax(openIndex, tax)}

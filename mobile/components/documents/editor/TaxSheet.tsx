@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button, confirmDiscardChanges, MoneyField, SelectField, Sheet, TextField } from "@/components/ui";
+import { Button, MoneyField, SelectField, Sheet, TextField } from "@/components/ui";
 import { getTaxCodeOptions, getTaxKindOptions } from "@/lib/documents/code-options";
 import { calculateTaxAmount, type DraftTax } from "@/lib/documents/draft";
 import { createTax, createTaxFormValues, getTaxBasis, taxSchema } from "@/lib/documents/tax-form";
@@ -37,14 +37,11 @@ export function TaxSheet({ tax, rules, netCents, onSave, onRemove, onClose }: Ta
   const basis = getTaxBasis({ kind, code });
   const hasCodes = kind !== "deduction";
 
-  async function closeUnlessEdited() {
-    if (!isDirty || (await confirmDiscardChanges())) onClose();
-  }
-
   return (
     <Sheet
       isOpen
-      onClose={closeUnlessEdited}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       title={t("documents.tax.title")}
       footer={
         <AmountFooter
@@ -62,7 +59,12 @@ export function TaxSheet({ tax, rules, netCents, onSave, onRemove, onClose }: Ta
         onValueChange={(newKind) => reset(createTaxFormValues(createTax(newKind)))}
       />
       {hasCodes && (
-        <SelectField control={control} name="code" label={t("documents.tax.code")} options={getTaxCodeOptions(kind)} />
+        <SelectField
+          control={control}
+          name="code"
+          label={t("documents.tax.code")}
+          options={getTaxCodeOptions(rules, kind)}
+        />
       )}
       {basis === "rate" && (
         <MoneyField

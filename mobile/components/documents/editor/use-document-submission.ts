@@ -1,9 +1,8 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
-import { showErrorToast, showToast, useUnsavedChangesGuard } from "@/components/ui";
-import { useIssueDocument, useRetryDocument, type Document } from "@/lib/api/documents";
+import { showErrorToast } from "@/components/ui";
+import type { Document } from "@/lib/api/documents";
 import { isRefusal } from "@/lib/api/errors";
 import { useDevices } from "@/lib/devices";
 import {
@@ -13,31 +12,19 @@ import {
   type EditorSection,
   type FieldErrors,
 } from "@/lib/documents/field-errors";
-import { getDocumentLabel } from "@/lib/documents/labels";
 import type { DraftEditor } from "@/lib/documents/use-draft-editor";
-import { useDraftSaver } from "@/lib/documents/use-draft-saver";
 
 import { useConfirmedDraftDeletion } from "../use-document-removal";
+import { useDraftSubmission } from "./use-draft-submission";
 
-/** The ways in which the editor's content reaches the server: autosave, preview, issue or resubmission, and deletion. */
-export function useDocumentSubmission({ draft, rules, setErrors }: DraftEditor, storedDocument: Document | null) {
-  const { t } = useTranslation();
+/** Adds to `useDraftSubmission` the errors at their rows, the preview and deletion. */
+export function useDocumentSubmission({ draft, setErrors }: DraftEditor, storedDocument: Document | null) {
   const router = useRouter();
   const { haptics } = useDevices();
-  const saver = useDraftSaver(draft, storedDocument);
-  const allowLeaving = useUnsavedChangesGuard(
-    saver.hasUnsavedChanges,
-    saver.isAutosaved ? saver.trySaveDraft : undefined,
-    saver.backup.deleteBackup,
-  );
-  const issueDocument = useIssueDocument();
-  const retryDocument = useRetryDocument();
+  const { saver, allowLeaving, submitDraft, submitLabel, saveStatusProps } = useDraftSubmission(draft, storedDocument);
   const confirmAndDeleteDraft = useConfirmedDraftDeletion();
   // A new object for each refusal, so that a repeated one scrolls again.
   const [refusal, setRefusal] = useState<{ section: EditorSection } | null>(null);
-
-  const firstSubmissionKind = rules.isRecorded ? "record" : "issue";
-  const kind = storedDocument?.status === "failed" ? "resubmit" : firstSubmissionKind;
 
   function showRefusal(errors: FieldErrors) {
     haptics.notifyError();
@@ -49,11 +36,7 @@ export function useDocumentSubmission({ draft, rules, setErrors }: DraftEditor, 
     const omissions = findOmissions(draft);
     if (Object.keys(omissions).length > 0) return showRefusal(omissions);
     try {
-      await saver.saveDraft();
-      const document = await (kind === "resubmit" ? retryDocument : issueDocument).mutateAsync(saver.id);
-      showToast(t(`documents.editor.submitted.${kind}`, { label: getDocumentLabel(document) }));
-      allowLeaving();
-      router.dismissTo(`/documents/${document.id}`);
+      await submitDraft();
     } catch (error) {
       if (isRefusal(error)) showRefusal(collectFieldErrors(error));
       else showErrorToast(error);
@@ -73,9 +56,9 @@ export function useDocumentSubmission({ draft, rules, setErrors }: DraftEditor, 
   }
 
   return {
-    label: t(`documents.editor.${kind}`),
+    label: submitLabel,
     backup: saver.backup,
-    saveState: saver.saveState,
+    saveStatusProps,
     isStoredDraft: saver.isAutosaved && saver.isStored,
     getScrollTrigger: (section: EditorSection) => refusal?.section === section && refusal,
     submitDocument,

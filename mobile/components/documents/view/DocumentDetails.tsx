@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { KeyValueRow, Row, RowBlock, RowGroup, Section, Text } from "@/components/ui";
 import type { Document } from "@/lib/api/documents";
 import { formatDate, getInitials } from "@/lib/format";
+import { EXEMPT_VAT_CATEGORY, VAT_EXEMPTION_REASONS } from "@/lib/tax";
 
 export function DocumentDetails({ document }: { document: Document }) {
   const { t } = useTranslation();
@@ -11,6 +12,8 @@ export function DocumentDetails({ document }: { document: Document }) {
   const { counterparty, payments, payment_method: paymentMethod } = document;
   const methods = payments.length > 0 ? payments.map(({ method }) => method) : [paymentMethod];
   const methodLabels = methods.map((method) => method && t(`common.paymentMethods.${method}`));
+  const exemptLines = document.lines.filter((line) => line.vat_category === EXEMPT_VAT_CATEGORY);
+  const exemptionCodes = [...new Set(exemptLines.flatMap((line) => line.exemption_code ?? []))];
 
   return (
     <Section title={t("documents.view.details")}>
@@ -33,7 +36,7 @@ export function DocumentDetails({ document }: { document: Document }) {
         )}
         <RowBlock>
           <KeyValueRow label={t("documents.editor.issueDate")} value={formatDate(document.issue_date)} />
-          <KeyValueRow label={t("documents.view.externalNumber")} value={document.external_number} />
+          <KeyValueRow label={t("documents.editor.externalNumber")} value={document.external_number} />
           <KeyValueRow label={t("documents.editor.tableNumber")} value={document.table_number} />
           <KeyValueRow label={t("documents.editor.payment")} value={methodLabels.join(", ")} />
           <KeyValueRow
@@ -46,6 +49,9 @@ export function DocumentDetails({ document }: { document: Document }) {
           />
           <KeyValueRow label={t("documents.view.cancellationMark")} value={document.cancellation_mark} />
         </RowBlock>
+        {exemptionCodes.map((code) => (
+          <Row key={code} title={t("documents.line.exemption")} subtitle={VAT_EXEMPTION_REASONS[code]} />
+        ))}
         {document.notes ? (
           <RowBlock>
             <Text selectable>{document.notes}</Text>

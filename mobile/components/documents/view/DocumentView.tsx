@@ -2,18 +2,18 @@ import { Redirect } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { DocumentPayments } from "@/components/payments/DocumentPayments";
-import { EmailSheet } from "@/components/payments/EmailSheet";
 import { ActionMenu, ActionTiles, Button, QueryScreen, Screen, SelectSheet, showErrorToast } from "@/components/ui";
-import { useDocumentQuery, useEmailDocument, type Document } from "@/lib/api/documents";
+import { useDocumentQuery, type Document } from "@/lib/api/documents";
 import { getSettlementOptions } from "@/lib/credits/settlement-options";
-import { getDocumentLabel, getDocumentPath, getTypeName, isNoteType } from "@/lib/documents/labels";
-import { joinDetails } from "@/lib/format";
+import { getDocumentLabel, getDocumentPath, isNoteType } from "@/lib/documents/labels";
 import { useDisclosure } from "@/lib/hooks/use-disclosure";
 
+import { DocumentEmailSheet } from "../DocumentEmailSheet";
 import { DocumentHistory } from "../DocumentHistory";
 import { LinkedDocuments } from "../LinkedDocuments";
 import { MarkCard } from "../MarkCard";
 import { TransmissionNotice } from "../TransmissionNotice";
+import { UndeliveredNotice } from "../UndeliveredNotice";
 import { useCancellation } from "../use-document-removal";
 import { DocumentDetails } from "./DocumentDetails";
 import { DocumentHero } from "./DocumentHero";
@@ -28,10 +28,9 @@ interface LoadedDocumentViewProps {
 
 function LoadedDocumentView({ document, onRefresh, onDeleted }: LoadedDocumentViewProps) {
   const { t } = useTranslation();
-  const emailDocument = useEmailDocument(document.id);
   const emailSheet = useDisclosure();
   const refundSheet = useDisclosure();
-  const cancel = useCancellation();
+  const requestCancellation = useCancellation();
   const { primaryAction, tileActions, menuActions } = useDocumentActions(document, {
     onEmail: emailSheet.open,
     onChooseRefund: refundSheet.open,
@@ -49,6 +48,7 @@ function LoadedDocumentView({ document, onRefresh, onDeleted }: LoadedDocumentVi
     >
       {tileActions.length > 0 && <ActionTiles actions={tileActions} />}
       <TransmissionNotice document={document} />
+      <UndeliveredNotice document={document} />
       <MarkCard document={document} />
       <DocumentLines document={document} />
       {document.settlement && <DocumentPayments documentId={document.id} />}
@@ -60,17 +60,9 @@ function LoadedDocumentView({ document, onRefresh, onDeleted }: LoadedDocumentVi
         onClose={refundSheet.close}
         title={t("credits.settlement")}
         options={getSettlementOptions(document.contact_id)}
-        onSelect={(refundMethod) => void cancel(document.id, refundMethod).catch(showErrorToast)}
+        onSelect={(refundMethod) => void requestCancellation(document.id, refundMethod).catch(showErrorToast)}
       />
-      {emailSheet.isOpen && (
-        <EmailSheet
-          title={t("documents.actions.email")}
-          subtitle={joinDetails(getTypeName(document), label)}
-          defaultEmail={document.counterparty?.email ?? ""}
-          onSend={emailDocument.mutateAsync}
-          onClose={emailSheet.close}
-        />
-      )}
+      {emailSheet.isOpen && <DocumentEmailSheet document={document} onClose={emailSheet.close} />}
     </Screen>
   );
 }

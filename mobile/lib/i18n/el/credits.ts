@@ -12,7 +12,7 @@ export const credits = {
   onAccount: "Στην καρτέλα",
   onAccountHint: "Μειώνει το ανοιχτό ποσό του παραστατικού. Δεν επιστρέφονται χρήματα.",
   refund: "Επιστροφή χρημάτων: {{method}}",
-  supplierNumber: "Αριθμός πιστωτικού προμηθευτή",
+  supplierNumber: "Αρ. πιστωτικού",
   notes: "Αιτιολογία",
   amount: "Ποσό πίστωσης",
   issue: "Έκδοση",
