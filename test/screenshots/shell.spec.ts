@@ -14,7 +14,7 @@ test("route outside the role", async ({ page }) => {
 
 test("unknown address", async ({ page, account }) => {
   await openApp(page, account, "/unknown");
-  await expect(page.getByRole("heading", { name: "Η σελίδα δεν βρέθηκε" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Η οθόνη δεν βρέθηκε" })).toBeVisible();
   await captureScreen(page, "shell-not-found");
 });
 

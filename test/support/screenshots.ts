@@ -18,7 +18,9 @@ const PHONE_WINDOWS = [
   { name: "large-phone", width: 440, height: 956 },
   { name: "small-phone", width: 320, height: 640 },
 ];
-const TABLET_WINDOWS = [
+/** These get the layout with a sidebar. */
+const WIDE_WINDOWS = [
+  { name: "phone-landscape", width: 844, height: 390 },
   { name: "tablet-portrait", width: 820, height: 1180 },
   { name: "tablet", width: 1180, height: 820 },
 ];
@@ -96,7 +98,7 @@ export async function captureScreen(page: Page, screenName: string, { phoneOnly 
 
   // Each window starts in the theme that the previous one ended in, which halves the theme changes.
   let colorScheme: ColorScheme = "light";
-  for (const window of phoneOnly ? PHONE_WINDOWS : [...PHONE_WINDOWS, ...TABLET_WINDOWS]) {
+  for (const window of phoneOnly ? PHONE_WINDOWS : [...PHONE_WINDOWS, ...WIDE_WINDOWS]) {
     await resizeAndAudit(page, screenName, window);
     captures.push(await saveCapture(page, screenName, window, colorScheme));
     colorScheme = colorScheme === "light" ? "dark" : "light";

@@ -35,7 +35,8 @@ export function useIsTablet(): boolean {
   return useWindowDimensions().width >= sizes.tabletBreakpoint;
 }
 
-/** True on a phone in landscape, which has a tablet's width but no height to spare. */
+/** True where there is no height to spare: on a small phone, on a phone in landscape, or with large text. */
 export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height < sizes.shortWindowHeight;
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < sizes.shortWindowHeight;
 }

@@ -19,7 +19,7 @@ export const sizes = {
   sidebarWidth: 220,
   collapsedSidebarWidth: 60,
   tabletBreakpoint: 768,
-  shortWindowHeight: 500,
+  shortWindowHeight: 660,
 } as const;
 
 export const opacity = { pressed: 0.6, disabled: 0.45 } as const;

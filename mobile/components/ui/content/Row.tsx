@@ -55,7 +55,7 @@ function RowValue({ value, valueColor }: RowProps) {
   );
 }
 
-function RowText(props: RowProps) {
+function RowText(props: RowProps & { hasValue: boolean }) {
   const { title, titleColor, subtitle, detail, error, children, numberOfLines } = props;
   const styles = useStyles();
   return (
@@ -64,7 +64,7 @@ function RowText(props: RowProps) {
         <Text variant="bodyStrong" color={titleColor} numberOfLines={numberOfLines} style={styles.fill}>
           {title}
         </Text>
-        {detail ? <RowValue {...props} /> : null}
+        {props.hasValue && <RowValue {...props} />}
       </View>
       {subtitle || detail ? (
         <View style={styles.line}>
@@ -94,8 +94,10 @@ function RowText(props: RowProps) {
 export function Row(props: RowProps) {
   const { icon, tile, leading, accessory, trailing, onPress, value, detail } = props;
   const styles = useStyles();
-  const hasChevron = props.hasChevron ?? Boolean(onPress && !value && !detail && !accessory && !trailing);
   const isNarrow = useIsNarrow();
+  const hasChevron =
+    !(isNarrow && value) && (props.hasChevron ?? Boolean(onPress && !value && !detail && !accessory && !trailing));
+  const isValueBesideTitle = Boolean(detail) || isNarrow;
   const hasTile = !(isNarrow && props.isTileOptional);
   const isStacked = isNarrow && props.isTrailingWide;
   const { subtitle, hint } = isNarrow && !props.subtitle ? { subtitle: props.hint, hint: undefined } : props;
@@ -104,8 +106,13 @@ export function Row(props: RowProps) {
   const content = (
     <>
       {leading ?? (tile ? hasTile && <Tile {...tile} /> : icon && <Icon name={icon} color={props.titleColor} />)}
-      <RowText {...props} subtitle={subtitle} numberOfLines={props.numberOfLines ?? (isNarrow ? 3 : 2)} />
-      {detail ? null : <RowValue {...props} />}
+      <RowText
+        {...props}
+        hasValue={isValueBesideTitle}
+        subtitle={subtitle}
+        numberOfLines={props.numberOfLines ?? (isNarrow ? 3 : 2)}
+      />
+      {!isValueBesideTitle && <RowValue {...props} />}
       {hint ? (
         <Text variant="caption" color="textSecondary" align="right" numberOfLines={2} style={styles.hint}>
           {hint}

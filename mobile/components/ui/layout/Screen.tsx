@@ -31,11 +31,9 @@ export interface ScreenProps extends ScreenHeaderProps {
   onRefresh?: () => Promise<unknown>;
 }
 
-function useBottomInset(): number {
-  const insets = useSafeAreaInsets();
+function useIsAboveTabBar(): boolean {
   const isTablet = useIsTablet();
-  const isAboveTabBar = use(ScreenPlacementContext) === "tab" && !isTablet;
-  return isAboveTabBar ? 0 : insets.bottom;
+  return use(ScreenPlacementContext) === "tab" && !isTablet;
 }
 
 function OfflineBanner() {
@@ -56,15 +54,17 @@ function ScrollingHeader({ children }: { children: ReactNode }) {
 export function Screen(props: ScreenProps) {
   const { children, isScrollable = true, isWide, footer, toolbar, banner, onRefresh, header, ...headerProps } = props;
   const styles = useStyles();
-  const bottomInset = useBottomInset();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useIsAboveTabBar();
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
   const widthStyle = isWide ? undefined : styles.readableWidth;
-  useToastClearance(footerHeight);
+  useToastClearance(footerHeight + (isAboveTabBar ? sizes.header : 0));
   // Beside a detail pane the search field moves under the navy bar, so that all bars have one height.
   const isListPane = use(IsListPaneContext);
   const toolbarHeader = isListPane ? header : null;
-  const isHeaderScrolling = useIsShortWindow() && isScrollable && !isListPane;
+  const isHeaderScrolling = useIsShortWindow() && isScrollable && !isListPane && !toolbar;
 
   const footerView = footer ? (
     <View style={[styles.footer, { paddingBottom: bottomInset }]}>

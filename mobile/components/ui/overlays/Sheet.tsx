@@ -148,7 +148,13 @@ const useStyles = createStyles((colors) => ({
   backdrop: { position: "absolute", inset: 0, backgroundColor: colors.overlay },
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   centered: { justifyContent: "center", alignItems: "center" },
-  panel: { flexShrink: 1, width: "100%", backgroundColor: colors.surface },
+  panel: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: sizes.tabletBreakpoint,
+    alignSelf: "center",
+    backgroundColor: colors.surface,
+  },
   centeredPanel: {
     maxWidth: sizes.sheetWidth,
     marginBottom: spacing.xxl,

@@ -15,10 +15,10 @@ export function ToastView({ message, tone }: Toast) {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const footerHeight = useToastStore((state) => state.footerHeight);
+  const clearance = useToastStore((state) => state.clearance);
   const { foreground, background } = toneColors[tone];
-  // The header height also clears the tab bar.
-  const bottom = insets.bottom + Math.max(footerHeight, sizes.header) + spacing.md;
+  // The minimum clears the footer of a sheet.
+  const bottom = insets.bottom + Math.max(clearance, sizes.button + 2 * spacing.md) + spacing.md;
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.container, { bottom }]}>

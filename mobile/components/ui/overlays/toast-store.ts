@@ -11,11 +11,11 @@ export interface Toast {
 
 interface ToastState {
   toast: Toast | null;
-  /** The height of the focused screen's footer, which a toast must not cover. */
-  footerHeight: number;
+  /** The height of the focused screen's footer and tab bar, which a toast must not cover. */
+  clearance: number;
 }
 
-export const useToastStore = create<ToastState>(() => ({ toast: null, footerHeight: 0 }));
+export const useToastStore = create<ToastState>(() => ({ toast: null, clearance: 0 }));
 
 /** Replaces the current toast. */
 export function showToast(message: string, tone: Toast["tone"] = "success"): void {
@@ -31,9 +31,9 @@ export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-export function useToastClearance(footerHeight: number): void {
+export function useToastClearance(clearance: number): void {
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (isFocused) useToastStore.setState({ footerHeight });
-  }, [footerHeight, isFocused]);
+    if (isFocused) useToastStore.setState({ clearance });
+  }, [clearance, isFocused]);
 }

@@ -37,7 +37,7 @@ export const navigation = {
   collapseSidebar: "Σύμπτυξη μενού",
   expandSidebar: "Ανάπτυξη μενού",
   goHome: "Μετάβαση στην αρχική",
-  notFoundTitle: "Η σελίδα δεν βρέθηκε",
+  notFoundTitle: "Η οθόνη δεν βρέθηκε",
   notFoundMessage: "Ο σύνδεσμος που ανοίξατε δεν οδηγεί σε κάποια οθόνη της εφαρμογής.",
   crashTitle: "Κάτι δεν πήγε καλά",
   crashMessage: "Η οθόνη δεν μπόρεσε να εμφανιστεί. Ό,τι έχετε αποθηκεύσει είναι ασφαλές.",
