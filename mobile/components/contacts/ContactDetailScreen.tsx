@@ -106,6 +106,7 @@ function ContactDetails({ contact }: { contact: Contact }) {
             icon="call-outline"
             title={phone}
             subtitle={t("contacts.actions.call")}
+            hasChevron={false}
             onPress={() => links.openUrl(`tel:${phone.replace(/[^\d+,]/g, "")}`)}
           />
         )}
@@ -114,6 +115,7 @@ function ContactDetails({ contact }: { contact: Contact }) {
             icon="mail-outline"
             title={email}
             subtitle={t("contacts.actions.email")}
+            hasChevron={false}
             onPress={() => links.openUrl(`mailto:${email.split("@").map(encodeURIComponent).join("@")}`)}
           />
         )}
@@ -122,6 +124,7 @@ function ContactDetails({ contact }: { contact: Contact }) {
             icon="location-outline"
             title={address}
             subtitle={t("contacts.actions.map")}
+            hasChevron={false}
             onPress={() => links.openMaps(address)}
           />
         )}

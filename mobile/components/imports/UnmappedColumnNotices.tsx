@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Button, Columns, Notice } from "@/components/ui";
 import type { ImportKind } from "@/lib/api/imports";
@@ -10,6 +11,7 @@ import {
   PRICE_KEYS,
   type TablePreview,
 } from "@/lib/imports/table-options";
+import { spacing } from "@/lib/theme";
 
 import { getSourceColumnName } from "./TableMapping";
 
@@ -37,17 +39,19 @@ export function UnmappedColumnNotices({ kind, preview, onMappingChange }: Unmapp
           title={t("imports.priceQuestion.title", { column: priceColumn.header })}
           message={t("imports.priceQuestion.message")}
         >
-          <Columns isStacked={isNarrow}>
-            {PRICE_KEYS.map((key) => (
-              <Button
-                key={key}
-                variant="secondary"
-                size="small"
-                label={t(`imports.priceQuestion.${key}`)}
-                onPress={() => onMappingChange(assignColumn(preview.mapping, priceColumn.index, key))}
-              />
-            ))}
-          </Columns>
+          <View style={{ paddingTop: spacing.sm }}>
+            <Columns isStacked={isNarrow}>
+              {PRICE_KEYS.map((key) => (
+                <Button
+                  key={key}
+                  variant="secondary"
+                  size="small"
+                  label={t(`imports.priceQuestion.${key}`)}
+                  onPress={() => onMappingChange(assignColumn(preview.mapping, priceColumn.index, key))}
+                />
+              ))}
+            </Columns>
+          </View>
         </Notice>
       )}
       {skippedNames.length > 0 && (

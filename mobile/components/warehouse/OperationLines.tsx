@@ -58,7 +58,7 @@ function LineField({ control, isCount, line, index, availableQuantity, onRemove 
         hint={getHint()}
         placeholder={t(isCount ? "warehouse.operation.countedQuantity" : "warehouse.operation.quantity")}
         suffix={unitSymbol}
-        autoFocus
+        autoFocus={index === 0}
         trailing={
           <IconButton
             icon="trash-outline"
@@ -87,7 +87,7 @@ export function OperationLines({ control, isCount }: OperationLinesProps) {
     } else if (productIds.includes(product.id)) {
       showToast(translateErrorCode("product_repeated", { product_name: product.name }), "warning");
     } else {
-      append(createOperationLine(product), { shouldFocus: false });
+      append(createOperationLine(product), { focusName: `lines.${lines.length}.quantity` });
     }
   }
 

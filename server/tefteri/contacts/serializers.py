@@ -29,15 +29,15 @@ class ContactSerializer(serializers.Serializer[Any]):
     is_archived = serializers.BooleanField()
 
 
-ADDRESS_COLUMNS = {name: str(field.source) for name, field in AddressSerializer().fields.items()}
-FLAT_COLUMNS = [name for name in ContactSerializer().get_fields() if name != "address"]
-CONTACT_COLUMNS = [*FLAT_COLUMNS, *ADDRESS_COLUMNS.values()]
+ADDRESS_SOURCES = {name: str(field.source) for name, field in AddressSerializer().fields.items()}
+FLAT_FIELDS = [name for name in ContactSerializer().get_fields() if name != "address"]
+CONTACT_ROW_FIELDS = [*FLAT_FIELDS, *ADDRESS_SOURCES.values()]
 
 
 def serialize_contact_row(row: dict[str, Any]) -> dict[str, Any]:
-    """Give a `.values(*CONTACT_COLUMNS)` row the shape of `ContactSerializer`, at a fraction of its cost."""
-    address = {name: row[column] for name, column in ADDRESS_COLUMNS.items()}
-    return {name: row[name] for name in FLAT_COLUMNS} | {"address": address}
+    """Give a `.values(*CONTACT_ROW_FIELDS)` row the shape of `ContactSerializer`, at a fraction of its cost."""
+    address = {name: row[source] for name, source in ADDRESS_SOURCES.items()}
+    return {name: row[name] for name in FLAT_FIELDS} | {"address": address}
 
 
 class ContactUpdateSerializer(serializers.Serializer[Any]):

@@ -13,7 +13,7 @@ from tefteri.companies.roles import OFFICE_ROLES, READER_ROLES
 from tefteri.contacts.models import Contact
 from tefteri.contacts.selectors import search_contacts
 from tefteri.contacts.serializers import (
-    CONTACT_COLUMNS,
+    CONTACT_ROW_FIELDS,
     ContactCreateSerializer,
     ContactQuerySerializer,
     ContactSerializer,
@@ -40,7 +40,7 @@ class ContactViewSet(CompanyViewSet):
     def list(self, request: Request) -> Response:
         query = get_shared_serializer(ContactQuerySerializer).run_validation(request.query_params)
         contacts = search_contacts(company=self.company, **query)
-        rows = self.paginate_queryset(contacts.values(*CONTACT_COLUMNS, "search_rank")) or []
+        rows = self.paginate_queryset(contacts.values(*CONTACT_ROW_FIELDS, "search_rank")) or []
         return self.get_paginated_response([serialize_contact_row(row) for row in rows])
 
     def retrieve(self, request: Request, pk: UUID) -> Response:

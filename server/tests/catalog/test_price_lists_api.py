@@ -75,3 +75,20 @@ def test_deleting_a_list_keeps_its_contacts(api_client, company, item):
 
     contact.refresh_from_db()
     assert contact.price_list_id is None
+
+
+@pytest.mark.parametrize("list_count", [1, 10])
+def test_list_runs_two_queries(api_client, company, list_count, django_assert_num_queries):
+    PriceListItemFactory.create_batch(list_count, price_list__company=company)
+
+    with django_assert_num_queries(2):
+        api_client.get(URL)
+
+
+@pytest.mark.parametrize("item_count", [1, 10])
+def test_item_list_runs_three_queries(api_client, company, item_count, django_assert_num_queries):
+    price_list = PriceListFactory(company=company)
+    PriceListItemFactory.create_batch(item_count, price_list=price_list)
+
+    with django_assert_num_queries(3):
+        api_client.get(f"{URL}/{price_list.id}/items")

@@ -1,6 +1,7 @@
 from decimal import Decimal
 
 import pytest
+from django.db import connection
 
 from tefteri.catalog.models import Product
 from tefteri.inventory.models import StockMovement
@@ -66,6 +67,23 @@ def test_price_change_advances_the_update_time(company):
     import_products(company, "Κωδικός;Όνομα;Τιμή με ΦΠΑ\nA-1;Καφές φίλτρου;13,50\n")
 
     assert get_products("retail_price_cents", updated_at__gt=product.updated_at) == [(1350,)]
+
+
+@pytest.mark.parametrize(
+    ("prices", "header", "expected"),
+    [
+        ((0, 0), "Τιμή με ΦΠΑ", (2000, 2480)),
+        ((1000, 1240), "Τιμή με ΦΠΑ", (2000, 2480)),
+        ((1000, 1240), "Τιμή χωρίς ΦΠΑ", (2480, 3075)),
+        ((800, 1240), "Τιμή με ΦΠΑ", (800, 2480)),
+    ],
+)
+def test_new_price_changes_the_other_price_unless_they_are_set_apart(company, prices, header, expected):
+    ProductFactory(company=company, code="A-1", wholesale_price_cents=prices[0], retail_price_cents=prices[1])
+
+    import_products(company, f"Κωδικός;Όνομα;{header}\nA-1;Καφές φίλτρου;24,80\n")
+
+    assert get_products("wholesale_price_cents", "retail_price_cents") == [expected]
 
 
 def test_stock_of_a_product_with_movements_is_ignored(company):
@@ -139,3 +157,25 @@ def test_query_count_does_not_grow_with_rows(company, row_count, django_assert_m
 
     with django_assert_max_num_queries(30):
         import_products(company, content)
+
+
+def import_stocked_products(company, numbers):
+    import_products(company, "Όνομα;Απόθεμα\n" + "".join(f"Είδος {number};1\n" for number in numbers))
+    connection.check_constraints()
+
+
+def count_scanned_products():
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT seq_tup_read FROM pg_stat_xact_user_tables WHERE relname = 'catalog_product'")
+        return cursor.fetchone()[0]
+
+
+def test_large_import_into_a_small_table_does_not_scan_it_for_each_row(company):
+    ProductFactory.create_batch(10, company=company)
+    connection.cursor().execute("ANALYZE catalog_product")
+    import_stocked_products(company, range(10))
+    initial_count = count_scanned_products()
+
+    import_stocked_products(company, range(10, 510))
+
+    assert count_scanned_products() - initial_count < 10_000

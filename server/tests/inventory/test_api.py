@@ -157,3 +157,21 @@ def test_repeated_count_with_no_differences_posts_nothing(api_client, product):
     post_operation(api_client, "adjustment", (product, "10"), id=operation_id)
 
     assert get_stock_quantity(product) == 7
+
+
+@pytest.mark.parametrize("movement_count", [1, 10])
+def test_product_history_runs_four_queries(api_client, product, movement_count, django_assert_num_queries):
+    for _ in range(movement_count):
+        post_operation(api_client, "receipt", (product, "1"))
+
+    with django_assert_num_queries(4):
+        api_client.get(MOVEMENTS_URL, {"product_id": product.id})
+
+
+@pytest.mark.parametrize("warehouse_count", [1, 10])
+def test_warehouse_list_runs_three_queries(api_client, company, warehouse_count, django_assert_num_queries):
+    get_default_warehouse(company=company)
+    WarehouseFactory.create_batch(warehouse_count, company=company)
+
+    with django_assert_num_queries(3):
+        api_client.get(WAREHOUSES_URL)

@@ -28,7 +28,7 @@ export const contacts = {
     pay: "Πληρωμή",
     statement: "Καρτέλα",
     call: "Κλήση",
-    email: "Email",
+    email: "Αποστολή email",
     map: "Άνοιγμα στον χάρτη",
   },
   documents: {

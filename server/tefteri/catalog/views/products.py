@@ -34,7 +34,7 @@ from tefteri.inventory.selectors import (
 )
 
 PRODUCT_READER_ROLES = READER_ROLES | SELLER_ROLES
-PRODUCT_COLUMNS = list(ProductSerializer().get_fields())
+PRODUCT_ROW_FIELDS = list(ProductSerializer().get_fields())
 
 
 class ProductViewSet(CompanyViewSet):
@@ -64,7 +64,7 @@ class ProductViewSet(CompanyViewSet):
         if is_in_transit:
             products = filter_in_transit(products)
         products = annotate_list_price(products, price_list=price_list)
-        rows = self.paginate_queryset(products.values(*PRODUCT_COLUMNS, "search_rank")) or []
+        rows = self.paginate_queryset(products.values(*PRODUCT_ROW_FIELDS, "search_rank")) or []
         return self.get_paginated_response(self.serialize_products(rows))
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
@@ -118,7 +118,7 @@ class ProductViewSet(CompanyViewSet):
 
     def serialize_product(self, product_id: UUID) -> dict[str, Any]:
         products = annotate_list_price(annotate_stock_quantity(self.get_queryset()), price_list=None)
-        row = products.filter(id=product_id).values(*PRODUCT_COLUMNS).first()
+        row = products.filter(id=product_id).values(*PRODUCT_ROW_FIELDS).first()
         if row is None:
             raise NotFoundError
         return self.serialize_products([row])[0]

@@ -123,7 +123,7 @@ def parse_table(file_rows: Sequence[TableRow], columns: Sequence[Column], option
     for column, index in mapped_columns:
         _parse_column(table, column, index)
     _report_extra_cells(table)
-    if table.rows and _has_total_label(table.rows[-1].source) and _sums_previous_rows(table):
+    if table.rows and _has_total_label(table.rows[-1].source) and _ends_with_column_sum(table):
         table.rows.pop()
     return table
 
@@ -158,7 +158,7 @@ def _is_total_row(row: TableRow, mapped_columns: Sequence[tuple[Column, int]]) -
     return _has_total_label(row) and value_types <= NUMERIC_VALUE_TYPES
 
 
-def _sums_previous_rows(table: Table) -> bool:
+def _ends_with_column_sum(table: Table) -> bool:
     """Return whether an amount or quantity of the last row is the sum of two or more values above it."""
     *previous_rows, last_row = table.rows
     for column in table.columns:

@@ -31,6 +31,7 @@ from tefteri.imports.importers.plan import (
 from tefteri.imports.importers.product_columns import KIND_LABELS, PRODUCT_COLUMNS, UNIT_LABELS
 from tefteri.inventory.models import StockLevel, Warehouse
 from tefteri.inventory.operations import post_opening_stock
+from tefteri.tax.totals import add_vat, remove_vat
 from tefteri.tax.vat import OUTSIDE_VAT_CATEGORY, VAT_CATEGORIES
 
 KINDS_BY_LABEL = build_label_map(KIND_LABELS)
@@ -180,12 +181,28 @@ def _plan_row(
         normalize_product(product)
         return PlannedRecord(row, product, ImportAction.CREATE, quantity)
 
+    fields |= _derive_other_price(product, fields)
     item = PlannedRecord(row, product, update_record(product, fields, normalize_product))
     if product.id in stock_quantities:
         item.is_opening_value_ignored = quantity not in (None, stock_quantities[product.id])
     elif quantity:
         item.action, item.opening_value = ImportAction.UPDATE, quantity
     return item
+
+
+def _derive_other_price(product: Product, fields: dict[str, Any]) -> dict[str, int]:
+    """Return the price that follows from the row's only price, unless the product's two prices are set apart."""
+    vat_category = fields.get("vat_category", product.vat_category)
+    given_keys = fields.keys() & {"retail_price_cents", "wholesale_price_cents"}
+    if len(given_keys) != 1 or vat_category not in VAT_CATEGORIES:
+        return {}
+    (key,) = given_keys
+    is_unchanged = (fields[key], vat_category) == (getattr(product, key), product.vat_category)
+    if is_unchanged or remove_vat(product.retail_price_cents, product.vat_category) != product.wholesale_price_cents:
+        return {}
+    if key == "retail_price_cents":
+        return {"wholesale_price_cents": remove_vat(fields[key], vat_category)}
+    return {"retail_price_cents": add_vat(fields[key], vat_category)}
 
 
 def _generate_missing_codes(company: Company, products: Sequence[Product]) -> None:
