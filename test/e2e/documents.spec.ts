@@ -50,7 +50,7 @@ async function signUpWithCompanyAndProvider(page: Page) {
   await page.getByLabel("Όνομα χρήστη").fill("test");
   await page.getByLabel("Κλειδί συνδρομής").fill("test-key");
   await pressButton(page, "Αποθήκευση");
-  await expect(page.getByText("Τα διαπιστευτήρια αποθηκεύτηκαν")).toBeVisible();
+  await expect(page.getByText("Αποθηκεύτηκε")).toBeVisible();
 }
 
 test("acceptance 2: an invoice of three units shows its totals and takes number 1", async ({ page, account }) => {

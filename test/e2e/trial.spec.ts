@@ -1,5 +1,5 @@
 import { expect, test } from "../support";
-import { expectText, fillField } from "../support/catalog";
+import { expectText } from "../support/catalog";
 import { fillProof } from "../support/delivery";
 import { chooseCustomerAndProduct, pressButton } from "../support/document-editor";
 import { tapButton } from "../support/pos";
@@ -70,10 +70,8 @@ test("stock follows the visitor's invoice, sale and delivery", async ({ page }) 
 
 test("a disabled action offers sign-in, which deletes the trial's data", async ({ page }) => {
   await openTrial(page);
-  await page.goto("/settings/provider");
-  await fillField(page, "Όνομα χρήστη", "user");
-  await page.getByLabel("Κλειδί συνδρομής", { exact: true }).fill("key");
-  await pressButton(page, /Αποθήκευση|Σύνδεση/);
+  await page.goto("/settings/plan");
+  await pressButton(page, "Αναβάθμιση σε Επιχειρηματικό");
 
   await page.getByRole("alertdialog").getByRole("button", { name: "Σύνδεση" }).click();
 

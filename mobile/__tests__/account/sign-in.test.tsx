@@ -84,7 +84,7 @@ test("a lock-out says how long it lasts", async () => {
 
   await typeText("Κωδικός σύνδεσης", "123456");
 
-  expect(await screen.findByText(/σε 15 λεπ/)).toBeOnTheScreen();
+  expect(await screen.findByText(/σε 15 λεπτά\./)).toBeOnTheScreen();
 });
 
 test("a new code can be requested after thirty seconds", async () => {

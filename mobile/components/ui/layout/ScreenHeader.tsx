@@ -75,7 +75,7 @@ export function ScreenHeader({
   return (
     <OnBrandContext value>
       <View style={[styles.container, { paddingTop: insets.top }]}>
-        <View style={styles.bar}>
+        <View style={[styles.bar, contentStyle]}>
           {leadingKind === "logo" && <Logo />}
           {(leadingKind === "back" || leadingKind === "close") && (
             <View style={styles.backButton}>

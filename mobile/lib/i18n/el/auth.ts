@@ -13,5 +13,7 @@ export const auth = {
   resend: "Αποστολή νέου κωδικού",
   resendIn: "Νέος κωδικός σε {{seconds}} δευτ.",
   codeResent: "Στείλαμε νέο κωδικό",
+  minutes_one: "ένα λεπτό",
+  minutes_other: "{{count}} λεπτά",
   lockedOut: "Η σύνδεση κλειδώθηκε προσωρινά",
 } as const;

@@ -28,7 +28,8 @@ export const accountHandlers: TrialHandlers = {
       const entry = { id, resource_id: id, label: `${series_code} ${number}`, user_name: VISITOR.display_name };
       return issued_at === null ? [] : [{ ...entry, created_at: issued_at, action: "document.issued", details: {} }];
     });
-    return paginate(entries.reverse(), query);
+    entries.sort((first, second) => Date.parse(second.created_at) - Date.parse(first.created_at));
+    return paginate(entries, query);
   },
   "GET /account/deletion-preview": ({ state }) => {
     const issuedCount = state.documents.filter(({ number }) => number !== null).length;
