@@ -1,9 +1,15 @@
 import { readFile } from "node:fs/promises";
 
+import { endOfQuarter, format, subQuarters } from "date-fns";
+
 import { createCompanyAccount, expect, openApp, setStandInMode, test } from "../support";
 import { pressButton } from "../support/document-editor";
 import { addMember } from "../support/members";
-import { createCustomer, issueSale } from "../support/reports";
+import { createCustomer, issueSale, recordEuPurchase } from "../support/reports";
+
+function getPreviousQuarterEnd(): string {
+  return format(endOfQuarter(subQuarters(new Date(), 1)), "yyyy-MM-dd");
+}
 
 test("the dashboard follows a new sale without a reload", async ({ page, account }) => {
   await openApp(page, account);
@@ -43,20 +49,32 @@ test("retry all sends what waited for the provider", async ({ page, account }) =
   await expect(page.getByText("Όλα έχουν διαβιβαστεί")).toBeVisible();
 });
 
-test("an accountant opens a client from the overview and locks its period", async ({ page, account }) => {
+test("an accountant closes a client's quarter from the overview", async ({ page, account }) => {
   const accountant = await addMember(account, "accountant");
   const client = await createCompanyAccount({ name: "Φούρνος Αφοί Γεωργίου" });
   const invitation = await client.api.post("/invitations", { email: accountant.user.email, role: "accountant" });
   await accountant.api.post(`/received-invitations/${invitation.id}/accept`);
-  await issueSale(client, (await createCustomer(client, "Καφέ Ακρόπολη")).id, 10_000);
+  const quarterEnd = getPreviousQuarterEnd();
+  await recordEuPurchase(client, 10_000, quarterEnd);
   await openApp(page, accountant, "/overview");
 
-  await pressButton(page, /^Φούρνος Αφοί Γεωργίου\s*24,00/);
-  await expect(page.getByRole("heading", { name: "Φούρνος Αφοί Γεωργίου" })).toBeVisible();
-  await page.getByRole("button", { name: "Αναφορές" }).first().click();
-  await pressButton(page, /^Κλείδωμα περιόδου/);
-  await pressButton(page, /^Κλείδωμα$/);
+  await test.step("open the previous quarter's VAT", async () => {
+    await pressButton(page, /Προηγούμενη/);
+    await pressButton(page, /^Φούρνος Αφοί Γεωργίου/);
+    await pressButton(page, /ΦΠΑ περιόδου$/);
+    await expect(page.getByLabel("364 · Ενδοκοινοτικές αποκτήσεις αγαθών: 100,00\u00a0€")).toBeVisible();
+  });
 
-  await expect(page.getByText("Η περίοδος κλειδώθηκε")).toBeVisible();
-  expect((await client.api.get("/company")).lock_date).not.toBeNull();
+  await test.step("lock the quarter", async () => {
+    await pressButton(page, /Κλείδωμα περιόδου/);
+    await pressButton(page, /^Κλείδωμα$/);
+    await expect(page.getByText("Η περίοδος είναι κλειδωμένη")).toBeVisible();
+    expect((await client.api.get("/company")).lock_date).toBe(quarterEnd);
+  });
+
+  await test.step("return to the same quarter of the overview", async () => {
+    await pressButton(page, "Πίσω");
+    await expect(page.getByRole("button", { name: /^Φούρνος Αφοί Γεωργίου.*Κλειδωμένη έως/ })).toBeVisible();
+    await expect(page).toHaveURL(new RegExp(`dateTo=${quarterEnd}`));
+  });
 });

@@ -56,7 +56,7 @@ test("empty states and statement import", async ({ page, account }) => {
   await pressButton(page, "Αποθήκευση");
   await pressButton(page, "Εισαγωγή κινήσεων");
   await pickStatementFile(page, "Πότε;Αιτιολογία;Ποσό\n31/02/2026;ΕΜΒΑΣΜΑ;5,00");
-  await captureWhenVisible(page, "Άλλη μορφή: ελέγξτε τις στήλες", "bank-import-mapping");
+  await captureWhenVisible(page, "Άγνωστη μορφή: ελέγξτε τις στήλες", "bank-import-mapping");
   await pickStatementFile(page, buildStatement(invoice.issue_date), /άλλο/i);
-  await captureWhenVisible(page, "4 νέες κινήσεις", "bank-import-preview");
+  await captureWhenVisible(page, "4 νέες", "bank-import-preview");
 });

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { captureScreen, expect, openApp, setStandInMode, signInToDemo, test } from "../support";
-import { createCustomer, issueSale } from "../support/reports";
+import { createCustomer, issueSale, recordEuPurchase } from "../support/reports";
 
 const TAX_PERIOD = `dateFrom=${new Date().getFullYear() - 1}-01-01&dateTo=${new Date().getFullYear()}-12-31`;
 
@@ -44,6 +44,21 @@ for (const [name, path, text] of [
     await captureLoadedScreen(page, name, text);
   });
 }
+
+test("VAT return with an EU purchase", async ({ page, account }) => {
+  const invoice = await issueSale(account, (await createCustomer(account, "Καφέ Ακρόπολη")).id, 12_345_678);
+  await recordEuPurchase(account, 1_234_500, invoice.issue_date);
+  await openApp(page, account, "/reports/vat");
+  await captureLoadedScreen(page, "report-vat-reverse-charge", "Με την αντίστροφη χρέωση");
+  await page.getByText("Δεν περιλαμβάνονται υπόλοιπα").scrollIntoViewIfNeeded();
+  await captureScreen(page, "report-vat-return");
+});
+
+test("overview actions", async ({ page }) => {
+  await openApp(page, await signInToDemo("accountant"), "/overview");
+  await page.getByText(/^ΑΦΜ/).first().click();
+  await captureLoadedScreen(page, "overview-actions", "Αρχική της εταιρείας");
+});
 
 test("empty report", async ({ page, account }) => {
   await openApp(page, account, "/reports/vat");

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withDelay, withRepeat, with
 
 import { Icon, Text } from "@/components/ui";
 import type { AssistantRecord } from "@/lib/api/assistant";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 import { createStyles, sizes, spacing } from "@/lib/theme";
 
 const AVATAR_SIZE = 30;
@@ -34,11 +35,14 @@ interface AnswerFrameProps {
 
 export function AnswerFrame({ children, attachment }: AnswerFrameProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.answer}>
-      <View style={styles.avatar}>
-        <Icon name="sparkles" color="accent" size={sizes.iconSmall} />
-      </View>
+      {!isNarrow && (
+        <View style={styles.avatar}>
+          <Icon name="sparkles" color="accent" size={sizes.iconSmall} />
+        </View>
+      )}
       <View style={[styles.answerColumn, Boolean(attachment) && styles.fill]}>
         <View style={styles.answerBubble}>{children}</View>
         {attachment}

@@ -14,6 +14,7 @@ const OFFICE_SUGGESTIONS: Suggestion[] = [
   "debtors",
   "quarterVat",
   "monthSales",
+  "stock",
   "topProducts",
   "topCustomers",
   "transmissions",

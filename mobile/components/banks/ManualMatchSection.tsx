@@ -5,11 +5,13 @@ import { EntrySelectionSheet } from "@/components/payments/EntrySelectionSheet";
 import { Row, RowGroup, Section, showErrorToast, showToast } from "@/components/ui";
 import { type BankMovement, type MatchSelection, useIgnoreBankMovement, useMatchBankMovements } from "@/lib/api/banks";
 import { useDisclosure } from "@/lib/hooks/use-disclosure";
+import { useGoBack } from "@/lib/hooks/use-go-back";
 
 import { PaymentSelectionSheet } from "./PaymentSelectionSheet";
 
 export function ManualMatchSection({ movement }: { movement: BankMovement }) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const entrySheet = useDisclosure();
   const paymentSheet = useDisclosure();
   const contactPicker = useDisclosure();
@@ -25,6 +27,7 @@ export function ManualMatchSection({ movement }: { movement: BankMovement }) {
   async function markMovementIgnored() {
     await ignoreMovement.mutateAsync(true);
     showToast(t("banks.match.ignored"));
+    goBack();
   }
 
   const options = [

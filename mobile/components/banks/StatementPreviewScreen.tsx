@@ -40,7 +40,9 @@ function PreviewSummary({ preview }: { preview: StatementPreview }) {
       <Card>
         <KeyValueRow label={t("banks.import.incoming")} value={formatSignedMoney(preview.incoming_cents)} />
         <KeyValueRow label={t("banks.import.outgoing")} value={formatSignedMoney(-preview.outgoing_cents)} />
-        <KeyValueRow label={t("banks.import.duplicateCount")} value={formatInteger(preview.duplicate_count)} />
+        {preview.duplicate_count > 0 && (
+          <KeyValueRow label={t("banks.import.duplicateCount")} value={formatInteger(preview.duplicate_count)} />
+        )}
         {preview.locked_count > 0 && (
           <KeyValueRow label={t("banks.import.lockedCount")} value={formatInteger(preview.locked_count)} />
         )}

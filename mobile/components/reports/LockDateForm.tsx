@@ -8,6 +8,7 @@ import { applyErrorToForm, hasErrorCode } from "@/lib/api/errors";
 import { useSetLockDate } from "@/lib/api/reports";
 import type { Schemas } from "@/lib/api/types";
 import { addDaysToDate, getToday, type IsoDate } from "@/lib/format";
+import { useGoBack } from "@/lib/hooks/use-go-back";
 import { canSetLockDate, lockDateSchema } from "@/lib/reports/lock-date-form";
 import { useReportPeriod } from "@/lib/reports/route-params";
 import { getVatPeriod } from "@/lib/reports/vat-period";
@@ -17,6 +18,7 @@ type LockDateCompany = Pick<Schemas["Company"], "lock_date" | "role" | "vat_peri
 export function LockDateForm({ company }: { company: LockDateCompany }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const goBack = useGoBack();
   const setLockDate = useSetLockDate();
   const currentDate = company.lock_date;
   const canChange = canSetLockDate(company.role);
@@ -38,6 +40,7 @@ export function LockDateForm({ company }: { company: LockDateCompany }) {
     try {
       await setLockDate.mutateAsync(lockDate);
       showToast(t(lockDate ? "reports.lockDate.locked" : "reports.lockDate.unlockDone"));
+      if (lockDate) goBack();
     } catch (error) {
       applyErrorToForm(error, form);
     }

@@ -1,5 +1,4 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
-import { useState } from "react";
 import { z } from "zod";
 
 import type { JournalFilters } from "@/lib/api/reports";
@@ -25,11 +24,12 @@ const journalFiltersSchema = z
   })
   .partial();
 
-/** The period that the user picked, or else that of the route's `dateFrom` and `dateTo`, or else `defaultPeriod`. */
+/** The period is kept in the route's `dateFrom` and `dateTo`, so it outlives a change of company. */
 export function useReportPeriod(defaultPeriod: Period) {
+  const router = useRouter();
   const routePeriod = periodSchema.safeParse(useLocalSearchParams()).data;
-  const [selectedPeriod, setSelectedPeriod] = useState<Period>();
-  return [selectedPeriod ?? routePeriod ?? defaultPeriod, setSelectedPeriod] as const;
+  const setPeriod = ({ dateFrom, dateTo }: Period) => router.setParams({ dateFrom, dateTo });
+  return [routePeriod ?? defaultPeriod, setPeriod] as const;
 }
 
 export function useRouteJournalFilters(): JournalFilters {
