@@ -62,7 +62,7 @@ describe("VAT", () => {
   test("opens the documents of EU purchases", async () => {
     const { getSearchParams } = await renderReport(VatReportScreen, { "GET /reports/vat": VAT_REPORT });
 
-    await pressButton(/^Ενδοκοινοτικές αποκτήσεις/);
+    await pressButton(/^Αγαθά από ΕΕ/);
 
     expect(getSearchParams()).toMatchObject({ side: "expense", vat_treatment: "eu_goods" });
   });
@@ -103,6 +103,15 @@ test("sales with no product open the lines that name none", async () => {
   await pressButton(/Γραμμές χωρίς είδος/);
 
   expect(getSearchParams()).toMatchObject({ is_without_product: "true" });
+});
+
+test("grouping one month's sales by month shows its year", async () => {
+  const report = { totals: { ...AMOUNTS, document_count: 0 }, rows: [], is_truncated: false };
+  const { getSearchParams } = await renderReport(SalesReportScreen, { "GET /reports/sales": report });
+
+  await fireEvent.press(screen.getByRole("radio", { name: "Μήνας" }));
+
+  expect(getSearchParams()).toMatchObject({ dateFrom: "2026-01-01", dateTo: "2026-12-31" });
 });
 
 test("the journal sends its route's filters to the server", async () => {

@@ -6,10 +6,14 @@ import { getUnsettledStatus, TransmissionRow } from "@/components/transmissions/
 import { Button, EmptyState, Notice, QueryList, Screen, showToast, Text } from "@/components/ui";
 import { useCompanyQuery } from "@/lib/api/companies";
 import { useRetryTransmissions, useTransmissionsQuery } from "@/lib/api/reports";
+import { useCanWrite } from "@/lib/navigation/access";
+import { useCompanyName } from "@/lib/store/session";
 
 export default function TransmissionsScreen() {
   const { t } = useTranslation();
   const router = useRouter();
+  const companyName = useCompanyName();
+  const canWrite = useCanWrite();
   const company = useCompanyQuery().data;
   const transmissionsQuery = useTransmissionsQuery();
   const retryTransmissions = useRetryTransmissions();
@@ -29,6 +33,7 @@ export default function TransmissionsScreen() {
   return (
     <Screen
       title={t("reports.transmissions.title")}
+      subtitle={companyName}
       isScrollable={false}
       footer={canRetry && <Button icon="refresh" label={t("reports.transmissions.retryAll")} onPress={retryAll} />}
     >
@@ -48,7 +53,7 @@ export default function TransmissionsScreen() {
         footer={
           statuses.has("failed") ? (
             <Text variant="caption" color="textSecondary">
-              {t("reports.transmissions.failedFootnote")}
+              {t(canWrite ? "reports.transmissions.failedFootnote" : "reports.transmissions.failedReadOnlyFootnote")}
             </Text>
           ) : null
         }

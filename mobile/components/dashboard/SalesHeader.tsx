@@ -51,17 +51,19 @@ export function SalesHeader({ dashboard }: { dashboard: Dashboard }) {
           accessory={<WeeklyChange dashboard={dashboard} />}
         />
       </Touchable>
-      <Touchable onPress={() => openSales(days[0]?.date ?? today.date, today.date, "/reports/sales")}>
-        <BarChart
-          height={CHART_HEIGHT}
-          highlightedIndex={days.length - 1}
-          bars={days.map((day) => ({
-            label: formatDateWithPattern(day.date, "EEEEEE"),
-            value: day.gross_cents,
-            accessibilityLabel: `${formatDayHeading(day.date)}: ${formatMoney(day.gross_cents)}`,
-          }))}
-        />
-      </Touchable>
+      {dashboard.setup.has_document && (
+        <Touchable onPress={() => openSales(days[0]?.date ?? today.date, today.date, "/reports/sales")}>
+          <BarChart
+            height={CHART_HEIGHT}
+            highlightedIndex={days.length - 1}
+            bars={days.map((day) => ({
+              label: formatDateWithPattern(day.date, "EEEEEE"),
+              value: day.gross_cents,
+              accessibilityLabel: `${formatDayHeading(day.date)}: ${formatMoney(day.gross_cents)}`,
+            }))}
+          />
+        </Touchable>
+      )}
     </Columns>
   );
 }

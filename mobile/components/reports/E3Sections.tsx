@@ -1,12 +1,15 @@
 import { useTranslation } from "react-i18next";
 
-import { Card, KeyValueRow, Row, RowGroup, Section } from "@/components/ui";
+import { Card, Icon, KeyValueRow, Row, RowGroup, Section } from "@/components/ui";
 import type { Schemas } from "@/lib/api/types";
 import { formatMoney, joinDetails, type Period } from "@/lib/format";
 import { useOpenJournal } from "@/lib/reports/route-params";
 import { CATEGORY_LABELS, E3_LABELS } from "@/lib/tax";
+import { sizes } from "@/lib/theme";
 
 type E3Row = Schemas["E3Row"];
+
+const MAX_LABEL_LINE_COUNT = 5;
 
 interface E3SectionsProps {
   rows: E3Row[];
@@ -29,19 +32,17 @@ function SideSection({ rows, period, side }: E3SectionsProps & { side: "income" 
     <Section title={t(`reports.sides.${side}`)}>
       <RowGroup>
         {sideRows.map(({ e3_code, classification_category, net_cents }) => {
-          const title = E3_LABELS[e3_code] ?? getCategoryLabel(classification_category);
+          const categoryLabel = getCategoryLabel(classification_category);
+          const label = E3_LABELS[e3_code];
           return (
             <Row
               key={`${e3_code}:${classification_category}`}
-              title={title}
-              subtitle={
-                e3_code &&
-                joinDetails(e3_code.replace("E3_", "").replace("_", "."), getCategoryLabel(classification_category))
-              }
+              title={e3_code ? e3_code.replace("E3_", "").replace("_", ".") : t("reports.e3.noCode")}
               value={formatMoney(net_cents)}
-              numberOfLines={3}
-              hasChevron
-              onPress={() => openJournal(period, { side, e3_code, classification_category }, title)}
+              subtitle={joinDetails(label, categoryLabel)}
+              detail={<Icon name="chevron-forward" size={sizes.iconSmall} />}
+              numberOfLines={MAX_LABEL_LINE_COUNT}
+              onPress={() => openJournal(period, { side, e3_code, classification_category }, label ?? categoryLabel)}
             />
           );
         })}

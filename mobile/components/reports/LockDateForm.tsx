@@ -13,7 +13,7 @@ import { canSetLockDate, lockDateSchema } from "@/lib/reports/lock-date-form";
 import { useReportPeriod } from "@/lib/reports/route-params";
 import { getVatPeriod } from "@/lib/reports/vat-period";
 
-type LockDateCompany = Pick<Schemas["Company"], "lock_date" | "role" | "vat_period">;
+type LockDateCompany = Pick<Schemas["Company"], "name" | "lock_date" | "role" | "vat_period">;
 
 export function LockDateForm({ company }: { company: LockDateCompany }) {
   const { t } = useTranslation();
@@ -50,6 +50,7 @@ export function LockDateForm({ company }: { company: LockDateCompany }) {
   return (
     <Screen
       title={t("reports.lockDate.title")}
+      subtitle={company.name}
       footer={canChange && <Button icon="lock-closed" label={t("reports.lockDate.lock")} onPress={submit} />}
     >
       <Notice

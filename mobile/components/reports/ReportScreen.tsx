@@ -17,6 +17,10 @@ import {
 } from "@/components/ui";
 import { useShareDownload, type DownloadRequest } from "@/lib/api/files";
 import { getToday } from "@/lib/format";
+import { useCompanyName } from "@/lib/store/session";
+
+/** A file name holds 255 bytes, and a Greek letter takes two. */
+const MAX_FILE_COMPANY_NAME_LENGTH = 40;
 
 interface ReportScreenProps<Report> extends Pick<ScreenProps, "title" | "toolbar" | "isScrollable" | "children"> {
   query: QueryState<Report>;
@@ -24,16 +28,19 @@ interface ReportScreenProps<Report> extends Pick<ScreenProps, "title" | "toolbar
   csv: { url: DownloadRequest["url"]; query?: { date_from?: string; date_to?: string } & Record<string, unknown> };
 }
 
-/** The frame of every report: its headline figure and its CSV export. */
+/** The frame of every report: its company, headline figure and CSV export. */
 export function ReportScreen<Report>({ query, getFigure, csv, ...screenProps }: ReportScreenProps<Report>) {
   const { t } = useTranslation();
   const shareDownload = useShareDownload();
+  const companyName = useCompanyName();
   const dates = csv.query?.date_from ? `${csv.query.date_from} ${csv.query.date_to}` : getToday();
-  const exportCsv = () => shareDownload.mutateAsync({ ...csv, name: `${screenProps.title} ${dates}.csv` });
+  const fileName = `${screenProps.title} ${companyName.slice(0, MAX_FILE_COMPANY_NAME_LENGTH)} ${dates}.csv`;
+  const exportCsv = () => shareDownload.mutateAsync({ ...csv, name: fileName });
 
   return (
     <Screen
       {...screenProps}
+      subtitle={companyName}
       header={query.data ? <HeroFigure {...getFigure(query.data)} /> : !query.error && <HeroSkeleton />}
       onRefresh={query.refetch}
       actions={

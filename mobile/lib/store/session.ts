@@ -45,6 +45,10 @@ export function useRole(): Role | null {
   return useSessionStore((state) => state.company?.role ?? null);
 }
 
+export function useCompanyName(): string {
+  return useSessionStore((state) => state.company?.name ?? "");
+}
+
 export function useCompanyId(): string | null {
   return useSessionStore((state) => state.company?.id ?? null);
 }

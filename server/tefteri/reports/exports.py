@@ -155,7 +155,7 @@ def build_journal_table(entries: QuerySet[Any]) -> CsvTable:
 def build_aging_table(rows: list[AgingRow]) -> CsvTable:
     header = (
         *("Επωνυμία", "Μη ληξιπρόθεσμα", "Έως 30 ημέρες", "31 έως 60 ημέρες", "61 έως 90 ημέρες"),
-        *("Πάνω από 90 ημέρες", "Χωρίς αντιστοίχιση", "Σύνολο"),
+        *("Πάνω από 90 ημέρες", "Έναντι και πιστωτικά", "Σύνολο"),
     )
     return CsvTable(
         header,

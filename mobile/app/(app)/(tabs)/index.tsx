@@ -11,7 +11,7 @@ import { SetupChecklist } from "@/components/dashboard/SetupChecklist";
 import { Columns, HeroSkeleton, IconButton, QueryView, Screen, useHasTwoPanes, VStack } from "@/components/ui";
 import { useDashboardQuery, useRecentDocumentsQuery } from "@/lib/api/reports";
 import { useCanWrite } from "@/lib/navigation/access";
-import { useSessionStore } from "@/lib/store/session";
+import { useCompanyName } from "@/lib/store/session";
 import { spacing } from "@/lib/theme";
 
 const RECENT_DOCUMENT_COUNT = 5;
@@ -21,7 +21,7 @@ export default function DashboardScreen() {
   const router = useRouter();
   const canWrite = useCanWrite();
   const hasTwoColumns = useHasTwoPanes();
-  const companyName = useSessionStore((state) => state.company?.name ?? "");
+  const companyName = useCompanyName();
   const dashboardQuery = useDashboardQuery();
   const documentsQuery = useRecentDocumentsQuery(RECENT_DOCUMENT_COUNT);
 

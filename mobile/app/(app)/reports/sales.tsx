@@ -21,6 +21,12 @@ export default function SalesReportScreen() {
   const grouping = selectedGrouping ?? (isLongPeriod ? "month" : "day");
   const reportQuery = useSalesReportQuery(period, grouping);
 
+  function selectGrouping(newGrouping: SalesGrouping) {
+    setSelectedGrouping(newGrouping);
+    const isWithinOneMonth = period.dateTo <= getPeriod("month", 0, period.dateFrom).dateTo;
+    if (newGrouping === "month" && isWithinOneMonth) setPeriod(getPeriod("year", 0, period.dateFrom));
+  }
+
   return (
     <ReportScreen
       title={t("reports.sales.title")}
@@ -42,7 +48,7 @@ export default function SalesReportScreen() {
             label={t("reports.sales.grouping")}
             options={GROUPINGS.map((value) => ({ value, label: t(`reports.sales.groupings.${value}`) }))}
             value={grouping}
-            onChange={setSelectedGrouping}
+            onChange={selectGrouping}
           />
         </>
       }

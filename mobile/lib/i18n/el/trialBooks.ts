@@ -25,7 +25,7 @@ export const trialBooks = {
     days60: "31 έως 60 ημέρες",
     days90: "61 έως 90 ημέρες",
     over90: "Πάνω από 90 ημέρες",
-    unallocated: "Χωρίς αντιστοίχιση",
+    unallocated: "Έναντι και πιστωτικά",
   },
   sides: { income: "Έσοδα", expense: "Έξοδα", none: "Λοιπά" },
   vatPayable: "ΦΠΑ προς απόδοση",
