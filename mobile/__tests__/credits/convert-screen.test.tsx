@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { pressButton } from "@/__tests__/documents/fixtures";
 import { createPage, renderScreen, type FakeRequest } from "@/__tests__/support";
