@@ -11,6 +11,7 @@ import { PaymentRow } from "./PaymentRow";
 interface ListProps {
   side: Side;
   search: string;
+  header: ReactElement;
   emptyState: ReactElement;
   onClearFilters: () => void;
 }

@@ -6,9 +6,14 @@ import { DEFAULT_UNIT, getDocumentType, getVatCategory, OTHER_TAX_CODES, type Ta
 
 import type { DraftLine } from "./draft";
 
+const EN_SPACE = "\u2002";
+
 /** "ΤΠ 144", or "Πρόχειρο" for a document with no number yet. */
 export function getDocumentLabel({ series_code, number }: Pick<DocumentSummary, "series_code" | "number">): string {
-  return number === null ? t("documents.draft") : `${series_code} ${number}`.trim();
+  if (number === null) return t("documents.draft");
+  // After a digit, a normal space would make "Τ1 27" read as "Τ127".
+  const separator = /\d$/.test(series_code) ? EN_SPACE : " ";
+  return `${series_code}${separator}${number}`.trim();
 }
 
 export function getTypeName(document: Pick<DocumentSummary, "document_type" | "is_self_billing">): string {

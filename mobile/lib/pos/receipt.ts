@@ -1,4 +1,5 @@
 import type { Schemas } from "@/lib/api/types";
+import { getDocumentLabel } from "@/lib/documents/labels";
 import { formatMoney, formatQuantity } from "@/lib/format";
 import { t } from "@/lib/i18n";
 import type { RegisterProfile } from "@/lib/offline/register-snapshot";
@@ -11,8 +12,6 @@ export type Receipt = Schemas["Receipt"];
 export type ReceiptLine = Receipt["lines"][number];
 
 const OFFLINE_TRANSMISSION_FAILURE = 1;
-/** A series code ends in a digit, so a normal space would make "Τ1 27" read as "Τ127". */
-const EN_SPACE = "\u2002";
 
 export interface VatTotal {
   vatCategory: number;
@@ -85,7 +84,7 @@ export function sumByVatCategory(lines: readonly ReceiptLine[]): VatTotal[] {
 
 /** The number as the customer has it. */
 export function getReceiptLabel(receipt: Pick<Schemas["ReceiptRow"], "series_code" | "number" | "external_number">) {
-  return receipt.external_number || `${receipt.series_code}${EN_SPACE}${receipt.number}`;
+  return receipt.external_number || getDocumentLabel(receipt);
 }
 
 export function getQrValue({ document }: Receipt): string {

@@ -254,3 +254,11 @@ def test_rebate_is_printed_as_a_discount(membership, read_text):
     credit = credit_document(membership, invoice, rebates_cents={invoice.lines.get().id: 200})
 
     assert "Έκπτωση: Υπηρεσία" in read_text(credit)
+
+
+def test_settlement_states_what_the_principal_is_owed(membership, read_text):
+    lines = [build_line(quantity=10, classification_category="category2_9"), build_line()]
+
+    text = read_text(create_issued_document(membership, "1.5", lines=lines))
+
+    assert "Σύνολο 136,40 € ΕΚΚΑΘΑΡΙΣΗ Υπόλοιπο υπέρ σας: 111,60 €" in text

@@ -23,6 +23,26 @@ export default function PaymentsScreen() {
     side,
     search: useDebouncedValue(searchText.trim()),
     onClearFilters: () => setSearchText(""),
+    header: (
+      <VStack gap="sm">
+        <SegmentedControl
+          label={t("payments.sideLabel")}
+          options={SIDES.map((value) => ({ value, label: t(`payments.sides.${value}`) }))}
+          value={side}
+          onChange={setSide}
+        />
+        <ChipRow>
+          {VIEWS.map((name) => (
+            <Chip
+              key={name}
+              label={t(`payments.views.${name}`)}
+              isSelected={name === view}
+              onPress={() => setView(name)}
+            />
+          ))}
+        </ChipRow>
+      </VStack>
+    ),
     emptyState: (
       <EmptyState
         icon={view === "history" ? "cash-outline" : "checkmark-done-outline"}
@@ -51,26 +71,6 @@ export default function PaymentsScreen() {
         <VStack>
           <LedgerTotalsHero side={side} />
           <SearchField value={searchText} onChange={setSearchText} placeholder={t("payments.searchPlaceholder")} />
-        </VStack>
-      }
-      toolbar={
-        <VStack gap="sm">
-          <SegmentedControl
-            label={t("payments.sideLabel")}
-            options={SIDES.map((value) => ({ value, label: t(`payments.sides.${value}`) }))}
-            value={side}
-            onChange={setSide}
-          />
-          <ChipRow>
-            {VIEWS.map((name) => (
-              <Chip
-                key={name}
-                label={t(`payments.views.${name}`)}
-                isSelected={name === view}
-                onPress={() => setView(name)}
-              />
-            ))}
-          </ChipRow>
         </VStack>
       }
     >

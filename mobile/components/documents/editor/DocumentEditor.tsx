@@ -40,7 +40,7 @@ export function DocumentEditor({ initialDraft, storedDocument }: DocumentEditorP
 
   function getTotalLabel(): string {
     if (rules.isCredit) return t("credits.amount");
-    return t(rules.hasPayment ? "documents.totals.payable" : "common.total");
+    return t(rules.hasPayment && !rules.hasSettlementLines ? "documents.totals.payable" : "common.total");
   }
 
   return (

@@ -33,10 +33,16 @@ export function useDocumentActions(document: Document, callbacks: ActionCallback
     );
   }
 
-  const paymentLabel = t(rules.balanceSign > 0 ? "documents.actions.collect" : "documents.actions.pay");
+  function getPaymentLabel(): string {
+    // A settlement may leave either side in debt.
+    if (rules.hasSettlementLines) return t("documents.actions.settle");
+    return t(rules.balanceSign > 0 ? "documents.actions.collect" : "documents.actions.pay");
+  }
+
   const paymentAction =
     isAllowed("record_payment") &&
-    createLink(paymentLabel, "cash-outline", `/payments/new?contactId=${contactId}&documentId=${id}`);
+    rules.group !== "card_receipt" &&
+    createLink(getPaymentLabel(), "cash-outline", `/payments/new?contactId=${contactId}&documentId=${id}`);
   const conversionAction = isAllowed("convert") && createConversionLink();
   // A supplier's document waits to be paid and an order to be fulfilled. Any other is handed over.
   const nextAction = (rules.isRecorded && paymentAction) || (rules.code === "order" && conversionAction);

@@ -188,6 +188,7 @@ export const documents = {
     pdf: "PDF",
     collect: "Είσπραξη",
     pay: "Πληρωμή",
+    settle: "Εξόφληση",
     credit: "Πιστωτικό",
     convert: "Μετατροπή",
     ship: "Έκδοση δελτίου αποστολής",

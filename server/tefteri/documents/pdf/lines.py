@@ -14,6 +14,7 @@ from tefteri.documents.models import DocumentLine, DocumentTax, LineLink
 from tefteri.documents.pdf.source import PdfSource
 from tefteri.documents.pdf.wording import Wording
 from tefteri.tax.codes import MEASUREMENT_UNITS
+from tefteri.tax.document_type import DocumentGroup
 from tefteri.tax.other_taxes import OTHER_TAX_CODES, SUBTRACTED_TAX_KINDS, TAX_KIND_LABELS, TaxKind
 from tefteri.tax.vat import OUTSIDE_VAT_CATEGORY, VAT_CATEGORIES, VAT_EXEMPTION_REASONS
 
@@ -160,4 +161,7 @@ def _get_tax_field(tax: DocumentTax, wording: Wording) -> Field:
 def _get_total_label(source: PdfSource) -> str:
     if source.rules.is_credit:
         return "Σύνολο πίστωσης"
-    return "Πληρωτέο" if source.rules.balance_sign and not source.document.prices_include_vat else "Σύνολο"
+    rules = source.rules
+    # A card receipt is itself the payment, and a settlement is paid net.
+    is_payable = rules.balance_sign and rules.group != DocumentGroup.CARD_RECEIPT and not rules.has_settlement_lines
+    return "Πληρωτέο" if is_payable and not source.document.prices_include_vat else "Σύνολο"

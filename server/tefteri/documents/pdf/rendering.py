@@ -6,6 +6,7 @@ from tefteri.companies.models import Company
 from tefteri.core.formatting import format_money, join_details
 from tefteri.core.pdf import blocks, styles
 from tefteri.core.pdf.rendering import PdfFile, render_pdf
+from tefteri.documents.balance import calculate_balance_change
 from tefteri.documents.models import Document, DocumentStatus
 from tefteri.documents.pdf.heading import build_heading, describe_reference
 from tefteri.documents.pdf.lines import (
@@ -55,6 +56,7 @@ def _build_remarks(source: PdfSource, bank_accounts: Sequence[str]) -> list[Flow
     is_payable_to_company = source.shows_prices and rules.side == Side.INCOME and rules.balance_sign >= 0
     shows_accounts = is_payable_to_company and rules.group != DocumentGroup.RETAIL
     sections = {
+        "Εκκαθάριση": [_describe_settlement(source)] if source.shows_prices and rules.has_settlement_lines else [],
         "Απαλλαγή ΦΠΑ": describe_exemptions(source) if source.shows_prices else [],
         "Δελτία αποστολής": [describe_reference(note, separator=" · ") for note in source.invoiced_notes],
         "Παρατηρήσεις": [source.document.notes] if source.document.notes else [],
@@ -69,6 +71,12 @@ def _build_remarks(source: PdfSource, bank_accounts: Sequence[str]) -> list[Flow
         disclaimer = source.wording.translate("Δεν αποτελεί φορολογικό στοιχείο.")
         flowables += [blocks.build_gap(), blocks.build_text(disclaimer, styles.CAPTION)]
     return flowables
+
+
+def _describe_settlement(source: PdfSource) -> str:
+    balance_cents = calculate_balance_change(source.document, source.lines)
+    label = "Υπόλοιπο υπέρ σας" if balance_cents < 0 else "Υπόλοιπο προς πληρωμή"
+    return f"{source.wording.translate(label)}: {format_money(abs(balance_cents))}"
 
 
 def _describe_payments(source: PdfSource) -> list[str]:

@@ -10,13 +10,13 @@ from tefteri.accounts.models import User
 from tefteri.core.errors import DomainError
 from tefteri.core.time import ATHENS
 from tefteri.documents.aggregate import DocumentAggregate
+from tefteri.documents.balance import calculate_balance_change
 from tefteri.documents.content import PaymentContent
 from tefteri.documents.models import Document, DocumentLine, DocumentPayment, LineLink
 from tefteri.inventory.models import MovementReason
 from tefteri.inventory.services import Shortfall, StockChange, get_default_warehouse, post_stock_movements
 from tefteri.ledger.models import Side as LedgerSide
 from tefteri.ledger.services import DocumentPosting, PaymentData
-from tefteri.tax.classifications import get_line_side
 from tefteri.tax.codes import PaymentMethod
 from tefteri.tax.document_types import DocumentGroup, Side
 
@@ -81,7 +81,7 @@ def build_ledger_posting(aggregate: DocumentAggregate, *, user: User) -> Documen
     rules = document.type_rules
     if not rules.balance_sign:
         return None
-    amount_cents = rules.balance_sign * (document.gross_cents - 2 * _sum_settlement_lines(aggregate))
+    amount_cents = calculate_balance_change(document, aggregate.lines)
     # A card receipt is itself the payment, and a settlement that nets its lines leaves the difference on account.
     posts_payments = rules.group != DocumentGroup.CARD_RECEIPT and abs(amount_cents) == document.gross_cents
     is_payable = (rules.side == Side.EXPENSE) != (amount_cents * rules.balance_sign < 0)
@@ -99,13 +99,6 @@ def build_ledger_posting(aggregate: DocumentAggregate, *, user: User) -> Documen
         payments=[_build_payment_data(row) for row in aggregate.payments if posts_payments and _is_paid(row)],
         original_document_id=document.related_document_id if rules.is_credit else None,
     )
-
-
-def _sum_settlement_lines(aggregate: DocumentAggregate) -> int:
-    """Return the gross of the lines that the agent owes to the principal on type 1.5, or on its credit."""
-    rules = aggregate.document.type_rules
-    lines = [line for line in aggregate.lines if get_line_side(rules, line.classification_category) != rules.side]
-    return sum(line.net_cents + line.vat_cents for line in lines)
 
 
 def _is_paid(payment: DocumentPayment) -> bool:

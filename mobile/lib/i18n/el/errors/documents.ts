@@ -25,8 +25,7 @@ export const documentsErrors = {
   document_type_is_final: "Ο τύπος δεν αλλάζει αφού το παραστατικό πάρει αριθμό. Ακυρώστε το και εκδώστε νέο.",
   due_date_before_issue: "Η λήξη δεν μπορεί να είναι πριν από την ημερομηνία έκδοσης.",
   exemption_code_required: "Επιλέξτε την αιτία απαλλαγής από τον ΦΠΑ.",
-  goods_already_returned:
-    "Τα εμπορεύματα έχουν ήδη επιστραφεί. Μπορεί να επιστραφεί ακόμη ποσότητα {{remaining_quantity, quantity}}.",
+  goods_already_returned: "Από αυτό το είδος μπορεί να επιστραφεί ποσότητα έως {{remaining_quantity, quantity}}.",
   issue_date_invalid: "Ελέγξτε την ημερομηνία. Δεν μπορεί να είναι μελλοντική.",
   line_not_on_original: "Η γραμμή δεν υπάρχει στο αρχικό παραστατικό.",
   lines_required: "Προσθέστε τουλάχιστον μία γραμμή.",
