@@ -48,6 +48,8 @@ export function useCursorQuery<Row>({
     select: flattenPages<Row>,
     placeholderData: keepPreviousData,
     staleTime: LIST_STALE_TIME_MS,
+    // Events may have been missed in the background.
+    refetchOnWindowFocus: "always",
     subscribed: isFocused,
     ...options,
   });
