@@ -13,7 +13,7 @@ from tefteri.documents.models import DocumentLine, Series
 from tefteri.inventory.models import StockLevel
 from tefteri.pos.models import Receipt, ReceiptType, Register, ScaleSettings
 
-PRODUCT_PAGE_SIZE = 5_000
+PRODUCT_PAGE_SIZE = 1_000
 # A row becomes visible when its transaction commits, which is later than its `updated_at`.
 COMMIT_DELAY_MARGIN = timedelta(minutes=2)
 BEST_SELLER_COUNT = 24
