@@ -55,8 +55,6 @@ def start_product_import(client: Client, row_count: int) -> str:
     prefix = uuid.uuid4().hex[:6]
     rows = (f"{prefix}-{index};Εισαγόμενο είδος {index};{1 + index % 90},50;24;10" for index in range(row_count))
     content = "\n".join(["Κωδικός;Όνομα;Τιμή λιανικής;ΦΠΑ;Απόθεμα", *rows]).encode()
-    job_id = client.upload_file("/imports", fields={"kind": "products"}, file_name="products.csv", content=content)[
-        "id"
-    ]
-    client.post(f"/imports/{job_id}/confirm")
-    return f"/imports/{job_id}"
+    job = client.upload_file("/imports", fields={"kind": "products"}, file_name="products.csv", content=content)
+    client.post(f"/imports/{job['id']}/confirm")
+    return f"/imports/{job['id']}"
