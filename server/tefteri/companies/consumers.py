@@ -86,6 +86,10 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
         self.access_checked_at = time.monotonic()
         return self.membership
 
+    async def message_batch(self, batch: dict[str, Any]) -> None:
+        for message in batch["messages"]:
+            await self.dispatch(message)
+
     async def resource_changed(self, message: dict[str, Any]) -> None:
         if time.monotonic() - self.access_checked_at > ACCESS_CHECK_INTERVAL_SECONDS:
             await self.access_changed(message)

@@ -4,6 +4,7 @@ import asyncio
 import functools
 import logging
 import os
+import threading
 import time
 from collections.abc import Iterable
 from concurrent.futures import ThreadPoolExecutor
@@ -47,26 +48,37 @@ def get_user_group_name(user_id: UUID) -> str:
 
 
 def send_group_message(group_name: str, message: dict[str, Any]) -> None:
-    get_sender().submit(group_name, message)
+    get_sender().submit_message(group_name, message)
 
 
 class BackgroundSender:
-    """Sends on one thread with one event loop, so requests never wait for Redis and the connection is reused."""
+    """Sends on one thread with one event loop, so requests never wait for Redis and the connection is reused.
+
+    The messages that wait for a group, such as those of one transaction, are sent as one batch.
+    """
 
     def __init__(self) -> None:
         self.executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="events")
         self.event_loop = asyncio.new_event_loop()
+        self.lock = threading.Lock()
+        self.batches: dict[str, list[dict[str, Any]]] = {}
 
-    def submit(self, group_name: str, message: dict[str, Any]) -> None:
-        self.executor.submit(self.send, group_name, message, time.monotonic() + MAX_EVENT_DELAY_SECONDS)
+    def submit_message(self, group_name: str, message: dict[str, Any]) -> None:
+        with self.lock:
+            if group_name not in self.batches:
+                self.batches[group_name] = []
+                self.executor.submit(self.send_batch, group_name, time.monotonic() + MAX_EVENT_DELAY_SECONDS)
+            self.batches[group_name].append(message)
 
-    def send(self, group_name: str, message: dict[str, Any], deadline: float) -> None:
+    def send_batch(self, group_name: str, deadline: float) -> None:
+        with self.lock:
+            batch = {"type": "message.batch", "messages": self.batches.pop(group_name)}
         # Dropping late events bounds the queue while Redis is unreachable.
         timeout = deadline - time.monotonic()
         if timeout <= 0:
             return
         try:
-            sending = channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group_name, message)
+            sending = channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group_name, batch)
             self.event_loop.run_until_complete(asyncio.wait_for(sending, timeout))
         except (RedisError, OSError) as error:
             logger.warning("Event for group %s was not sent: %r", group_name, error)

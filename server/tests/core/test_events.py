@@ -1,7 +1,10 @@
 import socket
+import threading
+from unittest.mock import AsyncMock
 
 import pytest
 from celery import Celery
+from channels_redis.pubsub import RedisPubSubLoopLayer
 from django.db import transaction
 
 from tefteri.core.events import BackgroundSender, publish_event
@@ -31,10 +34,26 @@ def test_event_is_dropped_while_redis_is_down(settings, unavailable_redis_url, c
     settings.CHANNEL_LAYERS = {"default": layer_settings}
     sender = BackgroundSender()
 
-    sender.submit("group", {"type": "resource.changed"})
+    sender.submit_message("group", {"type": "resource.changed"})
     sender.executor.shutdown()
 
     assert "Event for group group was not sent" in caplog.text
+
+
+def test_waiting_messages_of_a_group_are_sent_as_one_batch(monkeypatch):
+    group_send = AsyncMock()
+    monkeypatch.setattr(RedisPubSubLoopLayer, "group_send", group_send)
+    sender, release_event = BackgroundSender(), threading.Event()
+    sender.executor.submit(release_event.wait)
+
+    sender.submit_message("group", {"type": "first"})
+    sender.submit_message("group", {"type": "second"})
+    release_event.set()
+    sender.executor.shutdown()
+    sender.event_loop.close()
+
+    batch = {"type": "message.batch", "messages": [{"type": "first"}, {"type": "second"}]}
+    group_send.assert_awaited_once_with("group", batch)
 
 
 def test_task_is_dropped_while_redis_is_down(
