@@ -19,6 +19,13 @@ def unavailable_redis_url():
         yield f"redis://127.0.0.1:{bound_socket.getsockname()[1]}/0"
 
 
+@pytest.fixture
+def sender():
+    sender = BackgroundSender()
+    yield sender
+    sender.event_loop.close()
+
+
 def test_event_of_a_rolled_back_transaction_is_not_sent(company, published_events, django_capture_on_commit_callbacks):
     with django_capture_on_commit_callbacks(execute=True):
         publish_event(company_id=company.id, resource="contacts")
@@ -29,10 +36,9 @@ def test_event_of_a_rolled_back_transaction_is_not_sent(company, published_event
     assert [message["resource"] for message in published_events] == ["contacts"]
 
 
-def test_event_is_dropped_while_redis_is_down(settings, unavailable_redis_url, caplog):
+def test_event_is_dropped_while_redis_is_down(sender, settings, unavailable_redis_url, caplog):
     layer_settings = {**settings.CHANNEL_LAYERS["default"], "CONFIG": {"hosts": [unavailable_redis_url]}}
     settings.CHANNEL_LAYERS = {"default": layer_settings}
-    sender = BackgroundSender()
 
     sender.submit_message("group", {"type": "resource.changed"})
     sender.executor.shutdown()
@@ -40,17 +46,16 @@ def test_event_is_dropped_while_redis_is_down(settings, unavailable_redis_url, c
     assert "Event for group group was not sent" in caplog.text
 
 
-def test_waiting_messages_of_a_group_are_sent_as_one_batch(monkeypatch):
+def test_waiting_messages_of_a_group_are_sent_as_one_batch(sender, monkeypatch):
     group_send = AsyncMock()
     monkeypatch.setattr(RedisPubSubLoopLayer, "group_send", group_send)
-    sender, release_event = BackgroundSender(), threading.Event()
+    release_event = threading.Event()
     sender.executor.submit(release_event.wait)
 
     sender.submit_message("group", {"type": "first"})
     sender.submit_message("group", {"type": "second"})
     release_event.set()
     sender.executor.shutdown()
-    sender.event_loop.close()
 
     batch = {"type": "message.batch", "messages": [{"type": "first"}, {"type": "second"}]}
     group_send.assert_awaited_once_with("group", batch)
