@@ -44,7 +44,7 @@ def get_product_stock_levels(*, product_id: UUID) -> QuerySet[StockLevel]:
     return levels.order_by("-warehouse__is_default", "warehouse__name")
 
 
-def describe_movements(movements: QuerySet[StockMovement]) -> QuerySet[Any, dict[str, Any]]:
+def describe_movements(movements: QuerySet[Any]) -> QuerySet[Any, dict[str, Any]]:
     """Return the movements as dictionaries, with the names of their products, units and warehouses."""
     return movements.values(
         *("id", "product_id", "warehouse_id", "document_id"),
