@@ -62,7 +62,7 @@ def _assign_vat_treatments(lines: list[ReportLine], *, country: str) -> None:
     reverse_charge_lines = [line for line in lines if line.vat_treatment in REVERSE_CHARGE_TREATMENTS]
     if not reverse_charge_lines:
         return
-    products = Product.objects.filter(id__in=[line.product_id for line in reverse_charge_lines])
+    products = Product.objects.filter(id__in=[line.product_id for line in reverse_charge_lines if line.product_id])
     categories_by_product_id: dict[UUID | None, int] = dict(products.values_list("id", "vat_category"))
     for line in reverse_charge_lines:
         line.self_assessed_category = get_self_assessed_category(

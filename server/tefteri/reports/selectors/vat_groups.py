@@ -28,6 +28,10 @@ class VatGroup(NamedTuple):
 
 
 GROUP_KEY_FIELDS = [field for field in VatGroup._fields if field not in TOTAL_VALUE_FIELDS]
+# Built once, because resolving its twelve columns takes longer than PostgreSQL needs for a month.
+GROUPED_TOTALS = DailyTotal.objects.values_list("company_id", *GROUP_KEY_FIELDS).annotate(
+    *(Sum(field) for field in TOTAL_VALUE_FIELDS)
+)
 
 
 def apply_reverse_charge(group: VatGroup) -> VatGroup:
@@ -40,10 +44,9 @@ def apply_reverse_charge(group: VatGroup) -> VatGroup:
 
 def get_vat_groups(*, companies: list[Company], period: Period) -> defaultdict[UUID, list[VatGroup]]:
     """Return the groups by company ID, in one query."""
-    totals = DailyTotal.objects.filter(
+    rows = GROUPED_TOTALS.filter(
         company_id__in=[company.id for company in companies], date__range=(period.date_from, period.date_to)
     )
-    rows = totals.values_list("company_id", *GROUP_KEY_FIELDS).annotate(*map(Sum, TOTAL_VALUE_FIELDS))
     groups_by_company_id = defaultdict(list)
     for company_id, *values in rows:
         groups_by_company_id[company_id].append(apply_reverse_charge(VatGroup(*values)))
