@@ -117,6 +117,29 @@ test("a card sale is returned to the card", async ({ page, account }) => {
   expect(await getApprovedAmounts("refunds", terminalId)).toEqual([749]);
 });
 
+test("a price label is charged its printed amount once the company has chosen price labels", async ({
+  page,
+  account,
+}) => {
+  await account.api.post("/products", {
+    code: "220",
+    name: "Φέτα",
+    unit: 2,
+    vat_category: 2,
+    retail_price_cents: 1290,
+  });
+  await account.api.put("/pos/scale-settings", { price_label_prefixes: [21] });
+  await openApp(page, account, "/pos");
+  await expect(page.getByText("Φέτα")).toBeVisible();
+
+  await page.getByRole("searchbox").pressSequentially("2100220003459\n");
+  await tapButton(page, /^Καλάθι/);
+  await tapButton(page, "Μετρητά");
+  await tapButton(page, "Έκδοση απόδειξης");
+
+  await expect.poll(() => getReceipts(account)).toMatchObject([{ gross_cents: 345, status: "transmitted" }]);
+});
+
 test("a cashier opens on the POS, works a shift and counts the drawer", async ({ page, account }) => {
   await account.api.post("/products", COFFEE);
   await openApp(page, await addMember(account, "cashier"));

@@ -1,4 +1,4 @@
-import { captureScreen, expect, openApp, signInToDemo, test } from "../support";
+import { captureScreen, expect, openApp, setStandInMode, signInToDemo, test } from "../support";
 import { COFFEE, openPayment, tapButton } from "../support/pos";
 
 test("selling", async ({ page, context }) => {
@@ -9,6 +9,12 @@ test("selling", async ({ page, context }) => {
   await captureScreen(page, "pos-weight");
   await tapButton(page, "Προσθήκη");
   await captureScreen(page, "pos-grid");
+
+  await page.getByRole("searchbox").fill("ελ");
+  await captureScreen(page, "pos-search");
+  await page.getByRole("searchbox").fill("ανανάς");
+  await captureScreen(page, "pos-search-empty");
+  await page.getByRole("searchbox").clear();
 
   await tapButton(page, "Σάρωση barcode");
   await captureScreen(page, "pos-scanner");
@@ -48,6 +54,10 @@ test("selling", async ({ page, context }) => {
   await tapButton(page, "Επιστροφή");
   await tapButton(page, /^Αύξηση.*Γάλα/);
   await captureScreen(page, "pos-return");
+  await tapButton(page, "Όλο");
+  await tapButton(page, /^Επιστροφή \d/);
+  await expect(page.getByRole("heading", { name: /^Επιστροφή Τ/ })).toBeVisible();
+  await captureScreen(page, "pos-return-receipt");
 });
 
 test("history and shifts", async ({ page }) => {
@@ -65,6 +75,13 @@ test("history and shifts", async ({ page }) => {
   await page.getByRole("button", { name: /^Τ1 / }).first().click();
   await expect(page.getByLabel(/^Αναμενόμενα μετρητά/)).toBeVisible();
   await captureScreen(page, "pos-shift");
+  await tapButton(page, "Πίσω");
+  await page
+    .getByRole("button", { name: /Έλλειμμα/ })
+    .first()
+    .click();
+  await expect(page.getByText(/^Μετρήθηκαν/)).toBeVisible();
+  await captureScreen(page, "pos-shift-closed");
 
   await page.goto("/pos/registers");
   await tapButton(page, /Tablet πάγκου/);
@@ -108,6 +125,23 @@ test("a new company", async ({ page, account }) => {
   await page.goto("/pos/review");
   await expect(page.getByText("Έλλειμμα αποθέματος")).toBeVisible();
   await captureScreen(page, "pos-review");
+});
+
+test("scale settings and a rejected receipt", async ({ page, account }) => {
+  await account.api.post("/products", COFFEE);
+  await openApp(page, account, "/pos");
+  await tapButton(page, "Περισσότερες ενέργειες");
+  await captureScreen(page, "pos-menu");
+  await tapButton(page, /Ετικέτες ζυγαριάς/);
+  await page.getByRole("radio", { name: "Αξία" }).click();
+  await captureScreen(page, "pos-scale");
+  await tapButton(page, "Αποθήκευση");
+
+  await setStandInMode("provider", "reject");
+  await openPayment(page, "Μετρητά");
+  await tapButton(page, "Έκδοση απόδειξης");
+  await expect(page.getByText("Ο πάροχος απέρριψε την απόδειξη")).toBeVisible();
+  await captureScreen(page, "pos-receipt-rejected");
 });
 
 test("linking a terminal and turning the basket into an invoice", async ({ page, account }) => {

@@ -9,16 +9,18 @@ import { type Catalog, type CatalogProduct } from "@/lib/pos/catalog";
 import { spacing } from "@/lib/theme";
 
 import { type ProductFilter, ProductFilterChips } from "./ProductFilterChips";
-import { useIsSearching } from "./search-store";
+import type { SelectProduct } from "./ProductTile";
+import { useSearchStore } from "./search-store";
 import { SearchResults } from "./SearchResults";
-import { type TileItem, TileList } from "./TileList";
+import { TileList } from "./TileList";
+import { useGridSize } from "./use-grid-size";
 
 const MIN_BEST_SELLERS_TO_START = 8;
 
 interface ProductGridProps {
   catalog: Catalog;
   bestSellerIds: string[];
-  onSelect: (item: TileItem) => void;
+  onSelect: SelectProduct;
 }
 
 function filterProducts(catalog: Catalog, filter: ProductFilter, bestSellerIds: string[]): CatalogProduct[] {
@@ -48,16 +50,14 @@ export function ProductGrid({ catalog, onSelect, ...props }: ProductGridProps) {
   const [filter, setFilter] = useState<ProductFilter>(
     bestSellerIds.length >= MIN_BEST_SELLERS_TO_START ? "bestSellers" : "all",
   );
-  const isSearching = useIsSearching();
-  const items = useMemo(
-    () => [null, ...filterProducts(catalog, filter, bestSellerIds)],
-    [catalog, filter, bestSellerIds],
-  );
+  const isSearching = useSearchStore(({ searchText }) => searchText.trim() !== "");
+  const { columnCount, rowCount, handleLayout } = useGridSize();
+  const products = useMemo(() => filterProducts(catalog, filter, bestSellerIds), [catalog, filter, bestSellerIds]);
 
   if (catalog.products.length === 0) return <EmptyCatalog onSelectOpenPrice={() => onSelect(null)} />;
   // The results cover the grid, which keeps its tiles and its scroll position for when the search ends.
   return (
-    <View style={styles.container}>
+    <View onLayout={handleLayout} style={styles.container}>
       <View aria-hidden={isSearching} style={styles.grid}>
         <View style={styles.chips}>
           <ProductFilterChips
@@ -67,9 +67,18 @@ export function ProductGrid({ catalog, onSelect, ...props }: ProductGridProps) {
             onChange={setFilter}
           />
         </View>
-        <TileList items={items} listKey={filter} categories={catalog.categories} onSelect={onSelect} />
+        <TileList
+          // A new filter starts at the top.
+          key={JSON.stringify(filter)}
+          products={products}
+          columnCount={columnCount}
+          categories={catalog.categories}
+          onSelect={onSelect}
+        />
       </View>
-      <SearchResults catalog={catalog} onSelect={onSelect} />
+      {isSearching && (
+        <SearchResults catalog={catalog} columnCount={columnCount} rowCount={rowCount} onSelect={onSelect} />
+      )}
     </View>
   );
 }

@@ -1,25 +1,52 @@
 import { memo } from "react";
 import { View } from "react-native";
 
-import { Icon, Text, Touchable } from "@/components/ui";
+import { HStack, Icon, Text, Touchable } from "@/components/ui";
+import { formatMoney } from "@/lib/format";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 import { t } from "@/lib/i18n";
 import type { CatalogProduct } from "@/lib/pos/catalog";
 import { formatLineQuantity, formatUnitPrice } from "@/lib/pos/receipt";
 import { useBasketQuantity } from "@/lib/pos/use-basket";
 import { type ColorName, createStyles, sizes, spacing, useTheme } from "@/lib/theme";
 
-const TILE_HEIGHT = 96;
+export const TILE_HEIGHT = 96;
+const STRIPE_COLORS: ColorName[] = ["success", "warning", "danger", "info", "accent"];
+
+/** Null is the open-price item. */
+export type SelectProduct = (product: CatalogProduct | null) => void;
 
 interface ProductTileProps {
   product: CatalogProduct;
-  stripeColor: ColorName;
-  onPress: (product: CatalogProduct) => void;
+  /** All categories. The index of the product's own picks the colour of its stripe. */
+  categories: string[];
+  onSelect: SelectProduct;
 }
 
-export const ProductTile = memo(function ProductTile({ product, stripeColor, onPress }: ProductTileProps) {
+/** They share one line, so the tile keeps its height. A narrow screen has no room for the price's unit. */
+function PriceAndQuantity({ product, quantity }: { product: CatalogProduct; quantity: string }) {
+  const styles = useStyles();
+  const priceCents = product.retail_price_cents;
+  const priceText = useIsNarrow() ? formatMoney(priceCents) : formatUnitPrice(priceCents, product.unit);
+  return (
+    <HStack gap="xs" justify="space-between">
+      <Text color="textSecondary" isTabular numberOfLines={1} adjustsFontSizeToFit style={styles.price}>
+        {priceCents > 0 && priceText}
+      </Text>
+      <View style={styles.quantity}>
+        <Text variant="badge" color="textOnSelected" isTabular>
+          {formatLineQuantity(quantity, product.unit)}
+        </Text>
+      </View>
+    </HStack>
+  );
+}
+
+export const ProductTile = memo(function ProductTile({ product, categories, onSelect }: ProductTileProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const quantity = useBasketQuantity(product.id);
+  const stripeColor = STRIPE_COLORS[categories.indexOf(product.category) % STRIPE_COLORS.length] ?? "inputBorder";
   const priceCents = product.retail_price_cents;
   const priceText = priceCents === 0 ? t("pos.grid.askPrice") : formatUnitPrice(priceCents, product.unit);
   const label = [product.name, priceText, quantity && t("pos.grid.inBasket", { quantity })].filter(Boolean).join(", ");
@@ -27,32 +54,31 @@ export const ProductTile = memo(function ProductTile({ product, stripeColor, onP
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress(product)}
+      onPress={() => onSelect(product)}
       style={[styles.tile, quantity !== undefined && styles.selected, { borderLeftColor: colors[stripeColor] }]}
     >
       <Text variant="bodyStrong" numberOfLines={2}>
         {product.name}
       </Text>
-      <View style={styles.priceLine}>
+      {quantity === undefined ? (
         <Text color="textSecondary" isTabular>
           {priceText}
         </Text>
-        {quantity !== undefined && (
-          <View style={styles.quantity}>
-            <Text variant="badge" color="textOnSelected" isTabular>
-              {formatLineQuantity(quantity, product.unit)}
-            </Text>
-          </View>
-        )}
-      </View>
+      ) : (
+        <PriceAndQuantity product={product} quantity={quantity} />
+      )}
     </Touchable>
   );
 });
 
-export function OpenPriceTile({ onPress }: { onPress: () => void }) {
+export function OpenPriceTile({ onSelect }: { onSelect: SelectProduct }) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={t("pos.grid.openPrice")} onPress={onPress} style={[styles.tile, styles.openPrice]}>
+    <Touchable
+      aria-label={t("pos.grid.openPrice")}
+      onPress={() => onSelect(null)}
+      style={[styles.tile, styles.openPrice]}
+    >
       <Icon name="add" color="accentText" size={sizes.iconLarge} />
       <Text variant="bodyStrong" color="accentText" align="center">
         {t("pos.grid.openPrice")}
@@ -75,13 +101,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
   },
   selected: { backgroundColor: colors.accentTint },
-  priceLine: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: spacing.xs,
-  },
+  price: { flexShrink: 1 },
   quantity: {
     paddingHorizontal: spacing.xs + spacing.xxs,
     paddingVertical: spacing.xxs,

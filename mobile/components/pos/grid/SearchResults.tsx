@@ -1,49 +1,88 @@
-import { useCallback } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type NativeScrollEvent, ScrollView, type ScrollViewInstance, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { Text, VStack } from "@/components/ui";
 import { type Catalog, searchProducts } from "@/lib/pos/catalog";
 import { createStyles, spacing } from "@/lib/theme";
 
-import { setSearchText, useIsSearching, useSearchStore } from "./search-store";
-import { type TileItem, TileList } from "./TileList";
+import { OpenPriceTile, ProductTile, type SelectProduct } from "./ProductTile";
+import { setSearchText, useSearchStore } from "./search-store";
 
-const OPEN_PRICE_ITEMS: TileItem[] = [null];
+interface SearchResultsProps {
+  catalog: Catalog;
+  columnCount: number;
+  /** The rows that fill the view. */
+  rowCount: number;
+  onSelect: SelectProduct;
+}
 
-/** It stays mounted, invisible, between searches, because the first layout of a list takes longer than a frame. */
-export function SearchResults({ catalog, onSelect }: { catalog: Catalog; onSelect: (item: TileItem) => void }) {
+function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  return contentOffset.y > 0 && contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
+}
+
+/** Renders one screenful, and more on scroll. A virtualized list would measure its tiles again on every keystroke. */
+export function SearchResults({ catalog, columnCount, rowCount, onSelect }: SearchResultsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isSearching = useIsSearching();
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   const products = useSearchStore(useShallow(({ searchText }) => searchProducts(catalog, searchText)));
-  const items = products.length > 0 ? products : OPEN_PRICE_ITEMS;
-  const selectResult = useCallback(
-    (item: TileItem) => {
-      onSelect(item);
+  const [paging, setPaging] = useState({ products, pageCount: 1 });
+  const pageCount = paging.products === products ? paging.pageCount : 1;
+  const shownProducts = products.slice(0, pageCount * rowCount * columnCount);
+  const cellStyle = { width: `${100 / columnCount}%` } as const;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [products]);
+
+  const selectResult = useCallback<SelectProduct>(
+    (product) => {
+      onSelect(product);
       setSearchText("");
     },
     [onSelect],
   );
 
+  function showMoreNearEnd(event: NativeScrollEvent): void {
+    if (shownProducts.length < products.length && isNearEnd(event)) setPaging({ products, pageCount: pageCount + 1 });
+  }
+
   return (
-    <View aria-hidden={!isSearching} style={[styles.overlay, !isSearching && styles.inactive]}>
-      {isSearching && products.length === 0 && (
-        <VStack gap="xs" style={styles.message}>
-          <Text role="heading" variant="title">
-            {t("pos.grid.noResultsTitle")}
-          </Text>
-          <Text color="textSecondary">{t("pos.grid.noResultsMessage")}</Text>
-        </VStack>
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => showMoreNearEnd(nativeEvent)}
+      style={styles.overlay}
+      contentContainerStyle={styles.content}
+    >
+      {shownProducts.map((product, index) => (
+        // The index as key reuses the tiles, which is faster than mounting new ones.
+        <View key={index} style={cellStyle}>
+          <ProductTile product={product} categories={catalog.categories} onSelect={selectResult} />
+        </View>
+      ))}
+      {products.length === 0 && (
+        <>
+          <VStack gap="xs" style={styles.message}>
+            <Text role="heading" variant="title">
+              {t("pos.grid.noResultsTitle")}
+            </Text>
+            <Text color="textSecondary">{t("pos.grid.noResultsMessage")}</Text>
+          </VStack>
+          <View style={cellStyle}>
+            <OpenPriceTile onSelect={selectResult} />
+          </View>
+        </>
       )}
-      <TileList items={items} listKey={items} categories={catalog.categories} onSelect={selectResult} />
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  overlay: { position: "absolute", inset: 0, paddingTop: spacing.sm, backgroundColor: colors.background },
-  inactive: { opacity: 0, pointerEvents: "none" },
-  message: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  overlay: { position: "absolute", inset: 0, backgroundColor: colors.background },
+  content: { flexDirection: "row", flexWrap: "wrap", padding: spacing.md },
+  message: { width: "100%", padding: spacing.xs, paddingBottom: spacing.sm },
 }));

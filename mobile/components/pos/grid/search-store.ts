@@ -6,7 +6,3 @@ export const useSearchStore = create(() => ({ searchText: "" }));
 export function setSearchText(searchText: string): void {
   useSearchStore.setState({ searchText });
 }
-
-export function useIsSearching(): boolean {
-  return useSearchStore(({ searchText }) => searchText.trim() !== "");
-}

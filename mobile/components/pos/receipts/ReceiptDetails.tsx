@@ -16,6 +16,7 @@ import {
   VStack,
 } from "@/components/ui";
 import { formatMoney, joinDetails } from "@/lib/format";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 import { useCanWrite } from "@/lib/navigation/access";
 import {
   formatLinePricing,
@@ -61,6 +62,9 @@ export function TransmissionCard({ receipt, isWaiting, isNew }: TransmissionCard
   const { t } = useTranslation();
   const { status, mark, sign } = receipt.document;
   const qrValue = getQrValue(receipt);
+  // On a narrow screen the MARK does not fit beside the QR code.
+  const isNarrow = useIsNarrow();
+  const Stack = isNarrow ? VStack : HStack;
 
   if (status === "queued") {
     const message = t(isWaiting ? "pos.receipt.waitingMessage" : "pos.receipt.queuedMessage");
@@ -73,9 +77,9 @@ export function TransmissionCard({ receipt, isWaiting, isNew }: TransmissionCard
   if (status === "failed") return <RejectedReceiptNotice document={receipt.document} />;
   return (
     <Card>
-      <HStack gap="md">
+      <Stack gap="md" align="center">
         {qrValue !== "" && <QrCode value={qrValue} label={t("pos.receipt.qrLabel")} size={QR_SIZE} />}
-        <VStack gap="sm" flex={1} align="flex-start">
+        <VStack gap="sm" flex={isNarrow ? undefined : 1} align={isNarrow ? "center" : "flex-start"}>
           <ReceiptStatusBadge status={status} />
           {mark !== "" && (
             <Text variant="captionStrong" selectable>
@@ -83,7 +87,7 @@ export function TransmissionCard({ receipt, isWaiting, isNew }: TransmissionCard
             </Text>
           )}
         </VStack>
-      </HStack>
+      </Stack>
     </Card>
   );
 }
