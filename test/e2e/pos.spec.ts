@@ -140,6 +140,22 @@ test("a price label is charged its printed amount once the company has chosen pr
   await expect.poll(() => getReceipts(account)).toMatchObject([{ gross_cents: 345, status: "transmitted" }]);
 });
 
+test("search finds a product by a word inside its name", async ({ page, account }) => {
+  await openRegister(page, account);
+
+  await page.getByRole("searchbox").fill("φιλτρου");
+
+  await expect(page.getByRole("button", { name: new RegExp(`^${COFFEE.name},`) })).toBeVisible();
+});
+
+test("a keyboard scanner adds one barcode after another", async ({ page, account }) => {
+  await openRegister(page, account);
+
+  await page.getByRole("searchbox").pressSequentially(`${COFFEE.code}\n`.repeat(3), { delay: 10 });
+
+  await expect(page.getByText("3 είδη")).toBeVisible();
+});
+
 test("a cashier opens on the POS, works a shift and counts the drawer", async ({ page, account }) => {
   await account.api.post("/products", COFFEE);
   await openApp(page, await addMember(account, "cashier"));
@@ -154,7 +170,7 @@ test("a cashier opens on the POS, works a shift and counts the drawer", async ({
   await tapButton(page, "Επιβεβαίωση");
   await expect(page.getByLabel(/^Αναμενόμενα μετρητά: 57,49/)).toBeVisible();
   await tapButton(page, "Κλείσιμο βάρδιας");
-  await page.getByRole("textbox", { name: "Καταμετρημένα μετρητά" }).fill("57");
+  await page.getByRole("textbox", { name: "Καταμέτρηση" }).fill("57");
   await tapButton(page, "Επιβεβαίωση");
 
   await expect(page.getByLabel(/^Διαφορά: −0,49/)).toBeVisible();

@@ -53,8 +53,8 @@ test("selling", async ({ page, context }) => {
 
   await tapButton(page, "Επιστροφή");
   await tapButton(page, /^Αύξηση.*Γάλα/);
+  await tapButton(page, /^Αύξηση.*Γραβιέρα/);
   await captureScreen(page, "pos-return");
-  await tapButton(page, "Όλο");
   await tapButton(page, /^Επιστροφή \d/);
   await expect(page.getByRole("heading", { name: /^Επιστροφή Τ/ })).toBeVisible();
   await captureScreen(page, "pos-return-receipt");

@@ -124,6 +124,27 @@ test("a partial return sends the chosen quantity", async () => {
   });
 });
 
+test("one tap returns the whole weight of a weighed line", async () => {
+  const receipt = createReceipt();
+  Object.assign(receipt.lines[0]!, { unit: 2, returnable_quantity: "0.450" });
+  await renderReceipt(ReturnRoute, { "GET /pos/receipts/{id}": receipt });
+
+  await pressButton(/^Αύξηση/);
+
+  expect(screen.getByLabelText("Ποσότητα που επιστρέφεται")).toHaveDisplayValue("0,45");
+});
+
+test("a refund on the shop's own terminal asks for its code before any request", async () => {
+  const receipt = createReceipt({}, { card_refundable_cents: 1050, refund_needs_approval_code: true });
+  const { api } = await renderReceipt(ReturnRoute, { "GET /pos/receipts/{id}": receipt });
+
+  await pressButton("Όλα");
+  await pressButton("Επιστροφή 10,50 €");
+
+  expect(screen.getByText("Συμπληρώστε τον κωδικό έγκρισης της συναλλαγής.")).toBeOnTheScreen();
+  expect(api.getRequests("POST /pos/returns")).toEqual([]);
+});
+
 test("a return with a lost reply is resolved by its ID after a restart", async () => {
   const firstApi = await submitFullReturn({ "POST /pos/returns": NETWORK_FAILURE });
   await screen.unmount();

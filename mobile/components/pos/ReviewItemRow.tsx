@@ -1,20 +1,23 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { IconButton, Row, showToast } from "@/components/ui";
+import { Button, Row, showToast } from "@/components/ui";
 import { useResolveReviewItem } from "@/lib/api/pos";
 import type { Schemas } from "@/lib/api/types";
 import { useCanWrite } from "@/lib/navigation/access";
+import { widenLabelSpace } from "@/lib/pos/receipt";
+import { createStyles, spacing } from "@/lib/theme";
 
 export function ReviewItemRow({ item }: { item: Schemas["ReviewItem"] }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const router = useRouter();
   const canWrite = useCanWrite();
   const resolveReviewItem = useResolveReviewItem();
-  const title = t(`pos.review.titles.${item.kind}`);
   // Each kind of message uses only the values that its item has.
   const messageValues = {
-    label: item.label,
+    label: widenLabelSpace(item.label),
     product_name: item.product_name,
     quantity: item.quantity ?? "0",
     amount_cents: item.amount_cents ?? 0,
@@ -29,23 +32,31 @@ export function ReviewItemRow({ item }: { item: Schemas["ReviewItem"] }) {
   }
 
   return (
-    <Row
-      tile={{ icon: "flag-outline", tone: item.kind === "unposted_payment" ? "danger" : "warning" }}
-      isTileOptional
-      title={title}
-      subtitle={t(`pos.review.messages.${item.kind}`, messageValues)}
-      numberOfLines={5}
-      onPress={hasDocument ? () => router.push(`/documents/${item.subject_id}`) : undefined}
-      trailing={
-        canWrite && (
-          <IconButton
-            icon="checkmark-circle-outline"
-            color="accentText"
-            label={t("pos.review.resolveItem", { title })}
+    <View style={styles.item}>
+      <Row
+        tile={{ icon: "flag-outline", tone: item.kind === "unposted_payment" ? "danger" : "warning" }}
+        isTileOptional
+        title={t(`pos.review.titles.${item.kind}`)}
+        subtitle={t(`pos.review.messages.${item.kind}`, messageValues)}
+        numberOfLines={5}
+        onPress={hasDocument ? () => router.push(`/documents/${item.subject_id}`) : undefined}
+      />
+      {canWrite && (
+        <View style={styles.action}>
+          <Button
+            variant="secondary"
+            size="small"
+            icon="checkmark"
+            label={t("pos.review.resolve")}
             onPress={resolveItem}
           />
-        )
-      }
-    />
+        </View>
+      )}
+    </View>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  item: { backgroundColor: colors.surface },
+  action: { alignItems: "flex-end", paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+}));

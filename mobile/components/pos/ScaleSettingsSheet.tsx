@@ -1,13 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { Button, Chip, FieldFrame, HStack, SegmentedControl, Sheet, showToast } from "@/components/ui";
+import { Button, Chip, Columns, FieldFrame, SegmentedControl, Sheet, showToast } from "@/components/ui";
 import { useUpdateScaleSettings } from "@/lib/api/pos";
 
-const LABEL_PREFIXES = [20, 21, 22, 23, 24, 25, 26, 27, 28, 29];
-/** GS1 Greece gives the prefixes 25 to 29 to suppliers, whose labels encode a weight. */
 const IN_STORE_PREFIXES = [20, 21, 22, 23, 24];
+/** GS1 Greece gives these to suppliers, whose labels encode a weight. Some shops' scales use them too. */
+const SUPPLIER_PREFIXES = [25, 26, 27, 28, 29];
 
 interface ScaleSettingsSheetProps {
   priceLabelPrefixes: number[];
@@ -53,20 +52,20 @@ export function ScaleSettingsSheet({ priceLabelPrefixes, onClose }: ScaleSetting
       </FieldFrame>
       {content === "price" && (
         <FieldFrame label={t("pos.scale.prefixes")} hint={t("pos.scale.prefixesHint")}>
-          <HStack style={styles.prefixes}>
-            {LABEL_PREFIXES.map((prefix) => (
-              <Chip
-                key={prefix}
-                label={String(prefix)}
-                isSelected={prefixes.includes(prefix)}
-                onPress={() => togglePrefix(prefix)}
-              />
-            ))}
-          </HStack>
+          {[IN_STORE_PREFIXES, SUPPLIER_PREFIXES].map((rowPrefixes) => (
+            <Columns key={rowPrefixes.join()}>
+              {rowPrefixes.map((prefix) => (
+                <Chip
+                  key={prefix}
+                  label={String(prefix)}
+                  isSelected={prefixes.includes(prefix)}
+                  onPress={() => togglePrefix(prefix)}
+                />
+              ))}
+            </Columns>
+          ))}
         </FieldFrame>
       )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ prefixes: { flexWrap: "wrap", rowGap: 0 } });

@@ -55,7 +55,7 @@ export { confirmAction, type ConfirmOptions } from "./overlays/dialog-store";
 export { runAfterDismissal } from "./overlays/modal-dismissal";
 export * from "./overlays/SelectSheet";
 export * from "./overlays/Sheet";
-export { showErrorToast, showToast } from "./overlays/toast-store";
+export { hideToast, showErrorToast, showToast } from "./overlays/toast-store";
 
 export * from "./states/EmptyState";
 export * from "./states/ErrorState";

@@ -3,8 +3,8 @@ import { compareQuantities, prorateAmount } from "@/lib/tax";
 
 import type { ReceiptLine } from "./receipt";
 
-/** The text in each line's quantity field, by line ID. */
-export type ReturnQuantities = Record<string, string>;
+/** The entered quantity of each chosen line, by line ID. */
+export type ReturnQuantities = Record<string, string | undefined>;
 
 export function getFullReturnQuantity(line: ReceiptLine): string {
   return String(Number(line.returnable_quantity));

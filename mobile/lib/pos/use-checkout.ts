@@ -3,7 +3,7 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { create } from "zustand";
 
-import { showToast } from "@/components/ui";
+import { hideToast, showToast } from "@/components/ui";
 import { invalidateResources } from "@/lib/api/invalidation";
 import { useDevices } from "@/lib/devices";
 import {
@@ -57,6 +57,8 @@ export function useCheckout(profile: RegisterProfile) {
 
   async function runCheckout(checkOut: (context: CheckoutContext) => Promise<CheckoutOutcome>): Promise<void> {
     if (useCheckoutStore.getState().activeSaleId !== null) return;
+    // The refusal of an earlier attempt must not stay over this one's receipt.
+    hideToast();
     const saleId = createUuid();
     useCheckoutStore.setState({ activeSaleId: saleId });
     try {

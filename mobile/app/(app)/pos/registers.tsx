@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RegisterSheet } from "@/components/pos/RegisterSheet";
-import { Badge, EmptyState, QueryList, Row, Screen } from "@/components/ui";
+import { Badge, EmptyState, HStack, QueryList, Row, Screen } from "@/components/ui";
 import { useRegistersQuery } from "@/lib/api/pos";
 import { useRegisterProfileQuery } from "@/lib/offline/register-snapshot";
 
@@ -19,7 +19,7 @@ export default function RegisterListRoute() {
     (register) => register?.id === selectedId,
   );
 
-  function handleSaved() {
+  function closeAfterSaving() {
     setSelectedId(undefined);
     if (requestedId && router.canGoBack()) router.back();
   }
@@ -33,9 +33,14 @@ export default function RegisterListRoute() {
             tile={{ text: code }}
             title={device_name || t("pos.registers.name", { code })}
             subtitle={terminal_id ? t("pos.payment.terminalTitle", { id: terminal_id }) : t("pos.registers.noTerminal")}
-            detail={id === ownRegister?.id && <Badge tone="info" label={t("pos.registers.thisDevice")} />}
             onPress={() => setSelectedId(id)}
-          />
+          >
+            {id === ownRegister?.id && (
+              <HStack>
+                <Badge tone="info" label={t("pos.registers.thisDevice")} />
+              </HStack>
+            )}
+          </Row>
         )}
         emptyState={
           <EmptyState
@@ -46,7 +51,11 @@ export default function RegisterListRoute() {
         }
       />
       {selectedRegister && (
-        <RegisterSheet register={selectedRegister} onSaved={handleSaved} onClose={() => setSelectedId(undefined)} />
+        <RegisterSheet
+          register={selectedRegister}
+          onSaved={closeAfterSaving}
+          onClose={() => setSelectedId(undefined)}
+        />
       )}
     </Screen>
   );

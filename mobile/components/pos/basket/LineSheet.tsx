@@ -63,7 +63,7 @@ export function LineSheet({ line, isNew = false, onClose }: LineSheetProps) {
       footer={
         <>
           <KeyValueRow isTotal label={t("pos.line.value")} value={formatMoney(lineCents)} />
-          <Columns>
+          <Columns weights={[4, 5]}>
             {!isNew && <Button variant="dangerOutline" label={t("common.remove")} onPress={deleteLine} />}
             <Button label={t(isNew ? "common.add" : "common.save")} onPress={saveLine} />
           </Columns>

@@ -34,7 +34,9 @@ export function PosSearchField({ onSubmit, isCovered, trailing }: PosSearchField
       trailing={trailing}
       ref={inputRef}
       placeholder={t("pos.grid.searchPlaceholder")}
+      // The field keeps the focus for the next scan.
       submitBehavior="submit"
+      blurOnSubmit={false}
       onSubmitEditing={({ nativeEvent }) => onSubmit(nativeEvent.text) && setSearchText("")}
     />
   );

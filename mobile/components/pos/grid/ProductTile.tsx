@@ -2,9 +2,9 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import { HStack, Icon, Text, Touchable } from "@/components/ui";
-import { formatMoney } from "@/lib/format";
 import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 import { t } from "@/lib/i18n";
+import { isMeasuredUnit } from "@/lib/pos/basket";
 import type { CatalogProduct } from "@/lib/pos/catalog";
 import { formatLineQuantity, formatUnitPrice } from "@/lib/pos/receipt";
 import { useBasketQuantity } from "@/lib/pos/use-basket";
@@ -23,19 +23,19 @@ interface ProductTileProps {
   onSelect: SelectProduct;
 }
 
-/** They share one line, so the tile keeps its height. A narrow screen has no room for the price's unit. */
+/** They share one line, so the tile keeps its height. A narrow screen has no room for both a weight and its price. */
 function PriceAndQuantity({ product, quantity }: { product: CatalogProduct; quantity: string }) {
   const styles = useStyles();
-  const priceCents = product.retail_price_cents;
-  const priceText = useIsNarrow() ? formatMoney(priceCents) : formatUnitPrice(priceCents, product.unit);
+  const { retail_price_cents: priceCents, unit } = product;
+  const isPriceHidden = (useIsNarrow() && isMeasuredUnit(unit)) || priceCents === 0;
   return (
     <HStack gap="xs" justify="space-between">
       <Text color="textSecondary" isTabular numberOfLines={1} adjustsFontSizeToFit style={styles.price}>
-        {priceCents > 0 && priceText}
+        {!isPriceHidden && formatUnitPrice(priceCents, unit)}
       </Text>
       <View style={styles.quantity}>
         <Text variant="badge" color="textOnSelected" isTabular>
-          {formatLineQuantity(quantity, product.unit)}
+          {formatLineQuantity(quantity, unit)}
         </Text>
       </View>
     </HStack>

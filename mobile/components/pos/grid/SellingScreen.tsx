@@ -35,6 +35,11 @@ export function SellingScreen({ profile }: { profile: RegisterProfile }) {
   const entry = useProductEntry(catalog, profile);
   useEffect(() => () => setSearchText(""), []);
 
+  function openBasket() {
+    scanner.close();
+    if (!hasTwoPanes) router.push("/pos/basket");
+  }
+
   const scanButton = <IconButton icon="barcode-outline" label={t("scanner.title")} onPress={scanner.open} />;
   const searchField = (
     <PosSearchField
@@ -67,7 +72,7 @@ export function SellingScreen({ profile }: { profile: RegisterProfile }) {
           <PosMenu profile={profile} />
         </>
       }
-      footer={!hasTwoPanes && hasLines && <BasketBar onPress={() => router.push("/pos/basket")} />}
+      footer={!hasTwoPanes && hasLines && <BasketBar onPress={openBasket} />}
     >
       <View style={styles.panes}>
         <View style={styles.gridPane}>
@@ -95,7 +100,7 @@ export function SellingScreen({ profile }: { profile: RegisterProfile }) {
         footer={
           <>
             {hasLines ? (
-              <BasketBar onPress={scanner.close} />
+              <BasketBar onPress={openBasket} />
             ) : (
               <Button variant="secondary" label={t("common.done")} onPress={scanner.close} />
             )}

@@ -1,9 +1,8 @@
 import { useRouter } from "expo-router";
-import type { Ref } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInputInstance } from "react-native";
 
-import { Input, Notice } from "@/components/ui";
+import { Notice } from "@/components/ui";
 import { useIsOnline } from "@/lib/api/online";
 import { useCanWrite } from "@/lib/navigation/access";
 import type { RegisterProfile } from "@/lib/offline/register-snapshot";
@@ -13,10 +12,7 @@ interface ElectronicPanelProps {
   method: "card" | "iris";
   amountCents: number;
   isPaying: boolean;
-  approvalCode: string;
-  approvalCodeError?: string;
-  approvalCodeRef: Ref<TextInputInstance>;
-  onChangeApprovalCode: (approvalCode: string) => void;
+  approvalCodeInput: ReactNode;
 }
 
 export function usesGateway(profile: RegisterProfile, method: "card" | "iris"): boolean {
@@ -24,17 +20,7 @@ export function usesGateway(profile: RegisterProfile, method: "card" | "iris"): 
 }
 
 /** Says how the card or IRIS amount is taken, and asks for the code of a payment taken outside the gateway. */
-export function ElectronicPanel(props: ElectronicPanelProps) {
-  const {
-    profile,
-    method,
-    amountCents,
-    isPaying,
-    approvalCode,
-    approvalCodeError,
-    approvalCodeRef,
-    onChangeApprovalCode,
-  } = props;
+export function ElectronicPanel({ profile, method, amountCents, isPaying, approvalCodeInput }: ElectronicPanelProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const isOnline = useIsOnline();
@@ -71,16 +57,7 @@ export function ElectronicPanel(props: ElectronicPanelProps) {
             : undefined
         }
       />
-      <Input
-        ref={approvalCodeRef}
-        label={t("pos.payment.approvalCode")}
-        value={approvalCode}
-        error={approvalCodeError}
-        onChangeText={onChangeApprovalCode}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={100}
-      />
+      {approvalCodeInput}
     </>
   );
 }

@@ -1,9 +1,8 @@
 import { Redirect } from "expo-router";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInputInstance } from "react-native";
 
-import { Button, Columns, HeroFigure, Screen, SegmentedControl, Text } from "@/components/ui";
+import { Button, Columns, HeroFigure, Input, Screen, SegmentedControl, Text } from "@/components/ui";
 import { useIsOnline } from "@/lib/api/online";
 import { formatMoney, joinDetails, parseMoney } from "@/lib/format";
 import type { RegisterProfile } from "@/lib/offline/register-snapshot";
@@ -13,6 +12,7 @@ import { useBasketLines } from "@/lib/pos/use-basket";
 import { useActiveSaleId, useCheckout } from "@/lib/pos/use-checkout";
 
 import { PosBanner } from "../PosBanner";
+import { useApprovalCode } from "../use-approval-code";
 import { AmountBox } from "./AmountBox";
 import { CashPanel, EXACT_CASH, getTenderedCents } from "./CashPanel";
 import { ElectronicPanel, usesGateway } from "./ElectronicPanel";
@@ -37,9 +37,7 @@ export function PaymentScreen({ profile, initialMode }: { profile: RegisterProfi
   const [mode, setMode] = useState(initialMode);
   const [cashEntry, setCashEntry] = useState(EXACT_CASH);
   const [splitCashText, setSplitCashText] = useState("");
-  const [approvalCode, setApprovalCode] = useState("");
-  const [isCodeRequested, setIsCodeRequested] = useState(false);
-  const approvalCodeRef = useRef<TextInputInstance>(null);
+  const approvalCode = useApprovalCode();
 
   const totalCents = getBasketTotals(lines).grossCents;
   const tenderedCents = getTenderedCents(cashEntry);
@@ -48,15 +46,11 @@ export function PaymentScreen({ profile, initialMode }: { profile: RegisterProfi
   const method = mode === "iris" ? "iris" : "card";
   const isCharged = mode !== "cash" && usesGateway(profile, method);
   const isAmountValid = mode === "cash" ? (tenderedCents ?? totalCents) >= totalCents : electronicCents > 0;
-  const isCodeMissing = !isCharged && approvalCode.trim() === "";
 
-  function submitPayment() {
+  async function submitPayment(): Promise<void> {
     if (mode === "cash") return payWithCash(tenderedCents);
-    if (isOnline && isCodeMissing) {
-      setIsCodeRequested(true);
-      return approvalCodeRef.current?.focus();
-    }
-    return payWithCard({ method, amount_cents: electronicCents, approval_code: isCharged ? "" : approvalCode.trim() });
+    if (isOnline && !isCharged && !approvalCode.validateCode()) return;
+    return payWithCard({ method, amount_cents: electronicCents, approval_code: isCharged ? "" : approvalCode.code });
   }
 
   if (totalCents === 0) return <Redirect href="/pos" />;
@@ -114,10 +108,7 @@ export function PaymentScreen({ profile, initialMode }: { profile: RegisterProfi
           method={method}
           amountCents={electronicCents}
           isPaying={isPaying}
-          approvalCode={approvalCode}
-          approvalCodeRef={approvalCodeRef}
-          approvalCodeError={isCodeRequested && isCodeMissing ? t("errors.approval_code_required") : undefined}
-          onChangeApprovalCode={setApprovalCode}
+          approvalCodeInput={<Input {...approvalCode.inputProps} />}
         />
       )}
     </Screen>

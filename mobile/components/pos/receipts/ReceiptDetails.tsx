@@ -26,6 +26,7 @@ import {
   type Receipt,
   type ReceiptLine,
   sumByVatCategory,
+  widenLabelSpace,
 } from "@/lib/pos/receipt";
 import { explainProviderError, subtractQuantities } from "@/lib/tax";
 
@@ -108,7 +109,9 @@ export function ReceiptContent({ receipt }: { receipt: Receipt }) {
   return (
     <Section
       title={
-        document.original_label ? t("pos.receipt.returnOf", { label: document.original_label }) : t("pos.receipt.items")
+        document.original_label
+          ? t("pos.receipt.returnOf", { label: widenLabelSpace(document.original_label) })
+          : t("pos.receipt.items")
       }
     >
       <RowGroup>

@@ -23,6 +23,7 @@ import {
   type ReturnQuantities,
 } from "@/lib/pos/return";
 
+import { useApprovalCode } from "../use-approval-code";
 import { ReturnLineRow } from "./ReturnLineRow";
 import { useReturnSubmission } from "./use-return-submission";
 
@@ -33,7 +34,7 @@ export function ReturnScreen({ receipt, registerId }: { receipt: Receipt; regist
   const [quantities, setQuantities] = useState<ReturnQuantities>({});
   const [areGoodsReturned, setAreGoodsReturned] = useState(true);
   const [refundMethod, setRefundMethod] = useState<Schemas["RefundMethod"]>(cardLimitCents > 0 ? "card" : "cash");
-  const [approvalCode, setApprovalCode] = useState("");
+  const approvalCode = useApprovalCode();
 
   const lines = receipt.lines.filter((line) => Number(line.returnable_quantity) > 0);
   const returnedLines = getReturnedLines(lines, quantities);
@@ -41,14 +42,16 @@ export function ReturnScreen({ receipt, registerId }: { receipt: Receipt; regist
   const needsApprovalCode = refundMethod === "card" && receipt.refund_needs_approval_code;
   const isValid = totalCents > 0 && lines.every((line) => isReturnQuantityValid(line, quantities[line.id]));
 
-  const submitForm = () =>
-    submitReturn({
+  async function submitForm(): Promise<void> {
+    if (needsApprovalCode && !approvalCode.validateCode()) return;
+    await submitReturn({
       register_id: registerId,
       lines: returnedLines.map(({ lineId, quantity }) => ({ line_id: lineId, quantity })),
       goods_returned: areGoodsReturned,
       refund_method: refundMethod,
-      approval_code: needsApprovalCode ? approvalCode.trim() : "",
+      approval_code: needsApprovalCode ? approvalCode.code : "",
     });
+  }
 
   if (isOutcomeUnknown) {
     return (
@@ -101,7 +104,7 @@ export function ReturnScreen({ receipt, registerId }: { receipt: Receipt; regist
             <ReturnLineRow
               key={line.id}
               line={line}
-              quantity={quantities[line.id] ?? ""}
+              quantity={quantities[line.id]}
               onChange={(quantity) => setQuantities({ ...quantities, [line.id]: quantity })}
             />
           ))}
@@ -131,17 +134,7 @@ export function ReturnScreen({ receipt, registerId }: { receipt: Receipt; regist
           message={t("pos.return.splitRefund", { cardCents: cardLimitCents, cashCents: totalCents - cardLimitCents })}
         />
       )}
-      {needsApprovalCode && (
-        <Input
-          label={t("pos.payment.approvalCode")}
-          hint={t("pos.return.approvalCodeHint")}
-          value={approvalCode}
-          onChangeText={setApprovalCode}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          maxLength={100}
-        />
-      )}
+      {needsApprovalCode && <Input {...approvalCode.inputProps} hint={t("pos.return.approvalCodeHint")} />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { showErrorToast, showToast } from "@/components/ui";
+import { hideToast, showErrorToast, showToast } from "@/components/ui";
 import { isRefusal } from "@/lib/api/errors";
 import { useIsOnline } from "@/lib/api/online";
 import { useCreateReturn, useResolveReturn } from "@/lib/api/pos";
@@ -51,6 +51,7 @@ export function useReturnSubmission(receiptId: string) {
 
   async function submitReturn(values: Omit<Schemas["ReturnRequest"], "id" | "receipt_id">): Promise<void> {
     if (!isOnline) return showToast(t("pos.return.needsConnection"), "danger");
+    hideToast();
     setIsSubmitting(true);
     await sendReturn({ ...values, id: createUuid(), receipt_id: receiptId });
     setIsSubmitting(false);

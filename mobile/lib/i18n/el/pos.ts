@@ -14,7 +14,7 @@ export const pos = {
   },
   banner: {
     offline: "Εκτός σύνδεσης",
-    offlineOnly: "Εκτός σύνδεσης · Οι πωλήσεις με μετρητά συνεχίζονται",
+    offlineOnly: "Εκτός σύνδεσης · Μόνο μετρητά",
     waiting_one: "1 απόδειξη σε αναμονή",
     waiting_other: "{{count}} αποδείξεις σε αναμονή",
     failed_one: "1 δεν έγινε δεκτή",
@@ -148,7 +148,7 @@ export const pos = {
     total: "Από την απόδειξη {{label}}",
     items: "Είδη που επιστρέφονται",
     selectAll: "Όλα",
-    wholeLine: "Όλο",
+    quantity: "Ποσότητα που επιστρέφεται",
     returnable: "Έως {{limit}}",
     quantityTooLarge: "Μπορούν να επιστραφούν έως {{limit}}.",
     goodsReturned: "Επιστροφή στο απόθεμα",
@@ -191,7 +191,7 @@ export const pos = {
     amount: "Ποσό",
     note: "Αιτιολογία",
     expected: "Αναμενόμενα μετρητά",
-    counted: "Καταμετρημένα μετρητά",
+    counted: "Καταμέτρηση",
     difference: "Διαφορά",
     sales: "Πωλήσεις",
     returnCount_one: "1 επιστροφή",
@@ -226,7 +226,7 @@ export const pos = {
   },
   review: {
     title: "Έλεγχος ταμείου",
-    resolveItem: "Ελέγχθηκε: {{title}}",
+    resolve: "Ελέγχθηκε",
     resolved: "Σημειώθηκε ως ελεγμένο",
     emptyTitle: "Τίποτα προς έλεγχο",
     emptyMessage: "Εδώ εμφανίζονται πωλήσεις που έγιναν δεκτές με απόκλιση, όπως έλλειμμα αποθέματος.",
@@ -241,11 +241,11 @@ export const pos = {
     },
     messages: {
       stock_shortfall:
-        "{{label}}: πουλήθηκαν {{quantity, quantity}} «{{product_name}}» πέρα από το απόθεμα. Κάντε απογραφή.",
-      price_changed: "{{label}}: το «{{product_name}}» χρεώθηκε {{amount_cents, money}}.",
-      product_unavailable: "{{label}}: το «{{product_name}}» είχε αρχειοθετηθεί ή διαγραφεί.",
-      locked_period: "{{label}}: έφτασε μετά το κλείδωμα. Ενημερώστε τον λογιστή σας.",
-      duplicate_number: "{{label}}: ο αριθμός δεν ήταν διαθέσιμος και η απόδειξη πήρε νέο, σε σειρά ανάκτησης.",
+        "Η απόδειξη {{label}} ξεπέρασε κατά {{quantity, quantity}} το απόθεμα του είδους «{{product_name}}». Κάντε απογραφή.",
+      price_changed: "Στην απόδειξη {{label}} το είδος «{{product_name}}» χρεώθηκε {{amount_cents, money}}.",
+      product_unavailable: "Το είδος «{{product_name}}» της απόδειξης {{label}} είχε αρχειοθετηθεί ή διαγραφεί.",
+      locked_period: "Η απόδειξη {{label}} έφτασε μετά το κλείδωμα. Ενημερώστε τον λογιστή σας.",
+      duplicate_number: "Ο αριθμός {{label}} δεν ήταν διαθέσιμος και η απόδειξη πήρε νέο, σε σειρά ανάκτησης.",
       number_gap: "Σειρά {{label}}: λείπουν αριθμοί από {{first_number}} έως {{last_number}}. Ελέγξτε τη συσκευή.",
       unposted_payment:
         "Τερματικό {{label}}: εγκρίθηκαν {{amount_cents, money}}, αλλά το παραστατικό δεν εκδόθηκε ακόμη.",
