@@ -4,6 +4,7 @@ import type { RegisterProfile } from "@/lib/offline/register-snapshot";
 import { type BasketLine, createLine } from "@/lib/pos/basket";
 import { buildCatalog, type CatalogProduct, mergeProducts } from "@/lib/pos/catalog";
 import { buildLocalReceipt, type Receipt } from "@/lib/pos/receipt";
+import { toServerSearchText } from "@/lib/pos/search-text";
 import { useTillStore } from "@/lib/store/till";
 
 export const COMPANY_ID = "company-1";
@@ -51,7 +52,7 @@ export function createProduct(name: string, fields: Partial<Schemas["PosProduct"
     category: "",
     track_stock: false,
     is_archived: false,
-    search_text: normalizeSearchText(`${code} ${name} ${barcode}`),
+    search_text: toServerSearchText(`${code} ${name} ${barcode}`),
     sortKey: normalizeSearchText(name),
     ...fields,
   };

@@ -26,3 +26,13 @@ test("a name that starts with the text is found behind more matches than the res
 
   expect(searchNames([...earlierProducts, FETA], "φετα")[0]).toBe("Φέτα ΠΟΠ");
 });
+
+test.each(["ελληνικός", "α100", "A-100"])("%s finds a product by the search text that the server stores", (text) => {
+  const product = createProduct("Καφές ελληνικός", { code: "Α-100", search_text: "A100 KAΦEΣ EΛΛHNIKOΣ " });
+
+  expect(searchNames([product], text)).toEqual(["Καφές ελληνικός"]);
+});
+
+test("punctuation alone finds nothing", () => {
+  expect(searchNames([COFFEE], "-")).toEqual([]);
+});

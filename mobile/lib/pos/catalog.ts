@@ -3,6 +3,8 @@ import { shallow } from "zustand/shallow";
 import type { Schemas } from "@/lib/api/types";
 import { normalizeSearchText } from "@/lib/format";
 
+import { toServerSearchText } from "./search-text";
+
 const MAX_SEARCH_RESULTS = 120;
 
 export type CatalogProduct = Schemas["PosProduct"] & { sortKey: string };
@@ -96,13 +98,14 @@ function findProductsByWords({ products, searchLines, lineEndOffsets }: Catalog,
 
 /** Returns the products that contain every word: an exact code first, then names that start with the text. */
 export function searchProducts(catalog: Catalog, searchText: string): CatalogProduct[] {
-  const text = normalizeSearchText(searchText.trim());
-  if (text === "") return [];
-  const exactMatch = catalog.productsByCode.get(searchText.trim().toUpperCase());
+  const text = searchText.trim();
+  const words = toServerSearchText(text).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return [];
+  const exactMatch = catalog.productsByCode.get(text.toUpperCase());
   const matches = new Set([
     ...(exactMatch ? [exactMatch] : []),
-    ...findProductsByNamePrefix(catalog, text),
-    ...findProductsByWords(catalog, text.split(/\s+/)),
+    ...findProductsByNamePrefix(catalog, normalizeSearchText(text)),
+    ...findProductsByWords(catalog, words),
   ]);
   return [...matches].slice(0, MAX_SEARCH_RESULTS);
 }

@@ -1,5 +1,6 @@
 import type { Schemas } from "@/lib/api/types";
-import { matchesSearchText, normalizeSearchText } from "@/lib/format";
+import { matchesSearchText } from "@/lib/format";
+import { toServerSearchText } from "@/lib/pos/search-text";
 
 import { groupBy } from "../books/amounts";
 import { saveDraft } from "../books/drafts";
@@ -67,7 +68,7 @@ export const posHandlers: TrialHandlers = {
   "GET /pos/products": ({ state }) => ({
     products: state.products.map((product) => ({
       ...product,
-      search_text: normalizeSearchText(`${product.code} ${product.name} ${product.barcode}`),
+      search_text: toServerSearchText(`${product.code} ${product.name} ${product.barcode}`),
     })),
     next_after_id: null,
     product_count: state.products.length,
