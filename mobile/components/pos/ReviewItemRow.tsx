@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { Button, Row, showToast } from "@/components/ui";
 import { useResolveReviewItem } from "@/lib/api/pos";
 import type { Schemas } from "@/lib/api/types";
+import { widenLabelSpace } from "@/lib/documents/labels";
 import { useCanWrite } from "@/lib/navigation/access";
-import { widenLabelSpace } from "@/lib/pos/receipt";
 import { createStyles, spacing } from "@/lib/theme";
 
 export function ReviewItemRow({ item }: { item: Schemas["ReviewItem"] }) {

@@ -8,12 +8,16 @@ import type { DraftLine } from "./draft";
 
 const EN_SPACE = "\u2002";
 
+/** For a label whose series code ends in a digit, such as one that the server formatted. */
+export function widenLabelSpace(label: string): string {
+  return label.replace(/(\d) (\d+)$/, `$1${EN_SPACE}$2`);
+}
+
 /** "ΤΠ 144", or "Πρόχειρο" for a document with no number yet. */
 export function getDocumentLabel({ series_code, number }: Pick<DocumentSummary, "series_code" | "number">): string {
   if (number === null) return t("documents.draft");
   // After a digit, a normal space would make "Τ1 27" read as "Τ127".
-  const separator = /\d$/.test(series_code) ? EN_SPACE : " ";
-  return `${series_code}${separator}${number}`.trim();
+  return widenLabelSpace(`${series_code} ${number}`.trim());
 }
 
 export function getTypeName(document: Pick<DocumentSummary, "document_type" | "is_self_billing">): string {

@@ -15,6 +15,7 @@ import {
   Text,
   VStack,
 } from "@/components/ui";
+import { widenLabelSpace } from "@/lib/documents/labels";
 import { formatMoney, joinDetails } from "@/lib/format";
 import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 import { useCanWrite } from "@/lib/navigation/access";
@@ -26,7 +27,6 @@ import {
   type Receipt,
   type ReceiptLine,
   sumByVatCategory,
-  widenLabelSpace,
 } from "@/lib/pos/receipt";
 import { explainProviderError, subtractQuantities } from "@/lib/tax";
 
