@@ -8,7 +8,7 @@ import type { DraftLine } from "./draft";
 
 const EN_SPACE = "\u2002";
 
-/** For a label whose series code ends in a digit, such as one that the server formatted. */
+/** After a series code that ends in a digit, a normal space would make "Τ1 27" read as "Τ127". */
 export function widenLabelSpace(label: string): string {
   return label.replace(/(\d) (\d+)$/, `$1${EN_SPACE}$2`);
 }
@@ -16,7 +16,6 @@ export function widenLabelSpace(label: string): string {
 /** "ΤΠ 144", or "Πρόχειρο" for a document with no number yet. */
 export function getDocumentLabel({ series_code, number }: Pick<DocumentSummary, "series_code" | "number">): string {
   if (number === null) return t("documents.draft");
-  // After a digit, a normal space would make "Τ1 27" read as "Τ127".
   return widenLabelSpace(`${series_code} ${number}`.trim());
 }
 

@@ -28,7 +28,8 @@ class ReceiptViewSet(CompanyViewSet):
     @extend_schema(parameters=[ReceiptQuerySerializer], responses=ReceiptRowSerializer(many=True))
     def list(self, request: Request) -> Response:
         rows = get_receipt_rows(company=self.company, **self.validate_query(ReceiptQuerySerializer))
-        return self.get_paginated_response(serialize_rows(ReceiptRowSerializer, self.paginate_queryset(rows)))
+        page = self.paginate_queryset(rows) or []
+        return self.get_paginated_response(serialize_rows(ReceiptRowSerializer, page))
 
     @extend_schema(responses=ReceiptSerializer)
     def retrieve(self, request: Request, pk: UUID) -> Response:
