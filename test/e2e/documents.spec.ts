@@ -45,7 +45,7 @@ async function signUpWithCompanyAndProvider(page: Page) {
   await pressButton(page, "Δημιουργία εταιρείας");
 
   await page.getByRole("tab", { name: "Μενού" }).click();
-  await pressButton(page, "Ρυθμίσεις");
+  await page.getByText("Λογαριασμός, εταιρεία και εμφάνιση").click();
   await pressButton(page, "Πάροχος");
   await page.getByLabel("Όνομα χρήστη").fill("test");
   await page.getByLabel("Κλειδί συνδρομής").fill("test-key");

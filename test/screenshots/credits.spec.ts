@@ -61,7 +61,11 @@ test("series", async ({ page, account }) => {
 });
 
 test("supplier's credit", async ({ page, account }) => {
-  const { document } = await issueInvoice(account, { document_type: "expense", external_number: "ΤΔΑ 4471" });
+  const { document } = await issueInvoice(account, {
+    document_type: "expense",
+    external_number: "ΤΔΑ 4471",
+    lines: [{ description: "Χαρτί εκτυπωτή", unit_price_cents: 8000 }],
+  });
   await openApp(page, account, `/documents/${document.id}/credit`);
   await page.getByRole("textbox", { name: "Αρ. πιστωτικού" }).fill("ΠΤ 12");
   await captureScreen(page, "credit-supplier", { phoneOnly: true });

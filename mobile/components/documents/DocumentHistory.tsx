@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Card, HStack, Icon, Section, Text, VStack, type IconName } from "@/components/ui";
 import type { Document } from "@/lib/api/documents";
-import { formatDateTime, formatTime, getToday, joinDetails, toAthensDate } from "@/lib/format";
+import { formatDate, formatTime, getToday, joinDetails, toAthensDate } from "@/lib/format";
 import type { ColorName } from "@/lib/theme";
 
 type DocumentEvent = Document["history"][number];
@@ -26,7 +26,8 @@ const EVENT_ICONS: Record<DocumentEvent["kind"], [IconName, ColorName]> = {
 function EventLine({ event }: { event: DocumentEvent }) {
   const { t } = useTranslation();
   const [icon, color] = EVENT_ICONS[event.kind];
-  const isToday = toAthensDate(event.created_at) === getToday();
+  const date = toAthensDate(event.created_at);
+  const time = formatTime(event.created_at);
   const details = joinDetails(event.user_name, event.kind !== "transmitted" && event.message);
   return (
     <HStack align="flex-start">
@@ -39,8 +40,8 @@ function EventLine({ event }: { event: DocumentEvent }) {
           </Text>
         ) : null}
       </VStack>
-      <Text variant="caption" color="textSecondary">
-        {isToday ? formatTime(event.created_at) : formatDateTime(event.created_at)}
+      <Text variant="caption" color="textSecondary" align="right">
+        {date === getToday() ? time : `${formatDate(date)}\n${time}`}
       </Text>
     </HStack>
   );

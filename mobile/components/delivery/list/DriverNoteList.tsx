@@ -52,7 +52,7 @@ function SelectionActions({ selection: { selectedNotes } }: { selection: NoteSel
   }
 
   return (
-    <Columns weights={[2, 4]}>
+    <Columns weights={[2, 3]}>
       {selectedNotes.some((note) => note.delivery_status === "pending") && (
         <Button variant="secondary" label={t("delivery.actions.start")} onPress={startSelectedNotes} />
       )}

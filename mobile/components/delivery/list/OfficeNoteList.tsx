@@ -63,7 +63,7 @@ function SelectionActions({ selection }: { selection: NoteSelection }) {
   const notes = selection.selectedNotes;
   return (
     <>
-      <Columns weights={[2, 4]}>
+      <Columns weights={[2, 3]}>
         <Button variant="secondary" label={t("delivery.actions.assign")} onPress={assignSheet.open} />
         <GroupQrButton notes={notes} />
       </Columns>

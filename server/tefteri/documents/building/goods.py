@@ -46,7 +46,7 @@ def apply_goods_movements(aggregate: DocumentAggregate) -> list[DomainError]:
     document = aggregate.document
     direction = get_goods_direction(aggregate)
     if direction and document.type_rules.is_credit and document.related_document and not is_prorated_credit(document):
-        return _apply_uncorrelated_returns(aggregate, direction)
+        return _apply_uncorrelated_returns(aggregate, document.related_document, direction)
     returning_lines = []
     for line in aggregate.lines:
         line.goods_line = get_goods_line(line.source_line) if line.source_line else None
@@ -58,14 +58,14 @@ def apply_goods_movements(aggregate: DocumentAggregate) -> list[DomainError]:
     return _apply_returns(document, returning_lines, direction) if returning_lines else []
 
 
-def _apply_uncorrelated_returns(aggregate: DocumentAggregate, direction: int) -> list[DomainError]:
+def _apply_uncorrelated_returns(aggregate: DocumentAggregate, original: Document, direction: int) -> list[DomainError]:
     """The amounts of a 5.2 have no cap, but its goods are those of the original's line with the same product."""
     document = aggregate.document
     product_lines = [line for line in aggregate.lines if line.product_id]
     contents = [
         LineContent(product_id=line.product_id, unit_price_cents=line.unit_price_cents) for line in product_lines
     ]
-    original_lines = list(get_source_lines().filter(document_id=document.related_document_id))
+    original_lines = list(get_source_lines().filter(document=original))
     errors = []
     for line, source in zip(product_lines, find_sources(document, contents, original_lines), strict=True):
         if source:

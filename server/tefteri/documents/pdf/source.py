@@ -79,7 +79,9 @@ def load_pdf_source(document: Document, *, hides_prices: bool = False) -> PdfSou
 
 
 def _load_invoiced_notes(lines: list[DocumentLine]) -> list[Document]:
-    source_line_ids = [line.source_line_id for line in lines if line.link == LineLink.CONVERSION]
+    source_line_ids = [
+        line.source_line_id for line in lines if line.source_line_id and line.link == LineLink.CONVERSION
+    ]
     if not source_line_ids:
         return []
     notes = Document.objects.filter(document_type__in=DELIVERY_NOTE_TYPES, lines__id__in=source_line_ids)
