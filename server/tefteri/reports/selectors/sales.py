@@ -8,6 +8,7 @@ from itertools import islice
 from typing import Any
 from uuid import UUID
 
+from django.db import connection, transaction
 from django.db.models import Count, QuerySet, Sum, TextChoices
 
 from tefteri.catalog.models import Product
@@ -18,6 +19,8 @@ from tefteri.reports.periods import Period, add_units, get_calendar_period
 from tefteri.reports.selectors.lines import Amounts, build_amount_sums, get_daily_totals, get_report_lines
 
 NAME_BATCH_SIZE = 2_000
+# With PostgreSQL's default of 4 MB, the sums of more than about 12,000 products are written to temporary files.
+RANKING_WORK_MEMORY = "32MB"
 
 
 class SalesGrouping(TextChoices):
@@ -101,6 +104,13 @@ def get_sales_by_date(scope: SalesScope, *, unit: str) -> list[SalesRow]:
     return rows
 
 
+@transaction.atomic
+def load_ranking(groups: QuerySet[Any]) -> list[Any]:
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT set_config('work_mem', %s, true)", [RANKING_WORK_MEMORY])
+    return list(groups)
+
+
 def get_sales_by_record(scope: SalesScope, *, grouping: str, limit: int | None = None) -> Iterator[SalesRow]:
     """Yield products or customers by descending net. Names are read afterwards, which is faster than a join."""
     records: QuerySet[Any]
@@ -111,7 +121,7 @@ def get_sales_by_record(scope: SalesScope, *, grouping: str, limit: int | None =
         field, records = "contact_id", Contact.objects.values_list("id", "name", "tax_id")
         sums = build_amount_sums()
     groups = get_sales_lines(scope).values(field).annotate(**sums).order_by("-net_sum", field)
-    remaining_groups = iter(groups[:limit]) if limit else groups.iterator(NAME_BATCH_SIZE)
+    remaining_groups = iter(load_ranking(groups[:limit])) if limit else groups.iterator(NAME_BATCH_SIZE)
 
     while batch := list(islice(remaining_groups, NAME_BATCH_SIZE)):
         batch_records = records.filter(id__in=[group[field] for group in batch])
