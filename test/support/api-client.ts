@@ -3,7 +3,7 @@ export interface ApiCredentials {
   companyId?: string;
 }
 
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(
     readonly status: number,
     readonly body: string,

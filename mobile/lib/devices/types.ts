@@ -62,7 +62,7 @@ interface FileContent {
   content: string | Uint8Array<ArrayBuffer>;
 }
 
-export interface RemoteFile {
+interface RemoteFile {
   url: string;
   headers: Record<string, string>;
   name: string;
@@ -70,7 +70,7 @@ export interface RemoteFile {
 }
 
 /** `errorStatus` is the HTTP status of the reply, or null when the transfer failed. */
-export type DownloadResult = { file: LocalFile } | { errorStatus: number | null };
+type DownloadResult = { file: LocalFile } | { errorStatus: number | null };
 
 /** A `path` is relative to the app's persistent storage, such as `pos/<company id>/catalog.json`. */
 export interface FileStorage {

@@ -5,7 +5,7 @@
 import { Platform } from "react-native";
 
 /** The time for React to render a modal that was just closed, which starts its dismissal. */
-export const RENDER_DELAY_MS = 50;
+const RENDER_DELAY_MS = 50;
 /** A `Modal` that unmounts emits no `onDismiss`, so the end of its dismissal is estimated. */
 export const ESTIMATED_DISMISSAL_MS = 100;
 
