@@ -7,6 +7,7 @@ import { isSupplierCredit, type CreditValues } from "@/lib/credits/credit-form";
 import { hasQuantity } from "@/lib/credits/line-selection";
 import { getSettlementOptions } from "@/lib/credits/settlement-options";
 import { getToday } from "@/lib/format";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 
 export function CreditOptions({
   control,
@@ -16,6 +17,7 @@ export function CreditOptions({
   remainder: DocumentRemainder;
 }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const [mode, method] = useWatch({ control, name: ["mode", "payment_method"] });
   const canReturnGoods = mode === "quantity" && remainder.lines.some((item) => hasQuantity(item.returnable_quantity));
 
@@ -32,7 +34,7 @@ export function CreditOptions({
         </RowGroup>
       )}
       {isSupplierCredit(remainder) && (
-        <Columns>
+        <Columns isStacked={isNarrow}>
           <TextField
             control={control}
             name="external_number"

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from "react-native";
+
 import { Button, HStack, Text, VStack, type ButtonProps } from "@/components/ui";
 
 interface AmountFooterProps {
@@ -18,9 +20,12 @@ export function AmountFooter({ label, amountText, action }: AmountFooterProps) {
           {amountText}
         </Text>
       </VStack>
-      <VStack flex={1}>
+      <View style={styles.action}>
         <Button {...action} />
-      </VStack>
+      </View>
     </HStack>
   );
 }
+
+// A long label widens the button, since the amount can shrink to fit.
+const styles = StyleSheet.create({ action: { minWidth: "48%" } });

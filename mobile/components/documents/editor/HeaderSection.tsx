@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Columns, DateInput, Input, RowGroup, VStack } from "@/components/ui";
 import type { DraftEditor } from "@/lib/documents/use-draft-editor";
 import { getToday } from "@/lib/format";
+import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 
 import { CounterpartyRow } from "./CounterpartyRow";
 import { OriginalRow } from "./OriginalRow";
@@ -14,6 +15,7 @@ const MAX_NUMBER_LENGTH = 50;
 export function HeaderSection({ editor, isNumbered }: { editor: DraftEditor; isNumbered: boolean }) {
   const { draft, rules, errors, updateDraft } = editor;
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <VStack>
       <RowGroup>
@@ -22,7 +24,7 @@ export function HeaderSection({ editor, isNumbered }: { editor: DraftEditor; isN
         {rules.originalTypes.length > 0 && <OriginalRow editor={editor} isNumbered={isNumbered} />}
       </RowGroup>
       {rules.isRecorded && (
-        <Columns>
+        <Columns isStacked={isNarrow}>
           <Input
             label={t("documents.editor.externalNumber")}
             autoCapitalize="characters"
