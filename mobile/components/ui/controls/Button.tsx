@@ -41,7 +41,7 @@ export function Button(props: ButtonProps) {
     backgroundColor: colors[palette.background],
     borderColor: colors[palette.border],
     borderWidth: sizes.border,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: size === "small" ? spacing.md : spacing.sm,
   };
 
   return (

@@ -124,6 +124,7 @@ const useStyles = createStyles((colors) => ({
     margin: -spacing.lg,
     marginBottom: 0,
     padding: spacing.lg,
+    paddingTop: spacing.xs,
     backgroundColor: colors.brand,
   },
   toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
