@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Card, HStack, Icon, Section, Text, VStack, type IconName } from "@/components/ui";
 import type { Document } from "@/lib/api/documents";
 import { formatDate, formatTime, getToday, joinDetails, toAthensDate } from "@/lib/format";
-import { useIsNarrow } from "@/lib/hooks/use-is-narrow";
 import type { ColorName } from "@/lib/theme";
 
 type DocumentEvent = Document["history"][number];
@@ -29,9 +28,7 @@ function EventLine({ event }: { event: DocumentEvent }) {
   const [icon, color] = EVENT_ICONS[event.kind];
   const date = toAthensDate(event.created_at);
   const time = formatTime(event.created_at);
-  const isNarrow = useIsNarrow();
-  const time = isToday ? formatTime(event.created_at) : formatDateTime(event.created_at);
-  const details = joinDetails(isNarrow && time, event.user_name, event.kind !== "transmitted" && event.message);
+  const details = joinDetails(event.user_name, event.kind !== "transmitted" && event.message);
   return (
     <HStack align="flex-start">
       <Icon name={icon} color={color} />
