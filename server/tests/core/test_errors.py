@@ -32,3 +32,9 @@ def test_body_over_the_limit_is_refused_with_the_limit(api_client):
 )
 def test_malformed_body_is_a_client_error(api_client, content):
     assert patch_company(api_client, content).status_code == 400
+
+
+def test_error_that_quotes_a_lone_surrogate_is_rendered(api_client):
+    response = patch_company(api_client, b'{"vat_regime": "\\ud800"}')
+
+    assert get_errors(response) == [("invalid_choice", "vat_regime")]
