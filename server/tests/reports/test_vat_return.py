@@ -8,7 +8,7 @@ from django.apps import apps
 from tefteri.companies.models import VatRegime
 from tefteri.documents.services.credits import issue_credit
 from tefteri.documents.summaries.models import DailyTotal, ReportLine
-from tefteri.documents.summaries.verification import count_summary_differences
+from tefteri.documents.summaries.verification import count_summary_differences, rebuild_summaries
 from tests.catalog.factories import ProductFactory
 from tests.contacts.factories import ContactFactory
 from tests.documents.factories import build_line, create_issued_document
@@ -105,6 +105,30 @@ def test_credit_of_eu_supplier_reverses_its_boxes(api_client, membership, create
     issue_credit(company=membership.company, user=membership.user, original_id=purchase.id, external_number="8")
 
     assert get_vat_boxes(api_client, JANUARY) == {}
+
+
+@pytest.fixture
+def purchase_at_former_rate(company, create_purchase):
+    """An EU purchase that was assessed at 13%, of a product that is now at 24%."""
+    product = ProductFactory(company=company, vat_category=2)
+    purchase = create_purchase("IT", product=product, **WITHOUT_VAT)
+    product.vat_category = 1
+    product.save(update_fields=["vat_category"])
+    return purchase
+
+
+def test_credit_is_assessed_at_rate_of_its_purchase(api_client, membership, purchase_at_former_rate):
+    actor = {"company": membership.company, "user": membership.user}
+
+    issue_credit(**actor, original_id=purchase_at_former_rate.id, external_number="8")
+
+    assert get_vat_boxes(api_client, JANUARY) == {}
+
+
+def test_rebuild_keeps_assessed_rate(api_client, company, purchase_at_former_rate):
+    rebuild_summaries(company=company)
+
+    assert get_vat_report(api_client, JANUARY)["self_assessed_vat_cents"] == 130
 
 
 def test_journal_lists_documents_of_vat_treatment(api_client, create_purchase):

@@ -1,5 +1,7 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from uuid import UUID
+
+from django.db.models import QuerySet
 
 from tefteri.catalog.models import Product
 from tefteri.companies.lock_date import is_period_locked
@@ -12,9 +14,23 @@ from tefteri.documents.summaries.vat_treatments import (
 )
 from tefteri.tax.classifications import get_line_side
 from tefteri.tax.countries import GREECE
+from tefteri.tax.vat import EXEMPT_VAT_CATEGORY
+
+# Self-assessed VAT categories by document ID and product ID.
+AssessedCategories = Mapping[tuple[UUID, UUID | None], int]
 
 
-def build_report_lines(*, document: Document, lines: Sequence[DocumentLine], is_late: bool) -> list[ReportLine]:
+def get_assessed_categories(report_lines: QuerySet[ReportLine]) -> AssessedCategories:
+    """Return the categories that `report_lines` took from their products, which may have changed since."""
+    rows = report_lines.filter(vat_category=EXEMPT_VAT_CATEGORY, self_assessed_category__gt=0).values_list(
+        "document_id", "product_id", "self_assessed_category"
+    )
+    return {(document_id, product_id): category for document_id, product_id, category in rows}
+
+
+def build_report_lines(
+    *, document: Document, lines: Sequence[DocumentLine], is_late: bool, assessed_categories: AssessedCategories
+) -> list[ReportLine]:
     """Return no lines for a document that is neither a sale nor an expense, such as a quote or a delivery note."""
     rules = document.type_rules
     sign = rules.sales_sign or rules.purchases_sign
@@ -48,13 +64,14 @@ def build_report_lines(*, document: Document, lines: Sequence[DocumentLine], is_
         )
         counted_sides.add(side)
     if rules.is_recorded:
-        _assign_vat_treatments(
-            report_lines, country=document.counterparty["country"] if document.counterparty else GREECE
-        )
+        _assign_vat_treatments(document, report_lines, assessed_categories)
     return report_lines
 
 
-def _assign_vat_treatments(lines: list[ReportLine], *, country: str) -> None:
+def _assign_vat_treatments(
+    document: Document, lines: list[ReportLine], assessed_categories: AssessedCategories
+) -> None:
+    country = document.counterparty["country"] if document.counterparty else GREECE
     for line in lines:
         line.vat_treatment = get_vat_treatment(
             country=country, vat_category=line.vat_category, exemption_code=line.exemption_code, e3_code=line.e3_code
@@ -64,10 +81,11 @@ def _assign_vat_treatments(lines: list[ReportLine], *, country: str) -> None:
         return
     products = Product.objects.filter(id__in=[line.product_id for line in reverse_charge_lines if line.product_id])
     categories_by_product_id: dict[UUID | None, int] = dict(products.values_list("id", "vat_category"))
+    purchase_id = _get_first_original(document).id
     for line in reverse_charge_lines:
-        line.self_assessed_category = get_self_assessed_category(
-            line.vat_category, categories_by_product_id.get(line.product_id)
-        )
+        current_category = categories_by_product_id.get(line.product_id)
+        product_category = assessed_categories.get((purchase_id, line.product_id), current_category)
+        line.self_assessed_category = get_self_assessed_category(line.vat_category, product_category)
 
 
 def _get_first_original(document: Document) -> Document:
@@ -80,7 +98,12 @@ def _get_first_original(document: Document) -> Document:
 def add_document_to_summaries(*, document: Document, lines: Sequence[DocumentLine]) -> None:
     """Call this last in the transaction: it holds a lock on the company's totals until the commit."""
     is_late = is_period_locked(company=document.company, date=document.issue_date)
-    ReportLine.objects.bulk_create(build_report_lines(document=document, lines=lines, is_late=is_late))
+    assessed_categories: AssessedCategories = {}
+    if document.related_document_id and document.type_rules.is_recorded:
+        assessed_categories = get_assessed_categories(ReportLine.objects.filter(document=document.related_document_id))
+    ReportLine.objects.bulk_create(
+        build_report_lines(document=document, lines=lines, is_late=is_late, assessed_categories=assessed_categories)
+    )
 
 
 def remove_document_from_summaries(*, document: Document) -> None:
