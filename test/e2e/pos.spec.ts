@@ -148,6 +148,20 @@ test("search finds a product by a word inside its name", async ({ page, account 
   await expect(page.getByRole("button", { name: new RegExp(`^${COFFEE.name},`) })).toBeVisible();
 });
 
+test("scrolling the search results reaches those past the first screenful", async ({ page, account }) => {
+  for (let number = 10; number < 50; number += 1) {
+    await account.api.post("/products", { ...COFFEE, code: String(number), name: `Καφές ${number}` });
+  }
+  await openApp(page, account, "/pos");
+  await page.getByRole("searchbox").fill("καφ");
+  await page.getByRole("button", { name: /^Καφές 10,/ }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(page.getByRole("button", { name: /^Καφές 49,/ })).toBeInViewport({ timeout: 300 });
+  }).toPass({ timeout: 20_000 });
+});
+
 test("a keyboard scanner adds one barcode after another", async ({ page, account }) => {
   await openRegister(page, account);
 

@@ -57,7 +57,7 @@ export const ProductTile = memo(function ProductTile({ product, categories, onSe
       onPress={() => onSelect(product)}
       style={[styles.tile, quantity !== undefined && styles.selected, { borderLeftColor: colors[stripeColor] }]}
     >
-      <Text variant="bodyStrong" numberOfLines={2}>
+      <Text variant="bodyStrong" numberOfLines={3}>
         {product.name}
       </Text>
       {quantity === undefined ? (

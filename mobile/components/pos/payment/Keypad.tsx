@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { HStack, Icon, Text, Touchable, VStack } from "@/components/ui";
 import { useDevices } from "@/lib/devices";
 import { BACKSPACE_KEY, DECIMAL_KEY } from "@/lib/pos/cash";
-import { createStyles, sizes } from "@/lib/theme";
+import { createStyles, sizes, spacing } from "@/lib/theme";
 
 const KEY_ROWS = [
   ["1", "2", "3"],
@@ -53,8 +53,8 @@ export function Keypad({ onPressKey }: { onPressKey: (key: string) => void }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  keypad: { flexGrow: 1 },
-  row: { flexGrow: 1, minHeight: sizes.touchTarget, maxHeight: MAX_KEY_HEIGHT },
+  keypad: { flexGrow: 1, maxHeight: KEY_ROWS.length * (MAX_KEY_HEIGHT + spacing.sm) - spacing.sm },
+  row: { flexGrow: 1, minHeight: sizes.touchTarget },
   key: {
     flex: 1,
     alignItems: "center",
