@@ -45,6 +45,7 @@ function PriceAndQuantity({ product, quantity }: { product: CatalogProduct; quan
 export const ProductTile = memo(function ProductTile({ product, categories, onSelect }: ProductTileProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const quantity = useBasketQuantity(product.id);
   const stripeColor = STRIPE_COLORS[categories.indexOf(product.category) % STRIPE_COLORS.length] ?? "inputBorder";
   const priceCents = product.retail_price_cents;
@@ -57,7 +58,7 @@ export const ProductTile = memo(function ProductTile({ product, categories, onSe
       onPress={() => onSelect(product)}
       style={[styles.tile, quantity !== undefined && styles.selected, { borderLeftColor: colors[stripeColor] }]}
     >
-      <Text variant="bodyStrong" numberOfLines={3}>
+      <Text variant={isNarrow ? "captionStrong" : "bodyStrong"} numberOfLines={3}>
         {product.name}
       </Text>
       {quantity === undefined ? (
