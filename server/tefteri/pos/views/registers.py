@@ -79,6 +79,6 @@ class ProductChangesView(CompanyAPIView):
 
     @extend_schema(parameters=[ProductChangesQuerySerializer], responses=ProductChangesSerializer)
     def get(self, request: Request) -> Response:
-        # The rows already have the reply's shape, and a serializer would triple the time for 5,000 of them.
+        # The rows already have the reply's shape, and a serializer would triple the time of a page.
         query = self.validate_query(ProductChangesQuerySerializer)
         return Response(catalog.get_product_changes(company=self.company, **query))
