@@ -112,6 +112,15 @@ def test_uncorrelated_credit_cannot_return_more_goods_than_were_sold(membership,
     assert errors == [("goods_already_returned", "lines.0.quantity")]
 
 
+def test_uncorrelated_credit_returns_goods_of_a_later_line_with_the_same_product(membership, product):
+    invoice = create_transmitted_document(membership, lines=[build_line(product, 2), build_line(product, 2)])
+    issue_uncorrelated_return(membership, invoice, build_line(product, 2))
+
+    issue_uncorrelated_return(membership, invoice, build_line(product, 2))
+
+    assert get_stock_quantity(product) == 10
+
+
 def test_uncorrelated_credit_cannot_return_a_product_that_was_not_sold(membership, company, invoice):
     line = build_line(create_stocked_product(company, 0))
 

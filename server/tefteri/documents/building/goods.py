@@ -6,8 +6,7 @@ from uuid import UUID
 
 from tefteri.core.errors import DomainError
 from tefteri.documents.aggregate import DocumentAggregate
-from tefteri.documents.building.sources import build_unmatched_line_error, find_sources
-from tefteri.documents.content import LineContent
+from tefteri.documents.building.sources import build_unmatched_line_error
 from tefteri.documents.conversions import CONVERSION_TYPES, get_conversion_types, is_prorated_credit
 from tefteri.documents.models import Document, DocumentLine, LineLink
 from tefteri.documents.remainders import (
@@ -59,19 +58,23 @@ def apply_goods_movements(aggregate: DocumentAggregate) -> list[DomainError]:
 
 
 def _apply_uncorrelated_returns(aggregate: DocumentAggregate, original: Document, direction: int) -> list[DomainError]:
-    """The amounts of a 5.2 have no cap, but its goods are those of the original's line with the same product."""
+    """The amounts of a 5.2 have no cap, but each line takes the goods of an original line with the same product."""
     document = aggregate.document
     product_lines = [line for line in aggregate.lines if line.product_id]
-    contents = [
-        LineContent(product_id=line.product_id, unit_price_cents=line.unit_price_cents) for line in product_lines
-    ]
     original_lines = list(get_source_lines().filter(document=original))
+    original_product_ids = {line.product_id for line in original_lines}
+    goods_lines = [goods_line for line in original_lines if (goods_line := get_goods_line(line))]
+    returnable_quantities = get_returnable_quantities(goods_lines, excluded_document_id=document.id)
     errors = []
-    for line, source in zip(product_lines, find_sources(document, contents, original_lines), strict=True):
-        if source:
-            line.goods_line = get_goods_line(source)
-        else:
+    for line in product_lines:
+        if line.product_id not in original_product_ids:
             errors.append(build_unmatched_line_error(line))
+        elif candidates := [goods_line for goods_line in goods_lines if goods_line.product_id == line.product_id]:
+            # The smallest remainder that covers the line, or else the largest, which the error then states.
+            candidates.sort(key=lambda goods_line: returnable_quantities[goods_line.id])
+            sufficient_lines = (item for item in candidates if returnable_quantities[item.id] >= line.quantity)
+            line.goods_line = next(sufficient_lines, candidates[-1])
+            returnable_quantities[line.goods_line.id] -= line.quantity
     return errors + _apply_returns(document, [line for line in product_lines if line.goods_line], direction)
 
 
