@@ -3,7 +3,8 @@
 from importlib import import_module
 
 import pytest
-from django.apps import apps
+from django.db import connection
+from django.db.migrations.loader import MigrationLoader
 
 from tefteri.companies.models import VatRegime
 from tefteri.documents.services.credits import issue_credit
@@ -165,6 +166,7 @@ def test_migration_assigns_treatment_to_earlier_purchase(api_client, company, cr
     create_purchase("DE", vat_category=1)
     for model in (ReportLine, DailyTotal):
         model.objects.update(vat_treatment="standard", self_assessed_category=0)
+    apps = MigrationLoader(connection).project_state(("summaries", "0002_vat_treatment")).apps
 
     import_module("tefteri.documents.summaries.migrations.0003_assign_vat_treatments").assign_treatments(apps, None)
 
