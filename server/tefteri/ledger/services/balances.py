@@ -51,7 +51,7 @@ def set_contact_balances(*, company: Company, balances: Mapping[UUID, int]) -> N
         )
         for earlier_entry in manual_entries[contact_id]:
             batch.allocate_entries(entry, earlier_entry)
-    batch.save()
+    batch.save_changes()
     publish_event(company_id=company.id, resource="payments", roles=READER_ROLES)
 
 

@@ -127,7 +127,7 @@ class LedgerBatch:
         self.allocate_entries(entry, reversal)
         return [ReleasedAllocation(row.get_other_entry(entry), row.amount_cents) for row in allocations]
 
-    def save(self) -> None:
+    def save_changes(self) -> None:
         changed_entries = [entry for entry in self._stored_entries.values() if entry.id in self._changed_entry_ids]
         # Stored entries go first, because a reposted document may have only one entry that is not reversed.
         LedgerEntry.objects.bulk_update(changed_entries, ["open_cents", "is_reversed"], batch_size=BULK_BATCH_SIZE)

@@ -52,7 +52,7 @@ def post_document(posting: DocumentPosting) -> LedgerEntry:
     entry = _add_document(batch, posting)
     _add_payments(batch, posting, entry)
     _allocate_to_original(batch, posting, entry)
-    batch.save()
+    batch.save_changes()
     _publish_changes(posting)
     return entry
 
@@ -61,7 +61,7 @@ def reverse_document(*, company_id: UUID, document_id: UUID) -> None:
     """Void the document's entry and its issue payments. Later payments become unallocated."""
     batch = LedgerBatch(company_id)
     _void_document(batch, document_id=document_id)
-    batch.save()
+    batch.save_changes()
     publish_event(company_id=company_id, resource="contacts", roles=READER_ROLES)
     publish_event(company_id=company_id, resource="payments", roles=READER_ROLES)
 
@@ -85,7 +85,7 @@ def repost_document(posting: DocumentPosting, *, keeps_payments: bool = False) -
     _restore_allocations(batch, entry, own_allocations)
     _allocate_to_original(batch, posting, entry)
     _restore_allocations(batch, entry, later_allocations)
-    batch.save()
+    batch.save_changes()
     _publish_changes(posting)
 
 

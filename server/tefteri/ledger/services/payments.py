@@ -57,7 +57,7 @@ def record_payment(
     )
     batch = LedgerBatch(membership.company_id)
     _add_allocations(batch, source=batch.add_payment(payment), allocations=allocations)
-    batch.save()
+    batch.save_changes()
     _record_change(membership, action="payment.recorded", resource_id=payment.id, amount_cents=amount_cents)
     return payment
 
@@ -76,7 +76,7 @@ def reverse_payment(*, membership: Membership, payment: Payment) -> None:
     if not entries:
         return
     batch.reverse_entry(entries[0], kind=EntryKind.PAYMENT_REVERSAL, date=max(get_today(), payment.date))
-    batch.save()
+    batch.save_changes()
     payment.reversed_at = timezone.now()
     payment.save(update_fields=["reversed_at"])
     _record_change(membership, action="payment.reversed", resource_id=payment.id, amount_cents=payment.amount_cents)
@@ -89,7 +89,7 @@ def allocate_entry(*, membership: Membership, entry: LedgerEntry, allocations: S
     batch = LedgerBatch(membership.company_id)
     [source] = batch.load_entries(Q(id=entry.id))
     _add_allocations(batch, source=source, allocations=allocations)
-    batch.save()
+    batch.save_changes()
     amount_cents = sum(allocation.amount_cents for allocation in allocations)
     _record_change(membership, action="allocation.created", resource_id=entry.id, amount_cents=amount_cents)
 
@@ -104,7 +104,7 @@ def remove_allocation(*, membership: Membership, allocation: Allocation) -> None
     lock_contacts([allocation.debit_entry.contact_id])
     batch = LedgerBatch(membership.company_id)
     batch.release_allocations(Q(id=allocation.id))
-    batch.save()
+    batch.save_changes()
     _record_change(
         membership, action="allocation.removed", resource_id=allocation.id, amount_cents=allocation.amount_cents
     )
