@@ -9424,6 +9424,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RemainingTax'
+        payment_method:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/PaymentMethod'
+          - $ref: '#/components/schemas/NullEnum'
         credit_type:
           type: string
           nullable: true
@@ -9442,6 +9447,7 @@ components:
       - document
       - lines
       - other_taxes
+      - payment_method
     DocumentResolutionRequest:
       type: object
       properties:

@@ -36,6 +36,15 @@ test("proposes a full credit on account with the goods returned, and opens it", 
   });
 });
 
+test("refunds an anonymous card receipt to the card", async () => {
+  const document = createSummary({ document_type: "11.1", contact_id: null });
+  const { api } = await renderCreditScreen(createRemainder({ document, payment_method: "card", credit_type: "11.4" }));
+
+  await pressButton("Έκδοση");
+
+  await waitFor(() => expect(api.getRequests(CREDIT_ROUTE)[0]?.body).toMatchObject({ payment_method: "card" }));
+});
+
 test("shows a partial credit with its share of VAT and withholding", async () => {
   await renderCreditScreen(createRemainder({ other_taxes: [{ kind: "withholding", code: 3, amount_cents: 210 }] }));
 

@@ -65,6 +65,7 @@ export function createRemainder(fields: Partial<DocumentRemainder> = {}): Docume
     document: createSummary(),
     lines: [createRemainingLine()],
     other_taxes: [],
+    payment_method: "credit",
     credit_type: "5.1",
     conversion_types: [],
     combinable_documents: [],

@@ -16,6 +16,7 @@ import {
 } from "@/lib/tax";
 
 import { buildLineQuantities, hasQuantity, selectAllLines } from "./line-selection";
+import { getRefundMethod } from "./settlement-options";
 
 const creditSchema = z.object({
   /** "quantity" credits units at their original price. "rebate" credits an amount and leaves the units. */
@@ -69,7 +70,7 @@ export function createCreditSchema(remainder: DocumentRemainder) {
   });
 }
 
-/** A full credit, which stays on the contact's account when there is a contact. */
+/** A full credit, which stays on the contact's account, or with no contact is refunded as the original was paid. */
 export function createCreditValues(remainder: DocumentRemainder): CreditValues {
   const quantities = selectAllLines(remainder.lines, "creditable_quantity");
   const hasGoods = remainder.lines.some((item) => hasQuantity(item.returnable_quantity));
@@ -83,7 +84,7 @@ export function createCreditValues(remainder: DocumentRemainder): CreditValues {
     quantities,
     rebates_cents: remainder.lines.map(() => null),
     goods_returned: hasGoods && canAllReturn,
-    payment_method: remainder.document.contact_id ? "credit" : "cash",
+    payment_method: remainder.document.contact_id ? "credit" : getRefundMethod(remainder.payment_method),
     external_number: "",
     issue_date: isSupplierCredit(remainder) ? getToday() : null,
     notes: "",

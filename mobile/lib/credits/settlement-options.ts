@@ -4,6 +4,10 @@ import type { PaymentMethod } from "@/lib/tax";
 
 const REFUND_METHODS: PaymentMethod[] = ["cash", "card", "bank", "iris"];
 
+export function getRefundMethod(originalMethod: PaymentMethod | null): PaymentMethod {
+  return REFUND_METHODS.find((method) => method === originalMethod) ?? "cash";
+}
+
 /** The ways to settle a credit: a refund, or the account of `contactId` when there is one. */
 export function getSettlementOptions(contactId: string | null): Option<PaymentMethod>[] {
   const refundOptions = REFUND_METHODS.map((value) => ({

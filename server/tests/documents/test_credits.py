@@ -224,6 +224,12 @@ def test_remainder_shows_what_is_left(api_client, membership, company):
     assert (line["creditable_net_cents"], line["creditable_vat_cents"]) == (2000, 480)
 
 
+def test_remainder_names_the_payment_method_of_the_original(api_client, membership):
+    invoice = create_issued_document(membership, payment_method="card")
+
+    assert api_client.get(get_url(invoice, "remainder")).data["payment_method"] == "card"
+
+
 def test_queued_invoice_cannot_be_credited(membership):
     errors = catch_errors(credit_document, membership, create_issued_document(membership))
 

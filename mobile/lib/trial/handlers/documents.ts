@@ -124,6 +124,7 @@ export const documentHandlers: TrialHandlers = {
       document,
       lines: getRemainingLines(state, document),
       other_taxes: getRemainingTaxes(state, document),
+      payment_method: document.payment_method,
       credit_type: isFinal(document) ? getRules(document).creditType : null,
       conversion_types: getConversionTypes(document).filter((code) => isCountryAllowed(getDocumentType(code), country)),
       combinable_documents: getCombinableDocuments(state, document),

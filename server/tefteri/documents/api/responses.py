@@ -34,8 +34,8 @@ class NullableTextField(BlankAsNullMixin, serializers.CharField):
 
 
 class NullableChoiceField(BlankAsNullMixin, serializers.ChoiceField):
-    def __init__(self, choices: Any) -> None:
-        super().__init__(choices=choices, allow_null=True)
+    def __init__(self, choices: Any, **kwargs: Any) -> None:
+        super().__init__(choices=choices, allow_null=True, **kwargs)
 
 
 class DocumentRowSerializer(serializers.Serializer[Any]):
@@ -228,6 +228,7 @@ class RemainingDocumentSerializer(serializers.Serializer[Any]):
 
 class DocumentRemainderSerializer(RemainingDocumentSerializer):
     other_taxes = RemainingTaxSerializer(many=True)
+    payment_method = NullableChoiceField(PaymentMethod.choices, source="document.payment_method")
     credit_type = serializers.CharField(allow_null=True)
     conversion_types = serializers.ListField(child=serializers.CharField())
     combinable_documents = RemainingDocumentSerializer(many=True)
