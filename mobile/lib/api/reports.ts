@@ -20,12 +20,21 @@ export function toPeriodQuery({ dateFrom, dateTo }: Period) {
 /** A report is not persisted: it can be large, and each period is a query of its own. */
 function useReportQuery<Report>(name: string, query: object, fetchReport: () => Promise<Report>) {
   const subscribed = useIsFocused();
-  return useQuery({ queryKey: ["reports", name, query], queryFn: fetchReport, subscribed, meta: { isPersisted: false } });
+  return useQuery({
+    queryKey: ["reports", name, query],
+    queryFn: fetchReport,
+    subscribed,
+    meta: { isPersisted: false },
+  });
 }
 
 /** While another screen covers the dashboard, a change only marks it as stale. */
 export function useDashboardQuery() {
-  return useQuery({ queryKey: ["reports", "dashboard"], queryFn: () => api.get("/dashboard"), subscribed: useIsFocused() });
+  return useQuery({
+    queryKey: ["reports", "dashboard"],
+    queryFn: () => api.get("/dashboard"),
+    subscribed: useIsFocused(),
+  });
 }
 
 export function useRecentDocumentsQuery(documentCount: number) {
