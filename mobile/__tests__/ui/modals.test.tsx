@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 
 import { closeDialog, confirmAction } from "@/components/ui/overlays/dialog-store";
-import { ESTIMATED_DISMISSAL_MS } from "@/components/ui/overlays/modal-dismissal";
+import { DISMISSAL_TIMEOUT_MS, ESTIMATED_DISMISSAL_MS } from "@/components/ui/overlays/modal-dismissal";
 import { OverlayHost } from "@/components/ui/overlays/OverlayHost";
 import { OverlayModal } from "@/components/ui/overlays/OverlayModal";
 
@@ -37,12 +37,20 @@ async function switchToSecondModal(): Promise<void> {
 beforeAll(() => jest.useFakeTimers());
 afterEach(() => advanceTime(ESTIMATED_DISMISSAL_MS));
 
-test("on iOS a modal that follows another is presented when the dismissal ends, however long it takes", async () => {
+test("on iOS a modal that follows another is presented when the dismissal ends", async () => {
   await switchToSecondModal();
-  await advanceTime(5_000);
+  await advanceTime(DISMISSAL_TIMEOUT_MS - 1);
   expect(screen.queryByText("second")).toBeNull();
 
   await fireEvent(screen.getByLabelText("first"), "dismiss");
+
+  expect(screen.getByText("second")).toBeOnTheScreen();
+});
+
+test("on iOS a modal is presented after the timeout when the earlier one never reports its dismissal", async () => {
+  await switchToSecondModal();
+
+  await advanceTime(DISMISSAL_TIMEOUT_MS);
 
   expect(screen.getByText("second")).toBeOnTheScreen();
 });
@@ -73,7 +81,7 @@ test("on iOS a dialog resolves after its dismissal", async () => {
   await render(<OverlayHost />);
   await fireEvent(screen.getByTestId("modal"), "show");
   await act(async () => closeDialog(true));
-  await advanceTime(5_000);
+  await advanceTime(DISMISSAL_TIMEOUT_MS - 1);
   expect(onAnswer).not.toHaveBeenCalled();
 
   await fireEvent(screen.getByTestId("modal"), "dismiss");

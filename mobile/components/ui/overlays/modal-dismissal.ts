@@ -8,9 +8,11 @@ import { Platform } from "react-native";
 const RENDER_DELAY_MS = 50;
 /** A `Modal` that unmounts emits no `onDismiss`, so the end of its dismissal is estimated. */
 export const ESTIMATED_DISMISSAL_MS = 100;
+/** Without this limit, one missed `onDismiss` would block every later modal. */
+export const DISMISSAL_TIMEOUT_MS = 2_000;
 
 const presentedModalIds = new Set<string>();
-const dismissingModalIds = new Set<string>();
+const dismissalTimers = new Map<string, ReturnType<typeof setTimeout>>();
 const waitingCallbacks: (() => void)[] = [];
 
 export function recordPresentation(modalId: string): void {
@@ -18,21 +20,24 @@ export function recordPresentation(modalId: string): void {
 }
 
 export function startDismissal(modalId: string): void {
-  if (presentedModalIds.delete(modalId)) dismissingModalIds.add(modalId);
+  if (!presentedModalIds.delete(modalId)) return;
+  const timer = setTimeout(() => finishDismissal(modalId), DISMISSAL_TIMEOUT_MS);
+  dismissalTimers.set(modalId, timer);
 }
 
 export function finishDismissal(modalId: string): void {
-  dismissingModalIds.delete(modalId);
-  if (dismissingModalIds.size === 0) waitingCallbacks.splice(0).forEach((callback) => callback());
+  clearTimeout(dismissalTimers.get(modalId));
+  dismissalTimers.delete(modalId);
+  if (dismissalTimers.size === 0) waitingCallbacks.splice(0).forEach((callback) => callback());
 }
 
 export function scheduleDismissalEnd(modalId: string): void {
-  if (dismissingModalIds.has(modalId)) setTimeout(() => finishDismissal(modalId), ESTIMATED_DISMISSAL_MS);
+  if (dismissalTimers.has(modalId)) setTimeout(() => finishDismissal(modalId), ESTIMATED_DISMISSAL_MS);
 }
 
 /** Runs `callback` when no dismissal is in progress, which is immediately in most cases. */
 export function runWhenPresentable(callback: () => void): void {
-  if (dismissingModalIds.size > 0) waitingCallbacks.push(callback);
+  if (dismissalTimers.size > 0) waitingCallbacks.push(callback);
   else callback();
 }
 
