@@ -17,6 +17,23 @@ test("search needs every word, in any order", () => {
   expect(searchNames([createProduct("Χαρτί φίλτρου"), COFFEE], "φιλτρου καφ")).toEqual(["Καφές φίλτρου"]);
 });
 
+test.each([
+  ["ντομάτα", "Ντομάτες Κρήτης"],
+  ["μήλο στάρκιν", "Μήλα Στάρκιν"],
+  ["ΜΠΥΡΕΣ", "Μπύρα 500ml"],
+  ["γιαούρτια", "Γιαούρτι στραγγιστό"],
+])("%s finds %s, whose word has another ending", (text, name) => {
+  expect(searchNames([createProduct(name), COFFEE], text)).toEqual([name]);
+});
+
+test("other endings are not listed beside a match of the typed word", () => {
+  expect(searchNames([createProduct("Μήλα Στάρκιν"), createProduct("Χυμός μήλο")], "μήλο")).toEqual(["Χυμός μήλο"]);
+});
+
+test("a longer word that starts with the stem is not a match", () => {
+  expect(searchNames([createProduct("Γαλοπούλα καπνιστή")], "γάλα")).toEqual([]);
+});
+
 test("an exact code comes before a name that starts with it", () => {
   expect(searchNames([createProduct("3050 βίδες"), COFFEE], "3050")).toEqual(["Καφές φίλτρου", "3050 βίδες"]);
 });

@@ -6,6 +6,8 @@ import { normalizeSearchText } from "@/lib/format";
 import { toServerSearchText } from "./search-text";
 
 const MAX_SEARCH_RESULTS = 120;
+/** A Greek word of normalized text: a stem of three letters or more, then a noun's or adjective's ending. */
+const INFLECTED_WORD = /^([α-ω]{3,}?)(?:ι?α|[αεηο]σ|ο[ιυ]|[ηιο])$/;
 
 export type CatalogProduct = Schemas["PosProduct"] & { sortKey: string };
 
@@ -96,7 +98,24 @@ function findProductsByWords({ products, searchLines, lineEndOffsets }: Catalog,
   return matches;
 }
 
-/** Returns the products that contain every word: an exact code first, then names that start with the text. */
+function splitIntoStems(text: string): string[] {
+  return normalizeSearchText(text)
+    .split(/\s+/)
+    .map((word) => word.replace(INFLECTED_WORD, "$1"));
+}
+
+function findProductsByStems(catalog: Catalog, text: string): CatalogProduct[] {
+  const stems = splitIntoStems(text);
+  return findProductsByWords(catalog, stems.map(toServerSearchText)).filter(({ name }) => {
+    const nameStems = splitIntoStems(name);
+    return stems.every((stem) => nameStems.includes(stem));
+  });
+}
+
+/**
+ * Returns the products that contain every word: an exact code first, then names that start with the text. With no such
+ * product, it returns those whose names have the words with other endings.
+ */
 export function searchProducts(catalog: Catalog, searchText: string): CatalogProduct[] {
   const text = searchText.trim();
   const words = toServerSearchText(text).split(/\s+/).filter(Boolean);
@@ -107,5 +126,5 @@ export function searchProducts(catalog: Catalog, searchText: string): CatalogPro
     ...findProductsByNamePrefix(catalog, normalizeSearchText(text)),
     ...findProductsByWords(catalog, words),
   ]);
-  return [...matches].slice(0, MAX_SEARCH_RESULTS);
+  return matches.size > 0 ? [...matches].slice(0, MAX_SEARCH_RESULTS) : findProductsByStems(catalog, text);
 }
