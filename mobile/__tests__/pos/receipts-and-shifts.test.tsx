@@ -185,6 +185,28 @@ test("cash that leaves the drawer is sent as a negative amount", async () => {
   await waitFor(() => expect(api.getRequests(route)[0]?.body.amount_cents).toBe(-1500));
 });
 
+test("a withdrawal above the expected cash is refused before any request", async () => {
+  const { api } = await renderScreen(CurrentShiftRoute, { api: SHIFT_ROUTES });
+
+  await pressButton("Ανάληψη");
+  await fireEvent.changeText(screen.getByLabelText("Ποσό"), "57,50");
+  await pressButton("Επιβεβαίωση");
+
+  expect(await screen.findByText(/^Στο συρτάρι αναμένονται 57,49/)).toBeOnTheScreen();
+  expect(api.getRequests("POST /pos/shifts/{id}/cash-movements")).toEqual([]);
+});
+
+test("a deposit may exceed the expected cash", async () => {
+  const route = "POST /pos/shifts/{id}/cash-movements";
+  const { api } = await renderScreen(CurrentShiftRoute, { api: { ...SHIFT_ROUTES, [route]: SHIFT_REPORT } });
+
+  await pressButton("Κατάθεση");
+  await fireEvent.changeText(screen.getByLabelText("Ποσό"), "100");
+  await pressButton("Επιβεβαίωση");
+
+  await waitFor(() => expect(api.getRequests(route)[0]?.body.amount_cents).toBe(10000));
+});
+
 test("a shift cannot close while sales wait on the device", async () => {
   await queueSale();
 

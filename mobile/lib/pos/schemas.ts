@@ -64,8 +64,16 @@ export function applyLineFormValues(line: BasketLine, values: z.output<typeof li
 
 export const basketDiscountSchema = z.object({ percent: percentSchema });
 
-export function createCashFormSchema({ allowsZero }: { allowsZero: boolean }) {
-  return z.object({ amount_cents: allowsZero ? moneySchema : positiveMoneySchema, note: z.string().trim().max(200) });
+interface CashFormOptions {
+  allowsZero: boolean;
+  availableCents?: number;
+}
+
+export function createCashFormSchema({ allowsZero, availableCents = Infinity }: CashFormOptions) {
+  const amountSchema = (allowsZero ? moneySchema : positiveMoneySchema).refine((cents) => cents <= availableCents, {
+    error: () => t("pos.shift.withdrawalTooLarge", { cents: availableCents }),
+  });
+  return z.object({ amount_cents: amountSchema, note: z.string().trim().max(200) });
 }
 
 export const registerSettingsSchema = z.object({

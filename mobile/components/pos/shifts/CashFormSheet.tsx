@@ -13,6 +13,8 @@ interface CashFormSheetProps {
   initialCents?: number;
   /** A movement has a positive amount and a note. A count of the drawer may be zero. */
   isMovement?: boolean;
+  /** The upper limit of a withdrawal. */
+  availableCents?: number;
   onSubmit: (values: { amount_cents: number; note: string }) => Promise<unknown>;
   onClose: () => void;
 }
@@ -23,12 +25,13 @@ export function CashFormSheet({
   amountLabel,
   initialCents,
   isMovement = false,
+  availableCents,
   onSubmit,
   onClose,
 }: CashFormSheetProps) {
   const { t } = useTranslation();
   const form = useForm({
-    resolver: zodResolver(createCashFormSchema({ allowsZero: !isMovement })),
+    resolver: zodResolver(createCashFormSchema({ allowsZero: !isMovement, availableCents })),
     defaultValues: { amount_cents: initialCents ?? null, note: "" },
   });
   const submitForm = form.handleSubmit((values) =>

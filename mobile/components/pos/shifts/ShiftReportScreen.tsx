@@ -121,7 +121,12 @@ export function ShiftReportScreen({ report, onRefresh, actions }: ShiftReportScr
         />
       )}
       {(openSheet === "cashIn" || openSheet === "cashOut") && (
-        <CashMovementSheet shiftId={shift.id} direction={openSheet} onClose={closeSheet} />
+        <CashMovementSheet
+          shiftId={shift.id}
+          direction={openSheet}
+          expectedCashCents={summary.expected_cash_cents}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === "closing" && <ClosingSheet shiftId={shift.id} onClose={closeSheet} />}
     </Screen>

@@ -42,8 +42,9 @@ export function OpeningFloatSheet({
 export function CashMovementSheet({
   shiftId,
   direction,
+  expectedCashCents,
   onClose,
-}: ShiftSheetProps & { direction: "cashIn" | "cashOut" }) {
+}: ShiftSheetProps & { direction: "cashIn" | "cashOut"; expectedCashCents: number }) {
   const { t } = useTranslation();
   const addCashMovement = useAddCashMovement(shiftId);
   // One ID for every attempt, so a retry after a lost reply is not counted twice.
@@ -61,6 +62,7 @@ export function CashMovementSheet({
   return (
     <CashFormSheet
       isMovement
+      availableCents={direction === "cashOut" ? expectedCashCents : undefined}
       title={t(`pos.shift.${direction}`)}
       amountLabel={t("pos.shift.amount")}
       onSubmit={saveMovement}
