@@ -113,6 +113,14 @@ test.each([
   expect(api.getRequests("POST /documents")[0]?.body.lines).toMatchObject([expectedLine]);
 });
 
+test("the product picker of a purchase shows the cost in place of the selling price", async () => {
+  await renderNewDocument("?type=purchase", { "GET /products": createPage([buildProduct({ cost_cents: 600 })]) });
+
+  await pressButton(/Προσθήκη γραμμής/);
+
+  expect(await screen.findByRole("button", { name: /Καφές φίλτρου/ })).toHaveTextContent(/6,00/);
+});
+
 test("a resilience fee gets its line when the fee is chosen", async () => {
   await renderNewDocument("?type=8.2");
 

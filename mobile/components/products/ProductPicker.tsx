@@ -28,6 +28,8 @@ interface ProductPickerProps {
   warehouseId?: string | null;
   /** Shows prices with VAT. The default is without. */
   isVatIncluded?: boolean;
+  /** Shows costs in place of selling prices. */
+  showsCost?: boolean;
   /** Lists only the products that track stock, with quantities in place of prices. */
   isStockTracked?: boolean;
 }
@@ -53,7 +55,16 @@ function NewProductSheet({ searchText, isStockTracked, onClose, onSelect }: NewP
 }
 
 function OpenProductPicker(props: ProductPickerProps) {
-  const { onClose, onSelect, onFreeText, priceListId, warehouseId, isVatIncluded = false, isStockTracked } = props;
+  const {
+    onClose,
+    onSelect,
+    onFreeText,
+    priceListId,
+    warehouseId,
+    isVatIncluded = false,
+    showsCost,
+    isStockTracked,
+  } = props;
   const { t } = useTranslation();
   const canWrite = useCanWrite();
   const newProductSheet = useDisclosure();
@@ -79,9 +90,14 @@ function OpenProductPicker(props: ProductPickerProps) {
       isStockTracked ? (
         <StockRow product={product} onPress={() => selectProduct(product)} />
       ) : (
-        <ProductRow product={product} isVatIncluded={isVatIncluded} onPress={() => selectProduct(product)} />
+        <ProductRow
+          product={product}
+          isVatIncluded={isVatIncluded}
+          showsCost={showsCost}
+          onPress={() => selectProduct(product)}
+        />
       ),
-    [isStockTracked, isVatIncluded, selectProduct],
+    [isStockTracked, isVatIncluded, showsCost, selectProduct],
   );
 
   function selectFreeText() {

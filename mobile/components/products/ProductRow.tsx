@@ -11,6 +11,8 @@ interface ProductRowProps {
   onPress: () => void;
   /** True by default. */
   isVatIncluded?: boolean;
+  /** Shows the cost, if the product has one, in place of the selling price. */
+  showsCost?: boolean;
   isHighlighted?: boolean;
 }
 
@@ -20,8 +22,9 @@ function getPriceCents(product: Product, isVatIncluded: boolean): number {
   return isVatIncluded ? addVat(listPriceCents, product.vat_category) : listPriceCents;
 }
 
-export function ProductRow({ product, onPress, isVatIncluded = true, isHighlighted }: ProductRowProps) {
+export function ProductRow({ product, onPress, isVatIncluded = true, showsCost, isHighlighted }: ProductRowProps) {
   const { t } = useTranslation();
+  const priceCents = showsCost ? product.cost_cents : getPriceCents(product, isVatIncluded);
 
   function renderStock() {
     if (!product.track_stock) return undefined;
@@ -39,7 +42,7 @@ export function ProductRow({ product, onPress, isVatIncluded = true, isHighlight
         product.code,
         product.list_price_cents === null ? product.category : t("products.listPrice"),
       )}
-      value={formatMoney(getPriceCents(product, isVatIncluded))}
+      value={priceCents === null ? undefined : formatMoney(priceCents)}
       detail={renderStock()}
       isHighlighted={isHighlighted}
       onPress={onPress}

@@ -132,6 +132,7 @@ export function LinesSection({ editor, scrollTrigger }: LinesSectionProps) {
         priceListId={priceListId}
         warehouseId={draft.warehouse_id}
         isVatIncluded={rules.pricesIncludeVat}
+        showsCost={rules.side === "expense"}
       />
       <BarcodeScannerSheet
         isOpen={scanner.isOpen}
