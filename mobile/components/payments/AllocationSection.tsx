@@ -18,7 +18,18 @@ import { sizes } from "@/lib/theme";
 
 import { EntrySelectionSheet } from "./EntrySelectionSheet";
 
-function AllocationRow({ allocation }: { allocation: LedgerEntryDetail["allocations"][number] }) {
+interface AllocationRowProps {
+  allocation: LedgerEntryDetail["allocations"][number];
+  isLocked: boolean;
+}
+
+interface AllocationSectionProps {
+  entry: LedgerEntryDetail;
+  /** The entry is a cancelled document's or its cancelling credit's. Detaching the two would reopen the document. */
+  isCancellation?: boolean;
+}
+
+function AllocationRow({ allocation, isLocked }: AllocationRowProps) {
   const { t } = useTranslation();
   const canWrite = useCanWrite();
   const removeAllocation = useRemoveAllocation();
@@ -45,6 +56,7 @@ function AllocationRow({ allocation }: { allocation: LedgerEntryDetail["allocati
       onPress={path ? () => router.push(path) : undefined}
       trailing={
         canWrite &&
+        !isLocked &&
         entry.contact_id !== null && (
           <IconButton
             icon="close"
@@ -60,7 +72,7 @@ function AllocationRow({ allocation }: { allocation: LedgerEntryDetail["allocati
 }
 
 /** What settles a document or a payment, with the actions that change it. */
-export function AllocationSection({ entry }: { entry: LedgerEntryDetail }) {
+export function AllocationSection({ entry, isCancellation = false }: AllocationSectionProps) {
   const { t } = useTranslation();
   const canWrite = useCanWrite();
   const sheet = useDisclosure();
@@ -80,7 +92,11 @@ export function AllocationSection({ entry }: { entry: LedgerEntryDetail }) {
     <Section title={t(isPayment ? "payments.allocations.paymentTitle" : "payments.allocations.documentTitle")}>
       <RowGroup>
         {entry.allocations.map((allocation) => (
-          <AllocationRow key={allocation.id} allocation={allocation} />
+          <AllocationRow
+            key={allocation.id}
+            allocation={allocation}
+            isLocked={isCancellation && allocation.entry.kind === "document"}
+          />
         ))}
         {canAllocate && <AddRow title={t("payments.allocations.add")} onPress={sheet.open} />}
         <RowBlock>

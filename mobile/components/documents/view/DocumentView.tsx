@@ -51,7 +51,7 @@ function LoadedDocumentView({ document, onRefresh, onDeleted }: LoadedDocumentVi
       <UndeliveredNotice document={document} />
       <MarkCard document={document} />
       <DocumentLines document={document} />
-      {document.settlement && <DocumentPayments documentId={document.id} />}
+      {document.settlement && <DocumentPayments document={document} />}
       <LinkedDocuments links={document.linked_documents} />
       <DocumentDetails document={document} />
       <DocumentHistory events={document.history} />
