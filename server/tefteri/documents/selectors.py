@@ -1,5 +1,6 @@
 import re
 from datetime import date
+from uuid import UUID
 
 from django.db.models import Q, QuerySet
 
@@ -66,6 +67,14 @@ def is_cancellation_pending(document: Document) -> bool:
         return document.dependent_documents.filter(cancels_original=True, status__in=UNSETTLED_STATUSES).exists()
     cancellations = document.transmissions.filter(operation=TransmissionOperation.CANCELLATION)
     return cancellations.filter(status=TransmissionStatus.PENDING).exists()
+
+
+def is_cancellation_pair(first_id: UUID | None, second_id: UUID | None) -> bool:
+    """Tell whether one of the two documents is the credit that cancels the other."""
+    document_ids = [first_id, second_id]
+    return Document.objects.filter(
+        id__in=document_ids, related_document__in=document_ids, cancels_original=True
+    ).exists()
 
 
 def has_unsettled_documents(*, company: Company, through_date: date) -> bool:

@@ -12,8 +12,10 @@ from tefteri.companies.api import CompanyAPIView, CompanyViewSet
 from tefteri.companies.records import create_idempotently, get_company_record
 from tefteri.companies.roles import OFFICE_ROLES, READER_ROLES
 from tefteri.contacts.models import Contact
+from tefteri.core.errors import DomainError
 from tefteri.core.search import filter_by_search_text
 from tefteri.core.time import get_today
+from tefteri.documents.selectors import is_cancellation_pair
 from tefteri.ledger import selectors, serializers, services
 from tefteri.ledger.models import RECEIVABLE_PAYMENT_KINDS, Allocation, LedgerEntry, Payment, Side
 
@@ -132,7 +134,11 @@ class AllocationViewSet(CompanyViewSet):
 
     @extend_schema(responses={204: None})
     def destroy(self, request: Request, pk: UUID) -> Response:
-        services.remove_allocation(membership=self.membership, allocation=self.get_object())
+        allocation = self.get_object()
+        if is_cancellation_pair(allocation.debit_entry.document_id, allocation.credit_entry.document_id):
+            message = f"Allocation {allocation.id} settles a document with the credit that cancels it."
+            raise DomainError(code="allocation_is_reversal", message=message)
+        services.remove_allocation(membership=self.membership, allocation=allocation)
         return Response(status=204)
 
 

@@ -1,7 +1,9 @@
 from tefteri.documents.models import Document
 from tefteri.documents.transmission.queue import retry_document_transmissions
 from tefteri.documents.transmission.worker import transmit_due
+from tefteri.ledger.models import Allocation
 from tefteri.provider.errors import CredentialsRefusedError
+from tests.clients import get_errors
 from tests.documents.factories import (
     build_line,
     build_rejection,
@@ -34,6 +36,14 @@ def test_failed_document_is_voided_with_its_number(membership, company):
 
     assert (invoice.status, invoice.is_void, invoice.number) == ("cancelled", True, 1)
     assert (get_stock_quantity(product), get_balance_cents(invoice), get_reported_net_cents(company)) == (10, 0, 0)
+
+
+def test_cancelled_invoice_cannot_be_detached_from_its_credit(api_client, membership):
+    request_cancellation(membership, create_transmitted_document(membership))
+
+    response = api_client.delete(f"/api/v1/allocations/{Allocation.objects.get().id}")
+
+    assert get_errors(response) == [("allocation_is_reversal", None)]
 
 
 def test_queued_document_cannot_be_cancelled(membership):
