@@ -26,6 +26,7 @@ test("a contact with an opening balance is created, and archived because it cann
   await fillField(page, "Αρχικό υπόλοιπο", "124,50");
   await pressButton(page, "Αποθήκευση");
   await pressButton(page, /Παπαδόπουλος Α\.Ε\..*124,50/);
+  await expectText(page, "Άμεση εξόφληση");
 
   await pressButton(page, "Περισσότερες ενέργειες");
   await pressButton(page, "Διαγραφή");
