@@ -71,7 +71,7 @@ def is_cancellation_pending(document: Document) -> bool:
 
 def is_cancellation_pair(first_id: UUID | None, second_id: UUID | None) -> bool:
     """Tell whether one of the two documents is the credit that cancels the other."""
-    document_ids = [first_id, second_id]
+    document_ids = [document_id for document_id in (first_id, second_id) if document_id]
     return Document.objects.filter(
         id__in=document_ids, related_document__in=document_ids, cancels_original=True
     ).exists()
