@@ -47,10 +47,13 @@ class DocumentViewSet(CompanyViewSet):
     filter_backends = ()
     allowed_roles = {
         **dict.fromkeys(["list", "retrieve"], VIEWER_ROLES),
-        **dict.fromkeys(["export_xml", "get_remainder", "retry"], READER_ROLES),
-        **dict.fromkeys(["create", "update", "partial_update", "destroy", "duplicate"], OFFICE_ROLES),
-        **dict.fromkeys(["issue", "cancel", "credit", "convert", "register_previous"], OFFICE_ROLES),
-        "resolve": ADMIN_ROLES,
+        **dict.fromkeys(["export_xml", "get_remainder", "retry_transmission"], READER_ROLES),
+        **dict.fromkeys(["create", "update", "partial_update", "destroy", "create_duplicate"], OFFICE_ROLES),
+        **dict.fromkeys(
+            ["issue_draft", "request_cancellation", "create_credit", "create_conversion", "register_previous"],
+            OFFICE_ROLES,
+        ),
+        "resolve_outcome": ADMIN_ROLES,
     }
 
     @extend_schema(parameters=[DocumentQuerySerializer], responses=DocumentRowSerializer(many=True))
@@ -94,33 +97,33 @@ class DocumentViewSet(CompanyViewSet):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     @extend_schema(request=None)
-    @action(detail=True, methods=["post"])
-    def issue(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="issue")
+    def issue_draft(self, request: Request, pk: UUID) -> Response:
         return self.build_response(issue_document(company=self.company, user=self.user, document_id=pk))
 
     @extend_schema(request=None)
-    @action(detail=True, methods=["post"])
-    def retry(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="retry")
+    def retry_transmission(self, request: Request, pk: UUID) -> Response:
         """Queue a failed document again, or send a pending operation now."""
         return self.build_response(retry_document(company=self.company, user=self.user, document_id=pk))
 
     @extend_schema(request=requests.DocumentCancellationSerializer)
-    @action(detail=True, methods=["post"])
-    def cancel(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="cancel")
+    def request_cancellation(self, request: Request, pk: UUID) -> Response:
         data = self.validate_body(requests.DocumentCancellationSerializer)
         cancel_document(company=self.company, user=self.user, document_id=pk, **data)
         return self.build_reloaded_response(pk)
 
     @extend_schema(request=requests.DocumentResolutionSerializer)
-    @action(detail=True, methods=["post"])
-    def resolve(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="resolve")
+    def resolve_outcome(self, request: Request, pk: UUID) -> Response:
         data = self.validate_body(requests.DocumentResolutionSerializer)
         resolve_unknown_outcome(company=self.company, user=self.user, document_id=pk, **data)
         return self.build_reloaded_response(pk)
 
     @extend_schema(request=requests.DocumentDuplicationSerializer, responses={201: DocumentSerializer})
-    @action(detail=True, methods=["post"])
-    def duplicate(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="duplicate")
+    def create_duplicate(self, request: Request, pk: UUID) -> Response:
         data = self.validate_body(requests.DocumentDuplicationSerializer)
         aggregate = duplicate_document(company=self.company, user=self.user, source_id=pk, document_id=data.get("id"))
         return self.build_response(aggregate, status.HTTP_201_CREATED)
@@ -132,8 +135,8 @@ class DocumentViewSet(CompanyViewSet):
         return Response(DocumentRemainderSerializer(get_document_remainder(self.get_visible_document(pk))).data)
 
     @extend_schema(request=requests.DocumentCreditSerializer, responses={201: DocumentSerializer})
-    @action(detail=True, methods=["post"])
-    def credit(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="credit")
+    def create_credit(self, request: Request, pk: UUID) -> Response:
         """Issue a credit of this document, and return the credit."""
         data = self.validate_body(requests.DocumentCreditSerializer)
         credit = issue_credit(
@@ -148,8 +151,8 @@ class DocumentViewSet(CompanyViewSet):
         return self.build_reloaded_response(credit.id, status.HTTP_201_CREATED)
 
     @extend_schema(request=requests.DocumentConversionSerializer, responses={201: DocumentSerializer})
-    @action(detail=True, methods=["post"])
-    def convert(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="convert")
+    def create_conversion(self, request: Request, pk: UUID) -> Response:
         """Create a draft that follows this document, and return the draft."""
         data = self.validate_body(requests.DocumentConversionSerializer)
         aggregate = convert_document(
