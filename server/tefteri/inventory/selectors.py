@@ -11,6 +11,11 @@ from tefteri.companies.models import Company
 from tefteri.inventory.models import StockLevel, StockMovement, Warehouse
 
 
+def get_active_warehouse_id(warehouse: Warehouse | None) -> UUID | None:
+    """Return None, which means the default warehouse, for a missing or archived `warehouse`."""
+    return warehouse.id if warehouse and not warehouse.is_archived else None
+
+
 def annotate_stock_quantity(products: QuerySet[Product], *, warehouse_id: UUID | None = None) -> QuerySet[Any]:
     """Add `stock_quantity` and `transit_quantity`: the totals of all warehouses, or those of `warehouse_id`."""
     if warehouse_id is None:

@@ -15,6 +15,7 @@ from tefteri.documents.building.snapshots import EMPTY_ADDRESS, copy_address, co
 from tefteri.documents.content import DocumentContent, ShipmentContent
 from tefteri.documents.models import AddressSnapshot, Document, DocumentSide, Series, Shipment
 from tefteri.inventory.models import Warehouse
+from tefteri.inventory.selectors import get_active_warehouse_id
 from tefteri.tax.codes import DEFAULT_TRANSPORT_TYPE, INTERNAL_TRANSFER_PURPOSE, SALE_PURPOSE, PaymentMethod
 from tefteri.tax.document_types import DOCUMENT_TYPES, CounterpartyRule, DocumentGroup, DocumentType
 
@@ -30,7 +31,7 @@ def apply_header(document: Document, content: DocumentContent) -> None:
     document.document_type = content.document_type
     document.related_document = original
     document.contact = _get_optional_record(document, Contact.objects.all(), contact_id, "contact_id")
-    warehouse_id = content.warehouse_id or (original.active_warehouse_id if original else None)
+    warehouse_id = content.warehouse_id or (get_active_warehouse_id(original.warehouse) if original else None)
     document.warehouse = _get_optional_record(document, Warehouse.objects.all(), warehouse_id, "warehouse_id")
     document.is_self_billing = table_row.allows_self_billing and (original or content).is_self_billing
 

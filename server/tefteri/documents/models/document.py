@@ -1,5 +1,4 @@
 from typing import Self
-from uuid import UUID
 
 from django.conf import settings
 from django.db import models
@@ -160,11 +159,6 @@ class Document(CompanyModel):
     def label(self) -> str:
         """The series and number as printed, such as "ΤΠ 144". Empty on a draft."""
         return "" if self.number is None else f"{self.series_code} {self.number}".strip()
-
-    @property
-    def active_warehouse_id(self) -> UUID | None:
-        """The warehouse to propose for a document that follows this one. None if it has been archived."""
-        return self.warehouse_id if self.warehouse and not self.warehouse.is_archived else None
 
     @property
     def type_rules(self) -> DocumentType:

@@ -15,6 +15,7 @@ from tefteri.documents.errors import DocumentStateError
 from tefteri.documents.models import Document, DocumentLine, LineLink
 from tefteri.documents.remainders import get_line_remainders
 from tefteri.documents.services.drafts import create_draft
+from tefteri.inventory.selectors import get_active_warehouse_id
 from tefteri.tax.codes import OTHER_RECEIVING_PURPOSE, RETURN_PURPOSE
 from tefteri.tax.document_types import DOCUMENT_TYPES, DocumentType, Side
 from tefteri.tax.rounding import round_half_away_from_zero
@@ -51,7 +52,7 @@ def convert_document(
         document_type=document_type,
         contact_id=source.contact_id,
         related_document_id=source.id if rules.requires_original else None,
-        warehouse_id=source.active_warehouse_id,
+        warehouse_id=get_active_warehouse_id(source.warehouse),
         notes=source.notes,
         lines=[_build_line(source_lines[line_id], quantity, rules) for line_id, quantity in quantities.items()],
         other_taxes=_build_taxes(source_aggregate, quantities),

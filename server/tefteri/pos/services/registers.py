@@ -14,6 +14,7 @@ from tefteri.core.events import publish_event
 from tefteri.core.locks import acquire_advisory_lock
 from tefteri.documents.models import Series, SeriesKind
 from tefteri.inventory.models import Warehouse
+from tefteri.inventory.selectors import get_active_warehouse_id
 from tefteri.inventory.services import get_default_warehouse
 from tefteri.pos.models import Register, ScaleSettings
 
@@ -101,13 +102,8 @@ def lock_register(*, company: Company, register_id: UUID) -> Register:
     return register
 
 
-def get_own_warehouse_id(register: Register) -> UUID | None:
-    """None means the default warehouse. An archived one has no stock, so its registers sell from the default too."""
-    return register.warehouse.id if register.warehouse and not register.warehouse.is_archived else None
-
-
 def get_stock_warehouse_id(register: Register) -> UUID:
-    return get_own_warehouse_id(register) or get_default_warehouse(company=register.company).id
+    return get_active_warehouse_id(register.warehouse) or get_default_warehouse(company=register.company).id
 
 
 def get_register_series(*, register: Register, document_type: str, kind: SeriesKind) -> Series:

@@ -14,8 +14,9 @@ from tefteri.core.events import publish_event
 from tefteri.documents.content import DocumentContent, LineContent, PaymentContent
 from tefteri.documents.models import Document, Series, SeriesKind
 from tefteri.documents.services.sales import post_sale
+from tefteri.inventory.selectors import get_active_warehouse_id
 from tefteri.pos.models import PaymentOperation, Receipt, Register
-from tefteri.pos.services.registers import get_own_warehouse_id, get_register_series, lock_register
+from tefteri.pos.services.registers import get_register_series, lock_register
 from tefteri.pos.services.review import record_review_items, update_number_gaps
 from tefteri.pos.services.shifts import get_or_open_shift
 from tefteri.tax.codes import PaymentMethod
@@ -111,7 +112,7 @@ def record_sale(
         document_id=basket.id,
         content=DocumentContent(
             document_type=basket.document_type,
-            warehouse_id=get_own_warehouse_id(register),
+            warehouse_id=get_active_warehouse_id(register.warehouse),
             # The line of a deleted product becomes free text.
             lines=[line if line.product_id in products else replace(line, product_id=None) for line in basket.lines],
         ),
